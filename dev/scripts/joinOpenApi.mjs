@@ -31,4 +31,7 @@ for (const fileName of readdirSync(SOURCE_DIRECTORY).filter(name => name !== BAS
     }
   }
 }
-writeFileSync('server/openapi.yaml', output.toString({lineWidth: 100, flowCollectionPadding: false}));
+writeFileSync(
+  'server/openapi.yaml',
+  output.toString({lineWidth: 100, flowCollectionPadding: false}),
+);

@@ -1,0 +1,8 @@
+const playNothing = async () => {};
+
+export const haptics = {
+  playSelection: playNothing,
+  playImpact: playNothing,
+  playSuccess: playNothing,
+  playWarning: playNothing,
+};
