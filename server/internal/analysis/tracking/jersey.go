@@ -1,0 +1,47 @@
+package tracking
+
+import (
+	"math"
+
+	"rallyline/server/internal/analysis/observation"
+)
+
+const (
+	// maxReadConfidence caps the weight of one read, because the network is not calibrated near 1.
+	maxReadConfidence = 0.98
+	// minJerseyWeight is the weight of one read of confidence 0.9.
+	minJerseyWeight = 2.3
+	// minJerseyRatio is how many times the winning number must outweigh the runner-up.
+	minJerseyRatio = 2
+)
+
+// JerseyVotes maps a number to its evidence. Weights add, so the votes of tracks of one player can be summed.
+type JerseyVotes map[int]float64
+
+// AddRead adds the evidence of one read.
+func (votes JerseyVotes) AddRead(read observation.JerseyRead) {
+	votes[read.Number] -= math.Log(1 - min(read.Confidence, maxReadConfidence))
+}
+
+// AddVotes adds all evidence of other.
+func (votes JerseyVotes) AddVotes(other JerseyVotes) {
+	for number, weight := range other {
+		votes[number] += weight
+	}
+}
+
+// GetNumber returns the winning number. ok is false when the evidence is weak or divided.
+func (votes JerseyVotes) GetNumber() (number int, ok bool) {
+	var bestWeight, secondWeight float64
+	for candidate, weight := range votes {
+		if weight > bestWeight {
+			number, bestWeight, secondWeight = candidate, weight, bestWeight
+		} else {
+			secondWeight = max(secondWeight, weight)
+		}
+	}
+	if bestWeight < minJerseyWeight || bestWeight < minJerseyRatio*secondWeight {
+		return 0, false
+	}
+	return number, true
+}
