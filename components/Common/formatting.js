@@ -1,0 +1,51 @@
+import {differenceInCalendarDays, format, isSameYear} from 'date-fns';
+
+const RELATIVE_DAY_NAMES = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
+const BYTES_PER_MEGABYTE = 1024 ** 2;
+const BYTES_PER_GIGABYTE = 1024 ** 3;
+
+/** Formats `date` (a Date or an ISO string) as "Today", "Sat, Jan 2" or "Dec 19, 2026". */
+export function formatDay(date, now = new Date()) {
+  const relativeName = RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)];
+  return relativeName ?? format(date, isSameYear(date, now) ? 'EEE, MMM d' : 'MMM d, yyyy');
+}
+
+/** Formats `date` as "6:00 PM". */
+export function formatTime(date) {
+  return format(date, 'h:mm a');
+}
+
+/** Formats `date` as "Today, 6:00 PM". */
+export function formatDateTime(date, now = new Date()) {
+  return `${formatDay(date, now)}, ${formatTime(date)}`;
+}
+
+/** Formats `totalSeconds` as "0:05", "18:42" or "1:42:10". */
+export function formatDuration(totalSeconds) {
+  const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
+  const hours = Math.floor(wholeSeconds / 3600);
+  const minutes = Math.floor(wholeSeconds / 60) % 60;
+  const seconds = String(wholeSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+/** Formats `byteCount` as "0.4 MB", "820 MB" or "2.1 GB". */
+export function formatBytes(byteCount) {
+  const megabytes = byteCount / BYTES_PER_MEGABYTE;
+  if (megabytes >= 1000) {
+    return `${(byteCount / BYTES_PER_GIGABYTE).toFixed(1)} GB`;
+  }
+  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+}
+
+/** Formats a score or a win–loss record as "25–22". */
+export function formatScore(home, away) {
+  return `${home}–${away}`;
+}
+
+/** Formats `count` with its noun. Hermes has no `Intl.PluralRules`. */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
