@@ -1,0 +1,57 @@
+package media
+
+import (
+	"os"
+	"path/filepath"
+	"strconv"
+	"strings"
+)
+
+// allowedContainers excludes playlists (hls, dash, concat), which would make ffmpeg open other files or addresses.
+const allowedContainers = "mov,matroska,mpegts,mpeg,avi,asf"
+
+// PartListExtension marks a file written by WritePartList.
+const PartListExtension = ".parts"
+
+// InvalidVideoError reports a file that no retry can make readable.
+type InvalidVideoError struct {
+	// Reason is written for the person who supplied the file.
+	Reason string
+}
+
+func (e *InvalidVideoError) Error() string { return e.Reason }
+
+// The ways in which a file can be invalid.
+var (
+	ErrEmpty            = &InvalidVideoError{"This file is empty. Choose the video again."}
+	ErrUnreadable       = &InvalidVideoError{"This file isn’t a video we can read. Choose an MP4, MOV or MTS file from your camera."}
+	ErrUnfinished       = &InvalidVideoError{"This video was cut off before it finished saving, so it can’t be opened. Copy it from the camera again."}
+	ErrNoPicture        = &InvalidVideoError{"This file has no picture. Choose the match video instead."}
+	ErrResolutionTooBig = &InvalidVideoError{"This video’s resolution is too high. Export it in 4K or lower."}
+	ErrTooLong          = &InvalidVideoError{"This video is longer than 3 hours. Trim it or split it into two matches."}
+)
+
+// WritePartList writes a list of files that are read as their concatenation. Every function of this package takes
+// listPath, which must end in PartListExtension, in place of a video's path.
+func WritePartList(listPath string, partPaths []string) error {
+	var list strings.Builder
+	for _, path := range partPaths {
+		list.WriteString("'file:" + strings.ReplaceAll(path, "'", `'\''`) + "'\n")
+	}
+	return os.WriteFile(listPath, []byte(list.String()), 0o600)
+}
+
+// buildInputArguments returns the ffmpeg or ffprobe arguments, ending in "-i URL", that open an untrusted video.
+func buildInputArguments(path string) []string {
+	protocols, url := "file", "file:"+path
+	if filepath.Ext(path) == PartListExtension {
+		protocols, url = "file,concatf", "concatf:"+path
+	}
+	return []string{
+		"-protocol_whitelist", protocols,
+		"-format_whitelist", allowedContainers,
+		// Probe enforces maxPixelCount on the header. This bounds a stream that grows afterwards.
+		"-max_pixels", strconv.Itoa(3 * maxPixelCount),
+		"-i", url,
+	}
+}
