@@ -17,6 +17,7 @@ export function ListRow({
   value,
   trailing,
   isDestructive = false,
+  hasChevron = !trailing && !isDestructive,
   ...contentProps
 }) {
   const isPressable = Boolean(contentProps.onPress);
@@ -46,7 +47,7 @@ export function ListRow({
         ) : (
           value
         )}
-        {isPressable && !trailing && !isDestructive && (
+        {isPressable && hasChevron && (
           <Icon name="chevron-right" size={22} color={colors.textMuted} style={styles.chevron} />
         )}
       </Content>

@@ -1,0 +1,39 @@
+import {useServices} from '../../services/ServicesContext';
+import {BottomSheet} from './BottomSheet';
+import {Button} from './Button';
+import {formatDateTime, formatDay, formatTime} from './formatting';
+import {PickerField} from './PickerField';
+import {useSheet} from './useSheet';
+
+const FORMATTERS = {datetime: formatDateTime, date: formatDay, time: formatTime};
+
+/** Edits the Date `value` with the system's picker: a dialog on Android, a sheet elsewhere. */
+export function DateTimeField({
+  label,
+  value,
+  onChange,
+  mode = 'datetime',
+  minimumDate,
+  ...fieldProps
+}) {
+  const {InlinePicker, openDialog} = useServices().datePicker;
+  const sheet = useSheet();
+  const pickerProps = {value, mode, minimumDate, onChange};
+  return (
+    <>
+      <PickerField
+        label={label}
+        text={FORMATTERS[mode](value)}
+        icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}
+        onPress={InlinePicker ? sheet.open : () => openDialog(pickerProps)}
+        {...fieldProps}
+      />
+      {InlinePicker && (
+        <BottomSheet {...sheet.props} title={label}>
+          <InlinePicker {...pickerProps} />
+          <Button label="Done" onPress={sheet.close} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

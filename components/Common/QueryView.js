@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import {useIsOnline} from '../../services/api/useIsOnline';
+import {ErrorState} from './ErrorState';
+import {ListSkeleton} from './ListSkeleton';
+import {Notice} from './Notice';
+import {OfflineBanner} from './OfflineBanner';
+import {StateView} from './StateView';
+
+// After these the user may no longer see the resource, so its cached copy is hidden too.
+const ACCESS_LOST_STATUSES = new Set([403, 404]);
+
+/**
+ * Renders every state of a react-query result: `skeleton`, an error with Retry, "Not allowed", or
+ * `children(data)`. Cached data stays on screen under a banner when offline or after a failed
+ * refresh. `subject` names the content in messages, such as "This match".
+ */
+export function QueryView({
+  query,
+  subject = 'This page',
+  skeleton = <ListSkeleton />,
+  hasOfflineBanner = true,
+  isCompact = false,
+  children,
+}) {
+  const {data, error, isPaused, refetch} = query;
+  if (data !== undefined && !ACCESS_LOST_STATUSES.has(error?.status)) {
+    return (
+      <>
+        {hasOfflineBanner && (
+          <StaleDataBanner hasRefreshFailed={Boolean(error)} onRetry={refetch} />
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (isPaused) {
+    return (
+      <StateView
+        icon="cloud-off-outline"
+        tone="warning"
+        title="You’re offline"
+        message={`${subject} will load when you reconnect.`}
+        isCompact={isCompact}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState error={error} subject={subject} isCompact={isCompact} onRetry={() => refetch()} />
+    );
+  }
+  return (
+    <View accessible aria-busy aria-label="Loading" style={!isCompact && styles.skeleton}>
+      {skeleton}
+    </View>
+  );
+}
+
+function StaleDataBanner({hasRefreshFailed, onRetry}) {
+  const isOnline = useIsOnline();
+  if (isOnline && hasRefreshFailed) {
+    return (
+      <Notice
+        icon="cloud-alert"
+        title="Showing what was saved"
+        message="The latest changes didn’t load."
+        actionLabel="Try again"
+        onAction={() => onRetry()}
+        style={styles.banner}
+      />
+    );
+  }
+  return <OfflineBanner style={styles.banner} />;
+}
+
+const styles = StyleSheet.create({
+  skeleton: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
+  banner: {marginHorizontal: spacing.gutter, marginTop: spacing.sm},
+});

@@ -1,0 +1,14 @@
+import {applyServerError} from './applyServerError';
+
+/** Returns a handler that validates `form`, awaits `submitValues` and shows its failure in the form. */
+export function createSubmitHandler(form, submitValues) {
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await submitValues(values);
+    } catch (error) {
+      applyServerError(form, error);
+    }
+  });
+  // The keyboard's return key stays enabled while the submit button shows its spinner.
+  return form.formState.isSubmitting ? undefined : submitForm;
+}

@@ -1,0 +1,106 @@
+/** @import {Match, MatchList, MatchUpdate} from './schema' */
+import {keepPreviousData, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
+
+import {apiClient} from './client';
+import {useApiMutation} from './useApiMutation';
+
+const POLL_INTERVALS_MS = {processing: 1000, live: 3000, uploading: 3000};
+
+export const matchKeys = {
+  all: ['matches'],
+  lists: ['matches', 'list'],
+  list: filters => ['matches', 'list', 'firstPage', filters],
+  pages: filters => ['matches', 'list', 'pages', filters],
+  detail: matchId => ['matches', 'detail', matchId],
+};
+
+/** @param {Match[]} matches */
+function getPollInterval(matches) {
+  const intervals = matches.map(match => POLL_INTERVALS_MS[match.status]).filter(Boolean);
+  return intervals.length > 0 && Math.min(...intervals);
+}
+
+/** Returns the matches in the cached data of either kind of list query. */
+function getListedMatches(listData) {
+  return listData?.pages?.flatMap(page => page.items) ?? listData?.items ?? [];
+}
+
+const getListPollInterval = query => getPollInterval(getListedMatches(query.state.data));
+
+/** @returns {Promise<MatchList>} */
+function fetchMatchPage({status, ...filters}, cursor) {
+  const statusList = status && [status].flat().join(',');
+  return apiClient.get('/matches', {params: {...filters, status: statusList, cursor}});
+}
+
+/** The first page of matches, as an array. `filters` are the parameters of `GET /matches`. */
+export function useMatches(filters, queryOptions) {
+  return useQuery({
+    queryKey: matchKeys.list(filters),
+    queryFn: () => fetchMatchPage(filters),
+    select: getListedMatches,
+    refetchInterval: getListPollInterval,
+    ...queryOptions,
+  });
+}
+
+const selectPages = data => ({
+  matches: getListedMatches(data),
+  totalCount: data.pages[0].totalCount,
+});
+
+/** Every loaded page as `{matches, totalCount}`. The last result stays while new `filters` load. */
+export function useMatchPages(filters, queryOptions) {
+  return useInfiniteQuery({
+    queryKey: matchKeys.pages(filters),
+    queryFn: ({pageParam}) => fetchMatchPage(filters, pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: selectPages,
+    placeholderData: keepPreviousData,
+    refetchInterval: getListPollInterval,
+    ...queryOptions,
+  });
+}
+
+/** Finds the newest copy of a match in the cached lists, so that its page opens at once, offline too. */
+function findListedMatch(queryClient, matchId) {
+  return queryClient
+    .getQueryCache()
+    .findAll({queryKey: matchKeys.lists})
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(query => getListedMatches(query.state.data))
+    .find(match => match.id === matchId);
+}
+
+/** One match, polled while it is live, uploading or processing. */
+export function useMatch(matchId, queryOptions) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: matchKeys.detail(matchId),
+    queryFn: () => apiClient.get(`/matches/${matchId}`),
+    enabled: Boolean(matchId),
+    initialData: () => findListedMatch(queryClient, matchId),
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({state}) => state.data !== undefined && getPollInterval([state.data]),
+    ...queryOptions,
+  });
+}
+
+export function useUpdateMatch(matchId) {
+  return useApiMutation(
+    (/** @type {MatchUpdate} */ changes) => apiClient.patch(`/matches/${matchId}`, changes),
+    [matchKeys.all, ['stats']],
+  );
+}
+
+export function useRetryAnalysis() {
+  return useApiMutation(matchId => apiClient.post(`/matches/${matchId}/analysis`), [matchKeys.all]);
+}
+
+export function useDeleteMatch() {
+  return useApiMutation(
+    matchId => apiClient.delete(`/matches/${matchId}`),
+    [matchKeys.lists, ['stats']],
+  );
+}
