@@ -1,0 +1,2 @@
+// A browser tab keeps running when the display sleeps.
+export const keepAwake = {setActive: async () => {}};
