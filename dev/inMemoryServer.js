@@ -96,7 +96,7 @@ export function createInMemoryServer() {
     const indexes = Array.from({length: body.chunkCount}, (_, index) => index);
     const missingChunks = indexes.filter(index => !session.chunks[index]);
     if (missingChunks.length > 0) {
-      return createError(409, 'chunks_missing', {missingChunks});
+      return createError(409, 'missing_chunks', {missingChunks});
     }
     session.state = 'uploaded';
     session.finishedAt ??= Date.now();

@@ -5,6 +5,7 @@ import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 
 import {useAuthenticationStore} from '../../stores/authentication';
+import {matchKeys} from '../api/matches';
 import {useServices} from '../ServicesContext';
 import {useKeepAwake} from '../useKeepAwake';
 import {createUploadQueue} from './uploadQueue';
@@ -25,7 +26,7 @@ export function UploadQueueProvider({children}) {
     createUploadQueue({
       storage: AsyncStorage,
       uploadFiles,
-      onMatchChange: () => queryClient.invalidateQueries({queryKey: ['matches']}),
+      onMatchChange: () => queryClient.invalidateQueries({queryKey: matchKeys.all}),
     }),
   );
 

@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import {FieldError} from '../Common/FieldError';
+import {OfflineBanner} from '../Common/OfflineBanner';
+import {OptionSheet} from '../Common/OptionSheet';
+import {SectionHeader} from '../Common/SectionHeader';
+import {SourceTile} from './SourceTile';
+import {PICKER_OPTIONS, useVideoUpload} from './useVideoUpload';
+import {VideoOrderSheet} from './VideoOrderSheet';
+
+/**
+ * The ways to give a match its video. `withMatch(action)` returns a press handler that calls
+ * `action` with the match's fields once they are valid.
+ */
+export function VideoSources({teamName, withMatch}) {
+  const upload = useVideoUpload(teamName);
+  return (
+    <View style={styles.sources}>
+      <SectionHeader title="Add the video" />
+      <OfflineBanner message="Video stays on this phone and uploads when you reconnect." />
+      <FieldError message={upload.errorMessage} />
+      <View style={styles.row}>
+        <SourceTile
+          icon="tray-arrow-up"
+          title="Upload video"
+          caption={upload.isPreparing ? 'Getting it ready…' : 'Up to 4 GB and 3 hours'}
+          isLoading={upload.isPreparing}
+          onPress={withMatch(upload.pickerSheet.openFor)}
+        />
+      </View>
+      <OptionSheet
+        {...upload.pickerSheet.props}
+        title="Where is the video?"
+        options={PICKER_OPTIONS}
+        onSelect={upload.pickVideos}
+      />
+      <VideoOrderSheet
+        {...upload.orderSheet.props}
+        videos={upload.orderSheet.subject}
+        onChange={upload.orderSheet.openFor}
+        onConfirm={upload.confirmOrder}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: {gap: spacing.sm},
+  row: {flexDirection: 'row', gap: spacing.sm},
+});
