@@ -65,9 +65,13 @@ func (c *command) Wait() error {
 	if err != nil && c.ctx.Err() != nil {
 		return fmt.Errorf("%s: %w", c.Args[0], context.Cause(c.ctx))
 	}
+	stderr := strings.Join(strings.Fields(string(c.stderr.data)), " ")
 	if exit, ok := errors.AsType[*exec.ExitError](err); ok {
-		stderr := strings.Join(strings.Fields(string(c.stderr.data)), " ")
 		return &commandError{program: c.Args[0], exit: exit, stderr: stderr}
+	}
+	// ffmpeg 5 exits with 0 when the disk fills during its last write, which for an MP4 is the index.
+	if strings.Contains(stderr, "Error writing trailer") || strings.Contains(stderr, "Error closing file") {
+		return fmt.Errorf("%s: incomplete output: %s", c.Args[0], stderr)
 	}
 	return err
 }

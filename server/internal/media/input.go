@@ -1,8 +1,10 @@
 package media
 
 import (
+	"errors"
 	"os"
 	"path/filepath"
+	"regexp"
 	"strconv"
 	"strings"
 )
@@ -30,6 +32,33 @@ var (
 	ErrResolutionTooBig = &InvalidVideoError{"This video’s resolution is too high. Export it in 4K or lower."}
 	ErrTooLong          = &InvalidVideoError{"This video is longer than 3 hours. Trim it or split it into two matches."}
 )
+
+// ffmpeg's exit code does not say whether the file or the machine is at fault; only its messages do.
+var (
+	machineFaultPattern = regexp.MustCompile(`No space left|quota exceeded|Input/output error|Cannot allocate|` +
+		`Too many open files|No such fil|Unknown encoder`)
+	fileFaultPattern = regexp.MustCompile(`Invalid data found|Invalid argument|End of file|patches welcome|` +
+		`Error while decoding|Decode error rate`)
+)
+
+// classifyError turns a commandError that shows the file to be at fault into an *InvalidVideoError. Any other
+// error stays as it is, and so is retried.
+func classifyError(err error) error {
+	const interruptedExitCode = 255
+	failure, ok := errors.AsType[*commandError](err)
+	switch {
+	case !ok, !failure.exit.Exited(), failure.exit.ExitCode() == interruptedExitCode,
+		machineFaultPattern.MatchString(failure.stderr):
+		return err
+	// A low score means that only the file's extension suggested an MP4.
+	case strings.Contains(failure.stderr, "moov atom not found") && !strings.Contains(failure.stderr, "low score"):
+		return ErrUnfinished
+	case fileFaultPattern.MatchString(failure.stderr):
+		return ErrUnreadable
+	default:
+		return err
+	}
+}
 
 // WritePartList writes a list of files that are read as their concatenation. Every function of this package takes
 // listPath, which must end in PartListExtension, in place of a video's path.

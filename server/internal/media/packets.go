@@ -48,7 +48,7 @@ func scanPackets(ctx context.Context, info Info) (packetSummary, error) {
 		return lines.Err()
 	})
 	if err != nil {
-		return packetSummary{}, classifyProbeError(err)
+		return packetSummary{}, classifyError(err)
 	}
 
 	lastFrameTime := last.time - info.video.StartTime

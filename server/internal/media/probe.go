@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"math"
 	"os"
@@ -26,6 +25,8 @@ type Info struct {
 	audio *stream
 	// videoDelay is the time in seconds from the container's start to the first frame, which is video time zero.
 	videoDelay float64
+	// hasPresentationTimes is false for containers, such as AVI, that do not store the display order of frames.
+	hasPresentationTimes bool
 }
 
 // stream is a stream in ffprobe's output, which omits unknown values.
@@ -42,7 +43,6 @@ type stream struct {
 	Height            int     `json:"height"`
 	SampleAspectRatio string  `json:"sample_aspect_ratio"`
 	FrameRate         string  `json:"r_frame_rate"`
-	AverageFrameRate  string  `json:"avg_frame_rate"`
 	PixelFormat       string  `json:"pix_fmt"`
 	FieldOrder        string  `json:"field_order"`
 	ColorSpace        string  `json:"color_space"`
@@ -59,6 +59,7 @@ type stream struct {
 type header struct {
 	Streams []stream `json:"streams"`
 	Format  struct {
+		Name      string  `json:"format_name"`
 		StartTime float64 `json:"start_time,string"`
 		Duration  float64 `json:"duration,string"`
 	} `json:"format"`
@@ -84,6 +85,7 @@ func Probe(ctx context.Context, path string) (Info, error) {
 	}
 
 	info := Info{path: path, video: video, videoDelay: max(0, video.StartTime-header.Format.StartTime)}
+	info.hasPresentationTimes = !slices.Contains([]string{"avi", "asf", "mpeg"}, header.Format.Name)
 	info.Width, info.Height = video.getDisplaySize()
 	if audioIndex := slices.IndexFunc(header.Streams, stream.isDecodableAudio); audioIndex >= 0 {
 		info.audio = &header.Streams[audioIndex]
@@ -120,33 +122,16 @@ func readHeader(ctx context.Context, path string) (header, error) {
 	defer cancel()
 	var output bytes.Buffer
 	command := newFFprobeCommand(ctx, append(buildInputArguments(path),
-		"-show_streams", "-show_format", "-show_data_hash", "crc32", "-of", "json")...)
+		"-v", "warning", "-show_streams", "-show_format", "-show_data_hash", "crc32", "-of", "json")...)
 	command.Stdout = &output
 	if err := command.Run(); err != nil {
-		return header{}, classifyProbeError(err)
+		return header{}, classifyError(err)
 	}
 	var result header
 	if err := json.Unmarshal(output.Bytes(), &result); err != nil {
 		return header{}, fmt.Errorf("parse ffprobe output: %w", err)
 	}
 	return result, nil
-}
-
-// classifyProbeError blames the file only for errors of the demuxer, so that a storage fault is retried.
-func classifyProbeError(err error) error {
-	failure, ok := errors.AsType[*commandError](err)
-	if !ok {
-		return err
-	}
-	if strings.Contains(failure.stderr, "moov atom not found") {
-		return ErrUnfinished
-	}
-	for _, message := range []string{"Invalid data found", "Invalid argument", "End of file", "patches welcome"} {
-		if strings.Contains(failure.stderr, message) {
-			return ErrUnreadable
-		}
-	}
-	return err
 }
 
 func (s stream) isMovingPicture() bool {
