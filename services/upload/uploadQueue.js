@@ -128,9 +128,7 @@ export function createUploadQueue({
     store,
     openUpload,
     appendFile,
-    recoverCameraFiles,
     interruptCapture,
-    endUpload,
     cancelUpload,
     setWifiOnly: store.setWifiOnly,
 
@@ -165,8 +163,23 @@ export function createUploadQueue({
       return upload;
     },
 
-    startCapture: uploadId =>
-      store.updateUpload(uploadId, {state: 'capturing', resumedAt: Date.now(), isPaused: false}),
+    async startCapture(uploadId) {
+      // A failed recovery leaves its upload capturing, and its files must precede any new one.
+      const unrecovered = store.getState().uploads.find(({state}) => state === 'capturing');
+      if (unrecovered) {
+        await interruptCapture(unrecovered.id);
+      }
+      await store.updateUpload(uploadId, {
+        state: 'capturing',
+        resumedAt: Date.now(),
+        isPaused: false,
+      });
+    },
+
+    async endCapture(uploadId) {
+      await recoverCameraFiles(uploadId);
+      await endUpload(uploadId);
+    },
 
     pauseUpload: uploadId => store.updateUpload(uploadId, {isPaused: true}),
 

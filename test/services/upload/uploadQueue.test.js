@@ -82,7 +82,7 @@ describe('sending', () => {
     await phone.pickVideos(['file']);
     const stream = await queue.openUpload({kind: 'live', ...NEW_MATCH});
     await queue.appendFile(stream.id, phone.writeFile('camera', 'live'));
-    await queue.endUpload(stream.id);
+    await queue.endCapture(stream.id);
     queue.setConditions({isOnline: true});
     await advanceTime();
     expect(phone.listSentChunks()).toEqual(['live', 'file']);
