@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useRetryAnalysis} from '../../services/api/matches';
+import {IconButton} from '../Common/IconButton';
+import {OptionSheet} from '../Common/OptionSheet';
+import {showErrorToast} from '../Common/Toast';
+import {useSheet} from '../Common/useSheet';
+import {DeleteMatchSheet} from './DeleteMatchSheet';
+
+export function MatchMenu({match}) {
+  const navigation = useNavigation();
+  const menuSheet = useSheet();
+  const deleteSheet = useSheet();
+  const analysis = useRetryAnalysis();
+
+  const options = [
+    {value: 'edit', label: 'Edit match', icon: 'pencil-outline'},
+    match.status === 'ready' &&
+      match.videoUrl && {value: 'analyze', label: 'Analyze again', icon: 'refresh'},
+    {value: 'delete', label: 'Delete match', icon: 'trash-can-outline', isDestructive: true},
+  ].filter(Boolean);
+  const handlers = {
+    edit: () => navigation.navigate('EditMatch', {matchId: match.id}),
+    analyze: () => analysis.mutate(match.id, {onError: error => showErrorToast(error.message)}),
+    delete: deleteSheet.open,
+  };
+
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label="Match options" onPress={menuSheet.open} />
+      <OptionSheet
+        {...menuSheet.props}
+        title={`vs ${match.opponent}`}
+        options={options}
+        onSelect={value => handlers[value]()}
+      />
+      <DeleteMatchSheet {...deleteSheet.props} match={match} onDeleted={navigation.goBack} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import {UploadCard} from '../Capture/UploadCard';
+import {ScrollContent} from '../Common/ScrollContent';
+import {Thumbnail} from '../Common/Thumbnail';
+import {MatchStatusPanel} from './MatchStatusPanel';
+
+/** A match that cannot be played yet. `upload` is its entry in this phone's upload queue. */
+export function MatchWithoutVideo({match, upload}) {
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <Thumbnail url={match.thumbnailUrl} style={styles.picture} />
+      {upload ? (
+        <UploadCard upload={upload} onCancelled={navigation.goBack} />
+      ) : (
+        <MatchStatusPanel match={match} />
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {margin: -spacing.gutter, marginBottom: 0, borderRadius: 0},
+});

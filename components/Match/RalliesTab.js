@@ -1,0 +1,110 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+
+import {spacing} from '../../constants/theme';
+import {Button} from '../Common/Button';
+import {ChipRow} from '../Common/ChipRow';
+import {FilterChip} from '../Common/FilterChip';
+import {StateView} from '../Common/StateView';
+import {findCurrentRallyIndex} from '../Video/rallyPosition';
+import {MatchNotices} from './MatchNotices';
+import {RALLY_FILTERS} from './rallyFilters';
+import {RallyRow} from './RallyRow';
+
+/** The rallies of the playing set. The list follows playback. */
+export function RalliesTab({match, rallies, playback, onPlayFrom}) {
+  const currentRally = useStore(
+    playback.store,
+    ({positionMs}) => rallies[findCurrentRallyIndex(rallies, positionMs)],
+  );
+  const [filter, setFilter] = useState(RALLY_FILTERS[0]);
+  const {setNo} = currentRally ?? rallies[0];
+  const listedRallies = useMemo(
+    () => rallies.filter(rally => rally.setNo === setNo && filter.matches(rally)),
+    [rallies, setNo, filter],
+  );
+  const nextSetRally = rallies.find(rally => rally.setNo > setNo);
+  const scrollProps = useScrollToIndex(listedRallies.indexOf(currentRally));
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={listedRallies}
+      keyExtractor={rally => rally.id}
+      extraData={currentRally}
+      renderItem={({item}) => (
+        <RallyRow
+          rally={item}
+          isCurrent={item === currentRally}
+          playback={playback}
+          onPlayFrom={onPlayFrom}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ChipRow>
+            {RALLY_FILTERS.map(option => (
+              <FilterChip
+                key={option.label}
+                label={option.label}
+                isSelected={option === filter}
+                onPress={() => setFilter(option)}
+              />
+            ))}
+          </ChipRow>
+          <MatchNotices match={match} style={styles.notices} />
+        </View>
+      }
+      ListEmptyComponent={
+        <StateView
+          isCompact
+          icon="filter-outline"
+          title={`No ${filter.label.toLowerCase()} in set ${setNo}`}
+          message="Pick another set, or show all rallies."
+        />
+      }
+      ListFooterComponent={
+        nextSetRally && (
+          <Button
+            label={`Play set ${nextSetRally.setNo}`}
+            icon="skip-next"
+            variant="neutral"
+            onPress={() => onPlayFrom(nextSetRally.startMs)}
+            style={styles.footer}
+          />
+        )
+      }
+      indicatorStyle="white"
+    />
+  );
+}
+
+/** Returns FlatList props that keep row `index` at the top. A negative `index` does not scroll. */
+function useScrollToIndex(index) {
+  const ref = useRef(null);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    if (index < 0) {
+      return undefined;
+    }
+    // The previous row collapses first, which changes the offset of this one.
+    const timeout = setTimeout(
+      () => ref.current.scrollToIndex({index, viewOffset: spacing.sm, animated}),
+      100,
+    );
+    return () => clearTimeout(timeout);
+  }, [index, animated]);
+  return {
+    ref,
+    onScrollToIndexFailed: ({averageItemLength}) =>
+      ref.current.scrollToOffset({offset: index * averageItemLength, animated}),
+  };
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.sm, paddingVertical: spacing.sm},
+  notices: {marginHorizontal: spacing.gutter},
+  footer: {margin: spacing.gutter},
+});

@@ -1,0 +1,56 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+
+import {findCurrentRallyIndex} from '../Video/rallyPosition';
+import {useClipSequence} from '../Video/useClipSequence';
+import {usePlayback} from '../Video/usePlayback';
+import {createClipMoment, createRallyMoment} from './moments';
+
+/** The state of the Match page's player: what it plays, and whether it is docked. */
+export function useMatchViewer(videoUrl, rallies) {
+  const playback = usePlayback(videoUrl);
+  const {sequence, playClips, closeClips} = useClipSequence(playback);
+  const rallyIndex = useStore(playback.store, ({positionMs}) =>
+    findCurrentRallyIndex(rallies, positionMs),
+  );
+  const [isSkippingDowntime, setIsSkippingDowntime] = useState(true);
+  const [isDocked, setIsDocked] = useState(false);
+
+  useEffect(() => {
+    playback.skipDowntime(isSkippingDowntime ? rallies : []);
+  }, [playback, rallies, isSkippingDowntime]);
+
+  const showPosition = useCallback(
+    positionMs => {
+      closeClips();
+      setIsDocked(false);
+      playback.playFrom(positionMs);
+    },
+    [playback, closeClips],
+  );
+  const showClips = useCallback(
+    clipList => {
+      setIsDocked(false);
+      playClips(clipList);
+    },
+    [playClips],
+  );
+  const selectClip = index => playClips({...sequence, index});
+
+  return {
+    playback,
+    moment: sequence
+      ? createClipMoment(sequence, selectClip)
+      : createRallyMoment(rallies, rallyIndex, showPosition),
+    currentRally: rallies[rallyIndex],
+    sequence,
+    selectClip,
+    closeClips,
+    showClips,
+    showPosition,
+    isSkippingDowntime,
+    setIsSkippingDowntime,
+    isDocked: isDocked && rallies.length > 0,
+    setIsDocked,
+  };
+}

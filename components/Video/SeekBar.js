@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {clamp} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+
+import {colors, radii, sizes, spacing, withOpacity} from '../../constants/theme';
+import {formatDuration} from '../Common/formatting';
+import {Text} from '../Common/Text';
+import {ScrubArea} from './ScrubArea';
+
+const STEP_SECONDS = 10;
+const THUMB_SIZE = 12;
+
+/** The position in the whole video, as a time and as a slider. */
+export function SeekBar({playback, durationSec}) {
+  const playedSec = useStore(playback.store, state => Math.floor(state.positionMs / 1000));
+  const [draggedSec, setDraggedSec] = useState(null);
+  const positionSec = Math.min(draggedSec ?? playedSec, durationSec);
+  const offset = `${(100 * positionSec) / Math.max(1, durationSec)}%`;
+
+  function seekToSecond(second) {
+    setDraggedSec(null);
+    playback.seek(clamp(second, 0, durationSec) * 1000);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.time}>
+        {formatDuration(positionSec)}
+        <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+          {` / ${formatDuration(durationSec)}`}
+        </Text>
+      </Text>
+      <View style={styles.fill}>
+        <ScrubArea
+          label="Video position"
+          valueText={formatDuration(positionSec)}
+          onDrag={fraction => setDraggedSec(fraction * durationSec)}
+          onRelease={fraction => seekToSecond(fraction * durationSec)}
+          onStep={step => seekToSecond(positionSec + step * STEP_SECONDS)}
+          style={styles.area}>
+          <View style={styles.track}>
+            <View style={[styles.played, {width: offset}]} />
+          </View>
+          <View style={[styles.thumb, {left: offset}]} />
+        </ScrubArea>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fill: {flex: 1},
+  time: {fontVariant: ['tabular-nums']},
+  area: {height: sizes.target, justifyContent: 'center'},
+  track: {
+    height: 3,
+    borderRadius: radii.pill,
+    backgroundColor: withOpacity(colors.textPrimary, 0.35),
+  },
+  played: {height: 3, borderRadius: radii.pill, backgroundColor: colors.accent},
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textPrimary,
+  },
+});

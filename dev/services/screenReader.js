@@ -1,0 +1,4 @@
+// Browsers do not disclose a screen reader.
+export const screenReader = {
+  isEnabled: async () => false,
+};
