@@ -1,0 +1,40 @@
+import {test as base, expect} from '@playwright/test';
+
+import {createTeam, signUp} from './api.mjs';
+
+export {expect};
+
+/** Opens the app at `path`, signed in as `account` or, without one, signed out. */
+export async function openApp(page, account, path = '/') {
+  if (account) {
+    const session = JSON.stringify({token: account.token, userId: account.user.id});
+    // Any document of the origin gives access to its storage; this one loads no bundle.
+    await page.route('/blank', route => route.fulfill({contentType: 'text/html'}), {times: 1});
+    await page.goto('/blank');
+    await page.evaluate(
+      value => localStorage.setItem('secureStore.authentication', value),
+      session,
+    );
+  }
+  await page.goto(path);
+}
+
+export const test = base.extend({
+  baseURL: ({}, provide) => provide(process.env.STACK_PREVIEW_URL),
+
+  /** A new account. */
+  coach: async ({}, provide) => provide(await signUp()),
+
+  /** An indoor team of `coach`, with no players. */
+  team: async ({coach}, provide) => provide(await createTeam(coach)),
+
+  /** Returns a page with storage of its own, like a second phone. */
+  createPhone: async ({browser}, provide) => {
+    const contexts = [];
+    await provide(async options => {
+      contexts.push(await browser.newContext(options));
+      return contexts.at(-1).newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});
