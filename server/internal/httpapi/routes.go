@@ -1,0 +1,12 @@
+package httpapi
+
+import (
+	"github.com/gofiber/fiber/v2"
+
+	"rallyline/server/internal/httpapi/api"
+)
+
+// registerRoutes adds the generated routes, then those of the operations tagged manual.
+func (s *Server) registerRoutes(router fiber.Router) {
+	api.RegisterHandlers(router, api.NewStrictHandler(s, nil))
+}

@@ -1,0 +1,81 @@
+// Package mail lays out messages as HTML and text, and sends them by SMTP.
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	netmail "net/mail"
+	"net/url"
+	"strconv"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+
+	"rallyline/server/internal/apperror"
+)
+
+const smtpTimeout = 10 * time.Second
+
+// ErrUnavailable means that the SMTP server was unreachable or refused a message.
+var ErrUnavailable = apperror.New(apperror.Unavailable, "mail_unavailable",
+	"We couldn't send the email. Check the address and try again.")
+
+// Sender delivers messages to one SMTP server.
+type Sender struct {
+	client *gomail.Client
+	from   string
+}
+
+// NewSender returns a Sender for smtpURL, which is smtp://[user:password@]host[:port] for STARTTLS
+// or smtps://... for implicit TLS. Only a loopback smtp:// host is used without TLS.
+func NewSender(smtpURL, from string) (*Sender, error) {
+	if _, err := netmail.ParseAddress(from); err != nil {
+		return nil, fmt.Errorf("parse MAIL_FROM %q: %w", from, err)
+	}
+	server, err := url.Parse(smtpURL)
+	if err != nil || (server.Scheme != "smtp" && server.Scheme != "smtps") {
+		return nil, errors.New("SMTP_URL is not an smtp:// or smtps:// URL")
+	}
+
+	options := []gomail.Option{gomail.WithTimeout(smtpTimeout), selectEncryption(server)}
+	if port, err := strconv.Atoi(server.Port()); err == nil {
+		options = append(options, gomail.WithPort(port))
+	}
+	if password, hasPassword := server.User.Password(); hasPassword {
+		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
+	}
+	client, err := gomail.NewClient(server.Hostname(), options...)
+	if err != nil {
+		return nil, fmt.Errorf("configure SMTP_URL: %w", err)
+	}
+	return &Sender{client: client, from: from}, nil
+}
+
+func selectEncryption(server *url.URL) gomail.Option {
+	switch host := server.Hostname(); {
+	case server.Scheme == "smtps":
+		return gomail.WithSSLPort(false)
+	case host == "localhost" || net.ParseIP(host).IsLoopback():
+		return gomail.WithTLSPortPolicy(gomail.NoTLS)
+	default:
+		return gomail.WithTLSPortPolicy(gomail.TLSMandatory)
+	}
+}
+
+// Send delivers messages over one connection, or fails with ErrUnavailable.
+func (s *Sender) Send(ctx context.Context, messages ...Message) error {
+	encoded := make([]*gomail.Msg, len(messages))
+	for index, message := range messages {
+		var err error
+		if encoded[index], err = message.encode(s.from); err != nil {
+			return fmt.Errorf("encode message: %w", err)
+		}
+	}
+	if err := s.client.DialAndSendWithContext(ctx, encoded...); err != nil {
+		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+	}
+	return nil
+}

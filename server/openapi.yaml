@@ -1,0 +1,994 @@
+openapi: 3.0.3
+info:
+  title: Rallyline API
+  version: 0.1.0
+  description: |
+    `npm run generate` joins the files in `server/openapi/` into `server/openapi.yaml`.
+
+    Strings in JSON bodies, passwords excepted, are trimmed before validation. A create that carries
+    the client's `id` is idempotent. A row that the caller cannot see gives 404; one that they can
+    see but not change gives 403.
+
+    An operation may set `x-max-body-bytes` (default 262144) and `x-timeout-seconds` (default 15).
+    A schema may set `x-error-message`, the text shown when its `pattern` does not match.
+tags:
+  - name: manual
+    description: Streams bytes or serves a page; its handler is not generated.
+security:
+  - bearerToken: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '204':
+          description: The server can reach its database.
+        default: {$ref: '#/components/responses/Error'}
+  /auth/signup:
+    post:
+      operationId: signUp
+      description: Fails with `email_taken` (409).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password, displayName]
+              properties:
+                email: {$ref: '#/components/schemas/Email'}
+                password: {$ref: '#/components/schemas/NewPassword'}
+                displayName: {$ref: '#/components/schemas/Name'}
+                timeZone: {$ref: '#/components/schemas/TimeZone'}
+      responses:
+        '201':
+          description: A Bearer token that lasts 180 days, and its user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/login:
+    post:
+      operationId: logIn
+      description: Fails with `invalid_credentials` (401).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password]
+              properties:
+                email: {$ref: '#/components/schemas/Email'}
+                password: {type: string, format: password, minLength: 1, maxLength: 200}
+      responses:
+        '200':
+          description: A Bearer token that lasts 180 days, and its user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/magic:
+    post:
+      operationId: sendMagicLink
+      description: |
+        Mails a link to `/sign-in/{token}` that works once, for 30 minutes. The answer is the same
+        whether or not the address has an account. Fails with `mail_unavailable` (503).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: {$ref: '#/components/schemas/Email'}
+      responses:
+        '204':
+          description: The mail server accepted the message.
+        default: {$ref: '#/components/responses/Error'}
+  /auth/magic/verify:
+    post:
+      operationId: verifyMagicLink
+      description: |
+        Signs in, creating the account if the address has none. The first proof of an address
+        removes the password and the tokens made before it, since a stranger may have chosen them.
+        Fails with `link_expired` (401).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LinkToken'}
+      responses:
+        '200':
+          description: A Bearer token that lasts 180 days, and its user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        '204':
+          description: The request's token is revoked.
+        default: {$ref: '#/components/responses/Error'}
+  /auth/logout-others:
+    post:
+      operationId: logOutOthers
+      responses:
+        '204':
+          description: Every token of the user but the request's is revoked.
+        default: {$ref: '#/components/responses/Error'}
+  /me:
+    get:
+      operationId: getMe
+      responses:
+        '200':
+          description: The signed-in user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateMe
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                displayName: {$ref: '#/components/schemas/Name'}
+                timeZone: {$ref: '#/components/schemas/TimeZone'}
+                isStreamMailEnabled: {type: boolean}
+      responses:
+        '200':
+          description: The signed-in user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteMe
+      description: |
+        Also deletes the teams and clubs that have nobody else in them. Fails with `last_coach` or
+        `club_owner` (409), whose message names the team or club to hand over first.
+      responses:
+        '204':
+          description: Deleted.
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    put:
+      operationId: setPassword
+      description: |
+        Revokes the user's other tokens. `currentPassword` is needed when the user's
+        `isCurrentPasswordRequired` is true. Fails with `wrong_password` (400).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [newPassword]
+              properties:
+                currentPassword: {type: string, format: password, maxLength: 200}
+                newPassword: {$ref: '#/components/schemas/NewPassword'}
+      responses:
+        '204':
+          description: Changed.
+        default: {$ref: '#/components/responses/Error'}
+  /me/export:
+    get:
+      operationId: exportMe
+      responses:
+        '200':
+          description: The rows that refer to the user, by table, without credentials.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items: {type: object}
+        default: {$ref: '#/components/responses/Error'}
+  /clubs:
+    get:
+      operationId: listClubs
+      description: The clubs whose staff the user is on. `listTeams` has their teams, by `clubId`.
+      responses:
+        '200':
+          description: The clubs in one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Club'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createClub
+      description: The user becomes its owner and an admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                id: {type: string, format: uuid}
+                name: {$ref: '#/components/schemas/Name'}
+      responses:
+        '201':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/join:
+    post:
+      operationId: joinClub
+      description: Accepts a staff invitation. Fails with `invitation_expired` (404).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LinkToken'}
+      responses:
+        '200':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getClub
+      responses:
+        '200':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: renameClub
+      description: Admins only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/Name'}
+      responses:
+        '200':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteClub
+      description: Owner only. Its teams carry on without a club.
+      responses:
+        '204':
+          description: Deleted.
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}/owner:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: transferClub
+      description: Owner only. The new owner must be on the staff, and becomes an admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [userId]
+              properties:
+                userId: {type: string, format: uuid}
+      responses:
+        '200':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}/teams/{teamId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - name: teamId
+        in: path
+        required: true
+        schema: {type: string, format: uuid}
+    put:
+      operationId: addClubTeam
+      description: |
+        The user must be on the staff of both the club and the team, so a team joins only through
+        one of its own coaches. Fails with `team_in_club` (409).
+      responses:
+        '204':
+          description: Added.
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: removeClubTeam
+      description: Club admins only. The team carries on without a club.
+      responses:
+        '204':
+          description: Removed.
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}/staff/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/UserId'
+    patch:
+      operationId: updateClubStaff
+      description: Admins only, and never on themselves or the owner.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [role]
+              properties:
+                role: {$ref: '#/components/schemas/ClubRole'}
+      responses:
+        '200':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: removeClubStaff
+      description: |
+        Admins remove staff, and staff leave by their own id; the owner stays. Memberships of the
+        club's teams do not change.
+      responses:
+        '204':
+          description: Removed.
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}/invitations:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: inviteClubStaff
+      description: |
+        Admins only. Mails a link to `/club-invite/{token}` that works once, for 14 days, and
+        replaces an earlier one to that address. Fails with `mail_unavailable` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, role]
+              properties:
+                email: {$ref: '#/components/schemas/Email'}
+                role: {$ref: '#/components/schemas/ClubRole'}
+      responses:
+        '201':
+          description: The club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Club'}
+        default: {$ref: '#/components/responses/Error'}
+  /club-invitations/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    delete:
+      operationId: revokeClubInvitation
+      description: Admins only.
+      responses:
+        '204':
+          description: Revoked.
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/members:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMembers
+      description: Staff see every member, newest first; other members see only themselves.
+      responses:
+        '200':
+          description: The members in one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Member'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/UserId'
+    patch:
+      operationId: updateMember
+      description: Staff only, and never on themselves. Only an admin makes or changes an admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                role: {$ref: '#/components/schemas/MemberRole'}
+                canFilm: {type: boolean}
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Member'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: removeMember
+      description: Staff remove a member; any member leaves by their own id. Fails with `last_coach` (409).
+      responses:
+        '204':
+          description: Removed.
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/members/{userId}/athletes:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/UserId'
+    put:
+      operationId: setAthleteLinks
+      description: |
+        Replaces the roster entries that a member is (a player, at most one) or follows. Links that
+        staff set are confirmed, so staff confirm a member by sending that member's own choice.
+        Links that members add for themselves are unconfirmed.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [playerIds]
+              properties:
+                playerIds:
+                  type: array
+                  maxItems: 10
+                  uniqueItems: true
+                  items: {type: string, format: uuid}
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Member'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/players:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listPlayers
+      parameters:
+        - name: includeArchived
+          in: query
+          description: Adds removed players, whom old matches still name.
+          schema: {type: boolean}
+      responses:
+        '200':
+          description: The players in one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlayerList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createPlayer
+      description: Staff only. Fails with `jersey_taken` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewPlayer'}
+      responses:
+        '201':
+          description: The player.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Player'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/players/batch:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createPlayers
+      description: |
+        Staff only. Adds all of the players or none. Fails with `jersey_taken` (409) on the field
+        `players.<index>.jersey`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [players]
+              properties:
+                players:
+                  type: array
+                  minItems: 1
+                  maxItems: 100
+                  items: {$ref: '#/components/schemas/NewPlayer'}
+      responses:
+        '201':
+          description: The players in one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlayerList'}
+        default: {$ref: '#/components/responses/Error'}
+  /players/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getPlayer
+      responses:
+        '200':
+          description: The player.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Player'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updatePlayer
+      description: Staff only. Fails with `jersey_taken` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name: {$ref: '#/components/schemas/Name'}
+                jersey: {$ref: '#/components/schemas/Jersey'}
+                position: {$ref: '#/components/schemas/Position'}
+      responses:
+        '200':
+          description: The player.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Player'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: archivePlayer
+      description: Staff only. Takes the player off the roster and frees the jersey; their stats stay.
+      responses:
+        '204':
+          description: Archived.
+        default: {$ref: '#/components/responses/Error'}
+  /players/{id}/erasure:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: erasePlayer
+      description: |
+        Staff only. Archives the player, replaces the name with "Former player" and removes every
+        member's link to them. Their touches still count in the team's totals.
+      responses:
+        '204':
+          description: Erased.
+        default: {$ref: '#/components/responses/Error'}
+  /teams:
+    get:
+      operationId: listTeams
+      description: Every team that the user can open, those of their clubs included, newest first.
+      responses:
+        '200':
+          description: All teams in one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Team'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTeam
+      description: The user becomes its coach. With `clubId`, they must be on that club's staff.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, discipline, season]
+              properties:
+                id: {type: string, format: uuid}
+                clubId: {type: string, format: uuid}
+                name: {$ref: '#/components/schemas/Name'}
+                discipline: {$ref: '#/components/schemas/Discipline'}
+                season: {$ref: '#/components/schemas/Season'}
+      responses:
+        '201':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/join:
+    post:
+      operationId: joinTeam
+      description: |
+        A member keeps the role that they have. Follow with `setAthleteLinks` to pick a roster entry.
+        Fails with `unknown_invite_code` (404).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [inviteCode, role]
+              properties:
+                inviteCode:
+                  type: string
+                  description: Letter case, spaces and dashes are ignored.
+                  minLength: 1
+                  maxLength: 32
+                role: {type: string, enum: [player, parent]}
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTeam
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateTeam
+      description: Staff only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name: {$ref: '#/components/schemas/Name'}
+                discipline: {$ref: '#/components/schemas/Discipline'}
+                season: {$ref: '#/components/schemas/Season'}
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteTeam
+      description: Deletes its roster and matches too. Staff only; admins only for a club's team.
+      responses:
+        '204':
+          description: Deleted.
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/invite-code:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: regenerateInviteCode
+      description: Staff only. The previous code and its links stop working.
+      responses:
+        '200':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/invitations:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: inviteToTeam
+      description: Staff only. Mails the invite code and link. Fails with `mail_unavailable` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [emails]
+              properties:
+                emails:
+                  type: array
+                  minItems: 1
+                  maxItems: 50
+                  items: {$ref: '#/components/schemas/Email'}
+      responses:
+        '204':
+          description: The mail server accepted the messages.
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/seasons:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createSeason
+      description: |
+        Staff only. Creates a team in the same club with this team's staff, the chosen players, and
+        the members whose link to those players is confirmed. This team stays as it is.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [season]
+              properties:
+                id: {type: string, format: uuid}
+                season: {$ref: '#/components/schemas/Season'}
+                name: {$ref: '#/components/schemas/Name'}
+                playerIds:
+                  type: array
+                  description: The players who return. Defaults to the whole roster.
+                  maxItems: 100
+                  items: {type: string, format: uuid}
+      responses:
+        '201':
+          description: The team.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Team'}
+        default: {$ref: '#/components/responses/Error'}
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+    UserId:
+      name: userId
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+  responses:
+    Error:
+      description: |
+        Codes common to all operations: `invalid_request` (400), `unauthenticated` (401),
+        `forbidden` (403), `not_found` (404), `too_large` (413), `rate_limited` (429),
+        `internal` (500) and `timeout` (503).
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Error'}
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: {type: string, description: Stable identifier for clients to branch on.}
+        message: {type: string, description: Text for the user.}
+        fieldErrors:
+          type: object
+          description: Text for the user by field path, such as `jersey` or `players.2.name`.
+          additionalProperties: {type: string}
+    Discipline:
+      type: string
+      enum: [indoor, beach]
+    TeamSide:
+      type: string
+      description: Our team is always `home`.
+      enum: [home, away]
+    Email:
+      type: string
+      description: Letter case is ignored.
+      maxLength: 254
+      pattern: "^[\\w!#$%&'*+/=?^`{|}~-]+(\\.[\\w!#$%&'*+/=?^`{|}~-]+)*@[A-Za-z0-9-]+(\\.[A-Za-z0-9-]+)+$"
+      x-error-message: Enter an email address like name@example.com
+    NewPassword:
+      type: string
+      format: password
+      minLength: 8
+      maxLength: 72
+    Name:
+      type: string
+      minLength: 1
+      maxLength: 80
+    TimeZone:
+      type: string
+      description: IANA name, such as `America/Chicago`. Mail gives times in this zone.
+      minLength: 1
+      maxLength: 64
+    LinkToken:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string, minLength: 1, maxLength: 128}
+    Authentication:
+      type: object
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - timeZone
+        - isStreamMailEnabled
+        - hasPassword
+        - isCurrentPasswordRequired
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        displayName: {type: string}
+        timeZone: {type: string}
+        isStreamMailEnabled: {type: boolean}
+        hasPassword: {type: boolean}
+        isCurrentPasswordRequired:
+          type: boolean
+          description: False without a password, and for an hour after signing in by link.
+        createdAt: {type: string, format: date-time}
+    ClubRole:
+      type: string
+      description: An admin manages the club and all its teams; a coach can view them.
+      enum: [admin, coach]
+    Club:
+      type: object
+      required: [id, name, ownerId, role, staff, invitations]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        ownerId: {type: string, format: uuid}
+        role: {$ref: '#/components/schemas/ClubRole'}
+        staff: {type: array, items: {$ref: '#/components/schemas/ClubStaffMember'}}
+        invitations:
+          type: array
+          description: Open invitations. Empty unless the user is an admin.
+          items: {$ref: '#/components/schemas/ClubInvitation'}
+    ClubStaffMember:
+      type: object
+      required: [userId, displayName, email, role, teamIds]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/ClubRole'}
+        teamIds:
+          type: array
+          description: The club's teams that this person coaches.
+          items: {type: string, format: uuid}
+    ClubInvitation:
+      type: object
+      required: [id, email, role, expiresAt]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/ClubRole'}
+        expiresAt: {type: string, format: date-time}
+    MemberRole:
+      type: string
+      enum: [admin, coach, player, parent]
+    AthleteLink:
+      type: object
+      required: [playerId, isConfirmed]
+      properties:
+        playerId: {type: string, format: uuid}
+        isConfirmed: {type: boolean}
+    Member:
+      type: object
+      required: [userId, teamId, displayName, email, role, canFilm, athleteLinks, joinedAt]
+      properties:
+        userId: {type: string, format: uuid}
+        teamId: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/MemberRole'}
+        canFilm: {type: boolean, description: Always true for staff.}
+        athleteLinks: {type: array, items: {$ref: '#/components/schemas/AthleteLink'}}
+        joinedAt: {type: string, format: date-time}
+    Jersey:
+      type: integer
+      minimum: 0
+      maximum: 99
+    Position:
+      type: string
+      enum: [S, OH, OPP, MB, L, DS, other]
+    NewPlayer:
+      type: object
+      required: [name, jersey, position]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/Name'}
+        jersey: {$ref: '#/components/schemas/Jersey'}
+        position: {$ref: '#/components/schemas/Position'}
+    Player:
+      type: object
+      required: [id, teamId, name, jersey, position, isArchived]
+      properties:
+        id: {type: string, format: uuid}
+        teamId: {type: string, format: uuid}
+        name: {type: string}
+        jersey: {$ref: '#/components/schemas/Jersey'}
+        position: {$ref: '#/components/schemas/Position'}
+        isArchived: {type: boolean}
+    PlayerList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Player'}}
+        nextCursor: {type: string, nullable: true}
+    Season:
+      type: string
+      minLength: 1
+      maxLength: 40
+    Team:
+      type: object
+      required:
+        - id
+        - clubId
+        - name
+        - discipline
+        - season
+        - url
+        - inviteCode
+        - inviteUrl
+        - role
+        - canFilm
+        - isMember
+        - athleteLinks
+        - playerCount
+        - unconfirmedLinkCount
+      properties:
+        id: {type: string, format: uuid}
+        clubId: {type: string, format: uuid, nullable: true}
+        name: {type: string}
+        discipline: {$ref: '#/components/schemas/Discipline'}
+        season: {type: string}
+        url: {type: string, description: 'The team link, which opens its live stream for members.'}
+        inviteCode: {type: string, nullable: true, description: Null unless the user is staff.}
+        inviteUrl: {type: string, nullable: true, description: Null unless the user is staff.}
+        role:
+          type: string
+          description: |
+            The user's role. A club's admin is `admin` of all its teams; a club's coach is a
+            read-only `viewer` of those that they have not joined.
+          enum: [admin, coach, player, parent, viewer]
+        canFilm: {type: boolean, description: 'Whether the user may record, stream and upload.'}
+        isMember: {type: boolean, description: False when the user's access comes from the club alone.}
+        athleteLinks:
+          type: array
+          description: The roster entries that the user is or follows.
+          items: {$ref: '#/components/schemas/AthleteLink'}
+        playerCount: {type: integer}
+        unconfirmedLinkCount:
+          type: integer
+          description: Links that wait for a coach. Members who are not staff count only their own.
