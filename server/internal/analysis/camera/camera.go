@@ -72,6 +72,12 @@ func (camera *Camera) GetRay(position r2.Vec) r3.Vec {
 	return r3.Scale(1/math.Sqrt(r3.Norm2(direction)), direction)
 }
 
+// GetDownwardSlope returns the metres that the ray through an image position descends per horizontal metre.
+func (camera *Camera) GetDownwardSlope(position r2.Vec) float64 {
+	ray := camera.GetRay(position)
+	return -ray.Z / math.Sqrt(ray.X*ray.X+ray.Y*ray.Y)
+}
+
 // BackProject returns the court point at heightMeters that appears at an image position. ok is false when the ray
 // never reaches that height.
 func (camera *Camera) BackProject(position r2.Vec, heightMeters float64) (point r3.Vec, ok bool) {

@@ -20,7 +20,7 @@ const (
 	lineMapHeight = CourtInputHeight / lineMapStride
 	// ridgeSpacing is the number of cells between two line points along a ridge.
 	ridgeSpacing        = 6
-	minRidgeProbability = 0.1
+	minRidgeProbability = 0.2
 	minAreaProbability  = 0.3
 	// keypointValueCount counts x, y, probability and visibility.
 	keypointValueCount = 4

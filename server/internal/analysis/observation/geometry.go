@@ -50,6 +50,11 @@ func (box Box) Center() r2.Vec {
 	return r2.Vec{X: (box.Left + box.Right) / 2, Y: (box.Top + box.Bottom) / 2}
 }
 
+// TopCenter returns the midpoint of the top edge.
+func (box Box) TopCenter() r2.Vec {
+	return r2.Vec{X: (box.Left + box.Right) / 2, Y: box.Top}
+}
+
 // BottomCenter returns the midpoint of the bottom edge, where a standing person touches the floor.
 func (box Box) BottomCenter() r2.Vec {
 	return r2.Vec{X: (box.Left + box.Right) / 2, Y: box.Bottom}

@@ -1,4 +1,3 @@
-// Package tracking links player detections into tracks of the people who play on the filmed court.
 package tracking
 
 import (

@@ -1,0 +1,48 @@
+// Package courttest builds the court estimates that a known camera would produce, for tests and simulations.
+package courttest
+
+import (
+	"gonum.org/v1/gonum/spatial/r2"
+	"gonum.org/v1/gonum/spatial/r3"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/court"
+	"rallyline/server/internal/analysis/observation"
+)
+
+const (
+	pointsPerLine = 24
+	probability   = 0.9
+)
+
+// NewEstimate returns the exact output of an ideal court network for calibration.
+func NewEstimate(calibration *camera.Calibration, frameSize observation.FrameSize, startMs, endMs int) observation.CourtEstimate {
+	project := func(point r3.Vec) (r2.Vec, bool) {
+		position, isInFront := calibration.Project(point)
+		return position, isInFront && frameSize.Contains(position)
+	}
+	estimate := observation.CourtEstimate{StartMs: startMs, EndMs: endMs, CourtProbability: 1}
+	points := court.GetKeypoints(calibration.Court)
+	keypoints := &estimate.EndLineKeypoints
+	if calibration.View == camera.SideView {
+		estimate.SideViewProbability, keypoints = 1, &estimate.SideKeypoints
+		// The network numbers the keypoints of a side view as if the camera stood at negative x.
+		for index, point := range points {
+			points[index] = r3.Vec{X: -point.X, Y: -point.Y, Z: point.Z}
+		}
+	}
+	for index, point := range points {
+		if position, isVisible := project(point); isVisible {
+			keypoints[index] = observation.CourtKeypoint{Position: position, Probability: probability, IsVisible: true}
+		}
+	}
+	for _, line := range court.Lines {
+		start, direction := points[line.StartIndex], r3.Sub(points[line.EndIndex], points[line.StartIndex])
+		for index := range pointsPerLine {
+			if position, isVisible := project(r3.Add(start, r3.Scale((float64(index)+0.5)/pointsPerLine, direction))); isVisible {
+				estimate.LinePoints = append(estimate.LinePoints, observation.LinePoint{Position: position, Probability: probability, Class: line.Class})
+			}
+		}
+	}
+	return estimate
+}

@@ -1,0 +1,172 @@
+package tracking
+
+import (
+	"math"
+	"slices"
+
+	"gonum.org/v1/gonum/spatial/r2"
+	"gonum.org/v1/gonum/spatial/r3"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/observation"
+)
+
+const (
+	typicalHeightMeters = 1.75
+	// maxBoxHeightMeters allows for a tall player with raised arms.
+	maxBoxHeightMeters = 2.3
+	minBoxSizeMeters   = 0.7
+	// The free zone, in which players are tracked, extends this far beyond the lines.
+	sideZoneMeters = 4
+	endZoneMeters  = 9
+	// maxAirborneMs is the duration of a jump.
+	maxAirborneMs   = 800
+	frameEdgeMargin = 0.005
+
+	// minOnCourtRatio is the share of a track that a player, unlike a coach at the sideline, spends inside the lines.
+	minOnCourtRatio = 0.3
+	// Someone who moves less than minTravel box heights in maxStationaryMs is an official, a spectator or a post.
+	minTravel       = 0.25
+	maxStationaryMs = 10_000
+)
+
+// scene relates boxes to the court.
+type scene struct {
+	timeline  camera.Timeline
+	frameSize observation.FrameSize
+	// medianX and medianHeight describe a box at the net, for times without a calibration.
+	medianX, medianHeight float64
+}
+
+func newScene(observations *observation.Range, timeline camera.Timeline) *scene {
+	const maxSampledFrameCount, minConfidence = 500, 0.6
+	result := &scene{timeline: timeline, frameSize: observations.FrameSize}
+	var xs, heights []float64
+	frames := observations.PlayerFrames
+	for index := 0; index < len(frames); index += len(frames)/maxSampledFrameCount + 1 {
+		for _, detection := range frames[index].Detections {
+			if detection.Confidence >= minConfidence {
+				xs, heights = append(xs, detection.Box.Center().X), append(heights, detection.Box.Height())
+			}
+		}
+	}
+	if len(xs) > 0 {
+		result.medianX, result.medianHeight = getQuantile(xs, 0.5), getQuantile(heights, 0.5)
+	}
+	return result
+}
+
+// appendCandidates adds the detections of frame that could be a whole person in the court's free zone.
+func (scene *scene) appendCandidates(candidates []detection, frame observation.PlayerFrame) []detection {
+	calibration := scene.timeline.GetCalibration(frame.TimeMs)
+	for index := range frame.Detections {
+		candidate := detection{&frame.Detections[index], frame.TimeMs}
+		if calibration == nil || scene.isInFreeZone(calibration, candidate.Box) {
+			candidates = append(candidates, candidate)
+		}
+	}
+	return candidates
+}
+
+func (scene *scene) isInFreeZone(calibration *camera.Calibration, box observation.Box) bool {
+	position := getFloorPoint(calibration, box, scene.measureDistance(calibration, box))
+	return math.Abs(position.X) <= calibration.Court.HalfWidth+sideZoneMeters &&
+		math.Abs(position.Y) <= calibration.Court.HalfLength+endZoneMeters &&
+		getBoxSize(box) >= minBoxSizeMeters*calibration.GetScale(position)
+}
+
+// measureDistance returns the horizontal distance in metres from the camera to the person in box. Feet that are hidden
+// or in the air overstate it, so it is capped at the distance at which the box would be impossibly tall.
+func (scene *scene) measureDistance(calibration *camera.Calibration, box observation.Box) float64 {
+	footSlope, headSlope := calibration.GetDownwardSlope(box.BottomCenter()), calibration.GetDownwardSlope(box.TopCenter())
+	cameraHeight := calibration.Position.Z
+	distance := maxBoxHeightMeters / max(footSlope-headSlope, 1e-3)
+	if footSlope > 0 {
+		distance = min(distance, cameraHeight/footSlope)
+	}
+	// From well above head height, the head locates a person whose feet are below the frame.
+	if box.Bottom > scene.frameSize.Extent().Y-frameEdgeMargin && cameraHeight > typicalHeightMeters+1 && headSlope > 0 {
+		distance = min(distance, (cameraHeight-typicalHeightMeters)/headSlope)
+	}
+	return distance
+}
+
+func getFloorPoint(calibration *camera.Calibration, box observation.Box, distance float64) r3.Vec {
+	ray := calibration.GetRay(box.Center())
+	scale := distance / math.Sqrt(ray.X*ray.X+ray.Y*ray.Y)
+	return r3.Vec{X: calibration.Position.X + scale*ray.X, Y: calibration.Position.Y + scale*ray.Y}
+}
+
+// locateSamples returns a sample for each detection of one person.
+func (scene *scene) locateSamples(detections []detection) []Sample {
+	samples, distances := make([]Sample, len(detections)), make([]float64, len(detections))
+	for index, detection := range detections {
+		samples[index], distances[index] = Sample{TimeMs: detection.timeMs, Box: detection.Box}, math.Inf(1)
+		if calibration := scene.timeline.GetCalibration(detection.timeMs); calibration != nil {
+			distances[index] = scene.measureDistance(calibration, detection.Box)
+		}
+	}
+	// A morphological opening removes the brief peaks that jumps cause and keeps steady approaches and retreats.
+	distances = filterWindows(samples, filterWindows(samples, distances, slices.Min), slices.Max)
+	for index := range samples {
+		sample := &samples[index]
+		if calibration := scene.timeline.GetCalibration(sample.TimeMs); calibration != nil {
+			sample.Position, sample.HasPosition = getFloorPoint(calibration, sample.Box, distances[index]), true
+		}
+	}
+	return samples
+}
+
+// filterWindows reduces the values in a window of maxAirborneMs around each sample.
+func filterWindows(samples []Sample, values []float64, reduce func([]float64) float64) []float64 {
+	filtered := make([]float64, len(values))
+	startIndex, endIndex := 0, 0
+	for index, sample := range samples {
+		for samples[startIndex].TimeMs < sample.TimeMs-maxAirborneMs/2 {
+			startIndex++
+		}
+		for endIndex < len(samples) && samples[endIndex].TimeMs <= sample.TimeMs+maxAirborneMs/2 {
+			endIndex++
+		}
+		filtered[index] = reduce(values[startIndex:endIndex])
+	}
+	return filtered
+}
+
+// isPlayer reports whether a person moves, and spends time on the court or in a service zone.
+func (scene *scene) isPlayer(samples []Sample) bool {
+	onCourtCount := 0
+	for _, sample := range samples {
+		if !sample.HasPosition || math.Abs(sample.Position.X) <= scene.timeline.GetCalibration(sample.TimeMs).Court.HalfWidth {
+			onCourtCount++
+		}
+	}
+	isStationary := samples[len(samples)-1].TimeMs-samples[0].TimeMs > maxStationaryMs && measureTravel(samples) < minTravel
+	return !isStationary && float64(onCourtCount) >= minOnCourtRatio*float64(len(samples))
+}
+
+// measureTravel returns the extent of the box centers in box heights, without the outermost twentieth on each side.
+func measureTravel(samples []Sample) float64 {
+	xs, ys, heights := make([]float64, len(samples)), make([]float64, len(samples)), make([]float64, len(samples))
+	for index, sample := range samples {
+		xs[index], ys[index], heights[index] = sample.Box.Center().X, sample.Box.Center().Y, sample.Box.Height()
+	}
+	extent := r2.Vec{X: getQuantile(xs, 0.95) - getQuantile(xs, 0.05), Y: getQuantile(ys, 0.95) - getQuantile(ys, 0.05)}
+	return r2.Norm(extent) / getQuantile(heights, 0.5)
+}
+
+// measureHeight returns the standing height in metres, or 0 without a calibration.
+func (scene *scene) measureHeight(samples []Sample) float64 {
+	// Players crouch for most of a rally, so the standing height lies above the median.
+	const standingQuantile = 0.7
+	var heights []float64
+	for _, sample := range samples {
+		if sample.HasPosition {
+			heights = append(heights, scene.timeline.GetCalibration(sample.TimeMs).GetHeightAbove(sample.Position, sample.Box.TopCenter()))
+		}
+	}
+	if len(heights) == 0 {
+		return 0
+	}
+	return getQuantile(heights, standingQuantile)
+}

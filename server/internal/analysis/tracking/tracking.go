@@ -1,0 +1,42 @@
+// Package tracking links player detections into tracks of the people who play on the filmed court.
+//
+// Detections are first linked from frame to frame wherever the match is unambiguous. The resulting tracklets are then
+// joined across occlusions by motion, color and jersey number.
+package tracking
+
+import (
+	"cmp"
+	"slices"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/observation"
+)
+
+// BuildTracks returns the players' tracks, ordered by start time. Where timeline has no calibration, samples have no
+// position, and only people who never move are dropped.
+func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*Track {
+	scene := newScene(observations, timeline)
+	var tracks []*Track
+	for _, joined := range joinTracklets(linkFrames(observations.PlayerFrames, scene), scene) {
+		samples := scene.locateSamples(joined.detections)
+		startIndex := 0
+		for _, endIndex := range scene.findHalfChanges(samples) {
+			part := newTracklet(joined.detections[startIndex:endIndex])
+			if partSamples := samples[startIndex:endIndex]; part.isReliable() && scene.isPlayer(partSamples) {
+				tracks = append(tracks, &Track{
+					Samples:      partSamples,
+					Appearance:   part.appearance,
+					HeightMeters: scene.measureHeight(partSamples),
+					JerseyVotes:  part.votes,
+				})
+			}
+			startIndex = endIndex
+		}
+	}
+	slices.SortStableFunc(tracks, func(first, second *Track) int { return cmp.Compare(first.StartMs(), second.StartMs()) })
+	for index, track := range tracks {
+		track.ID = index
+	}
+	scene.assignHalves(tracks)
+	return tracks
+}
