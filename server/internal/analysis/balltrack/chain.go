@@ -1,0 +1,124 @@
+package balltrack
+
+import (
+	"math"
+	"slices"
+)
+
+const (
+	// arcCost is the evidence that an arc needs. Meeting a neighbor refunds up to maxJunctionScore of it.
+	arcCost = 11
+	// minPointCount is the number of points that an arc must keep between its junctions.
+	minPointCount = 2
+)
+
+// ChainArc is an arc of the selected ball. It shares no time with its neighbors.
+type ChainArc struct {
+	*Arc
+	// StartTime is the time of the contact with the previous arc when IsJoined is true, and FirstTime otherwise.
+	StartTime float64
+	IsJoined  bool
+}
+
+// chainNode is the best chain that ends with arc.
+type chainNode struct {
+	arc *Arc
+	// cumulativeScores[n] is the evidence of the first n points of arc.
+	cumulativeScores []float64
+	previous         *chainNode
+	// entryTime is the time from which the chain follows arc.
+	entryTime float64
+	score     float64
+}
+
+// SelectChain returns the sequence of arcs with the most evidence, preferring arcs that meet. arcs must be ordered by
+// FirstTime.
+func SelectChain(recording *Recording, arcs []*Arc) []ChainArc {
+	// closed is the best chain that ended too early to meet any remaining arc.
+	closed := &chainNode{}
+	var open []*chainNode
+	closeNodes := func(time float64) {
+		open = slices.DeleteFunc(open, func(node *chainNode) bool {
+			isClosed := node.arc.LastTime() < time-maxJunctionInterval
+			if isClosed && node.score > closed.score {
+				closed = node
+			}
+			return isClosed
+		})
+	}
+	for _, arc := range arcs {
+		node := &chainNode{arc: arc, cumulativeScores: accumulateScores(arc)}
+		if node.getScoreFrom(0)+2*maxJunctionScore <= arcCost+4 {
+			continue
+		}
+		closeNodes(arc.FirstTime())
+		node.previous, node.score = closed, closed.score+node.getScoreFrom(0)-arcCost
+		node.entryTime = arc.FirstTime()
+		for _, previous := range slices.Backward(open) {
+			node.considerPredecessor(recording, previous)
+		}
+		open = append(open, node)
+	}
+	closeNodes(math.Inf(1))
+	return joinArcs(recording, trimArcs(closed))
+}
+
+func accumulateScores(arc *Arc) []float64 {
+	scores := make([]float64, len(arc.Points)+1)
+	for index, point := range arc.Points {
+		fitted := prediction{position: arc.GetPosition(point.Time()), axes: getErrorAxes(arc.GetVelocity(point.Time()))}
+		score := arc.Weight*(1+3*point.Confidence) - min(fitted.getSquaredDistance(point.Position), maxSquaredDistance)/4
+		scores[index+1] = scores[index] + score
+	}
+	return scores
+}
+
+func (node *chainNode) getScoreFrom(pointIndex int) float64 {
+	return node.cumulativeScores[len(node.arc.Points)] - node.cumulativeScores[pointIndex]
+}
+
+// considerPredecessor makes previous the node's predecessor if that raises its score.
+func (node *chainNode) considerPredecessor(recording *Recording, previous *chainNode) {
+	if previous.score+maxJunctionScore+node.getScoreFrom(0)-arcCost <= node.score {
+		return
+	}
+	junction := recording.findJunction(previous.arc, node.arc)
+	exitIndex := countPointsBefore(previous.arc.Points, junction.time)
+	entryIndex := countPointsBefore(node.arc.Points, junction.time)
+	previousPointCount := exitIndex - countPointsBefore(previous.arc.Points, previous.entryTime)
+	if previousPointCount < minPointCount || len(node.arc.Points)-entryIndex < minPointCount {
+		return
+	}
+	score := previous.score - previous.getScoreFrom(exitIndex) + junction.score + node.getScoreFrom(entryIndex) - arcCost
+	if score > node.score {
+		node.previous, node.entryTime, node.score = previous, junction.time, score
+	}
+}
+
+// trimArcs returns the arcs of the chain that ends with last, each refitted to the points between its junctions.
+func trimArcs(last *chainNode) []*Arc {
+	var arcs []*Arc
+	exitTime := math.Inf(1)
+	for node := last; node.arc != nil; node = node.previous {
+		points := node.arc.Points
+		arcs = append(arcs, newArc(points[countPointsBefore(points, node.entryTime):countPointsBefore(points, exitTime)]))
+		exitTime = node.entryTime
+	}
+	slices.Reverse(arcs)
+	return arcs
+}
+
+func joinArcs(recording *Recording, arcs []*Arc) []ChainArc {
+	chain := make([]ChainArc, len(arcs))
+	for index, arc := range arcs {
+		chain[index] = ChainArc{Arc: arc, StartTime: arc.FirstTime()}
+		if index == 0 {
+			continue
+		}
+		if junction := recording.findJunction(arcs[index-1], arc); junction.score > 0 {
+			chain[index].StartTime = max(junction.time, chain[index-1].StartTime+FrameInterval)
+			chain[index].IsJoined = true
+		}
+	}
+	return chain
+}
