@@ -1,0 +1,40 @@
+package play
+
+import "math"
+
+// measurement is a value with its standard deviation.
+type measurement struct {
+	value, deviation float64
+}
+
+func (m measurement) scale(factor float64) measurement {
+	return measurement{m.value * factor, m.deviation * math.Abs(factor)}
+}
+
+// interval is a uniform distribution over the usual values of a quantity.
+type interval struct {
+	low, high float64
+}
+
+func newSymmetricInterval(halfWidth float64) interval { return interval{-halfWidth, halfWidth} }
+
+func (i interval) add(other interval) interval {
+	return interval{i.low + other.low, i.high + other.high}
+}
+
+func (i interval) getMidpoint() float64 { return (i.low + i.high) / 2 }
+
+// getProbability returns the probability that the true value of m lies in the interval.
+func (i interval) getProbability(m measurement) float64 {
+	return getErrorProbability((i.high-m.value)/m.deviation) - getErrorProbability((i.low-m.value)/m.deviation)
+}
+
+// getDensity returns the probability density of measuring m when the true value is drawn from the interval.
+func (i interval) getDensity(m measurement) float64 { return i.getProbability(m) / (i.high - i.low) }
+
+// getErrorProbability is the cumulative distribution of a standardized error: Student's t with four degrees of freedom,
+// whose tails keep one bad measurement from ruling out an interpretation.
+func getErrorProbability(standardError float64) float64 {
+	ratio := standardError / math.Sqrt(4+standardError*standardError)
+	return 0.5 + ratio*(3-ratio*ratio)/4
+}

@@ -1,0 +1,150 @@
+// Package playtest loads labelled ball tracks and scores rally detection against them.
+package playtest
+
+import (
+	"encoding/json"
+	"fmt"
+	"os"
+
+	"gonum.org/v1/gonum/spatial/r2"
+	"gonum.org/v1/gonum/spatial/r3"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/observation"
+	"rallyline/server/internal/analysis/play"
+	"rallyline/server/internal/analysis/tracking"
+	"rallyline/server/internal/volleyball"
+)
+
+const (
+	// reviewedBallConfidence stands in for the confidence that a reviewed track omits.
+	reviewedBallConfidence = 0.9
+	// lastNearPlayerID is the highest player id of the near team.
+	lastNearPlayerID = 6
+)
+
+// LabelledTrack is a ball track with labelled touches (Ball, Events) or labelled rallies (Detections, Rallies).
+type LabelledTrack struct {
+	Width, Height     int
+	DurationMs        int
+	ReviewedIntervals [][2]int
+	// Ball holds [tMs, x, y] and Detections [tMs, x, y, confidence], in fractions of the frame.
+	Ball       [][3]float64
+	Detections [][4]float64
+	Players    []playerFrame
+	Camera     *openCVCamera
+	Events     []Event
+	Rallies    []Interval
+}
+
+// Event is a labelled touch, or the dead ball when Type is "dead".
+type Event struct {
+	TMs  int
+	Type string
+}
+
+// Interval is the time of a labelled rally.
+type Interval struct {
+	StartMs, EndMs int
+}
+
+type playerFrame struct {
+	timeMs int
+	// boxes holds [id, left, top, right, bottom].
+	boxes [][5]float64
+}
+
+func (frame *playerFrame) UnmarshalJSON(data []byte) error {
+	return json.Unmarshal(data, &[]any{&frame.timeMs, &frame.boxes})
+}
+
+// openCVCamera has pixel units, and court axes with x along the sidelines and y to the left.
+type openCVCamera struct {
+	F, Cx, Cy  float64
+	Rvec, Tvec [3]float64
+}
+
+// ReadTrack reads the JSON file at path.
+func ReadTrack(path string) (*LabelledTrack, error) {
+	data, err := os.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	var track LabelledTrack
+	if err := json.Unmarshal(data, &track); err != nil {
+		return nil, fmt.Errorf("decode %s: %w", path, err)
+	}
+	for _, interval := range track.ReviewedIntervals {
+		track.DurationMs = max(track.DurationMs, interval[1])
+	}
+	return &track, nil
+}
+
+// BuildInput returns the track as the input of play.FindRallies, with its players and camera where it has them.
+func (track *LabelledTrack) BuildInput() play.Input {
+	frameSize := observation.FrameSize{Width: track.Width, Height: track.Height}
+	observations := &observation.Range{EndMs: track.DurationMs, FrameSize: frameSize}
+	addBall := func(timeMs, x, y, confidence float64) {
+		ball := observation.BallCandidate{TimeMs: int(timeMs), Position: frameSize.FromFractions(x, y), Confidence: confidence}
+		observations.Balls = append(observations.Balls, ball)
+	}
+	for _, row := range track.Ball {
+		addBall(row[0], row[1], row[2], reviewedBallConfidence)
+	}
+	for _, row := range track.Detections {
+		addBall(row[0], row[1], row[2], row[3])
+	}
+	input := play.Input{Discipline: volleyball.Indoor, Observations: observations}
+	if track.Camera != nil {
+		calibration := track.Camera.buildCalibration(float64(track.Width))
+		input.Timeline = camera.NewFixedTimeline(calibration)
+		input.Tracks = buildPlayerTracks(track.Players, frameSize, calibration)
+	}
+	return input
+}
+
+func (source *openCVCamera) buildCalibration(frameWidth float64) *camera.Calibration {
+	axis := r3.Vec{X: source.Rvec[0], Y: source.Rvec[1], Z: source.Rvec[2]}
+	cameraToWorld := r3.NewRotation(-r3.Norm(axis), axis)
+	convertToCourt := func(local r3.Vec) r3.Vec {
+		world := cameraToWorld.Rotate(local)
+		return r3.Vec{X: -world.Y, Y: world.X, Z: world.Z}
+	}
+	return &camera.Calibration{
+		Camera: camera.Camera{
+			Position: convertToCourt(r3.Vec{X: -source.Tvec[0], Y: -source.Tvec[1], Z: -source.Tvec[2]}),
+			Orientation: camera.Orientation{
+				Right:   convertToCourt(r3.Vec{X: 1}),
+				Down:    convertToCourt(r3.Vec{Y: 1}),
+				Forward: convertToCourt(r3.Vec{Z: 1}),
+			},
+			FocalLength:    source.F / frameWidth,
+			PrincipalPoint: r2.Vec{X: source.Cx / frameWidth, Y: source.Cy / frameWidth},
+		},
+		Court:      camera.NewIndoorCourt(),
+		Confidence: 1,
+	}
+}
+
+func buildPlayerTracks(frames []playerFrame, frameSize observation.FrameSize, calibration *camera.Calibration) []*tracking.Track {
+	var tracks []*tracking.Track
+	tracksByPlayerID := map[float64]*tracking.Track{}
+	for _, frame := range frames {
+		for _, row := range frame.boxes {
+			track := tracksByPlayerID[row[0]]
+			if track == nil {
+				track = &tracking.Track{ID: len(tracks), Half: camera.FarHalf}
+				if row[0] <= lastNearPlayerID {
+					track.Half = camera.NearHalf
+				}
+				tracks, tracksByPlayerID[row[0]] = append(tracks, track), track
+			}
+			topLeft, bottomRight := frameSize.FromFractions(row[1], row[2]), frameSize.FromFractions(row[3], row[4])
+			box := observation.Box{Left: topLeft.X, Top: topLeft.Y, Right: bottomRight.X, Bottom: bottomRight.Y}
+			sample := tracking.Sample{TimeMs: frame.timeMs, Box: box}
+			sample.Position, sample.HasPosition = calibration.BackProject(box.BottomCenter(), 0)
+			track.Samples = append(track.Samples, sample)
+		}
+	}
+	return tracks
+}

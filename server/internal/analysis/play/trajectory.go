@@ -1,0 +1,144 @@
+package play
+
+import (
+	"cmp"
+	"math"
+
+	"gonum.org/v1/gonum/spatial/r3"
+
+	"rallyline/server/internal/analysis/ballistic"
+	"rallyline/server/internal/analysis/balltrack"
+	"rallyline/server/internal/analysis/camera"
+)
+
+// Lengths are in metres and times in seconds of real time.
+const (
+	gravity    = 9.81
+	ballRadius = 0.105
+	// maxFlightDuration is that of a ball that rises about 12 m.
+	maxFlightDuration = 3.2
+	// maxRayCount is the number of rays that stand for a whole arc in the 3D fit.
+	maxRayCount = 7
+)
+
+// TrajectorySegment is one free motion of the ball in court coordinates. Gravity gives the scale of its image, and with
+// it the distance from the camera.
+type TrajectorySegment struct {
+	ballistic.Estimate
+	arc         balltrack.ChainArc
+	calibration *camera.Calibration
+	// isAssumed is true when calibration was estimated from the ball, for lack of a trustworthy court.
+	isAssumed bool
+	// previous and next are the segments that a contact joins to this one, or nil.
+	previous, next *TrajectorySegment
+}
+
+// fitSegments reconstructs every arc of chain, with assumedCamera where there is no trustworthy court.
+func (s *scene) fitSegments(chain []balltrack.ChainArc, assumedCamera *camera.Calibration) []*TrajectorySegment {
+	segments := make([]*TrajectorySegment, len(chain))
+	for index, arc := range chain {
+		calibration := cmp.Or(s.getCalibration(arc.FirstTime()), assumedCamera)
+		segments[index] = &TrajectorySegment{
+			Estimate: fitMotion(arc.Arc, calibration), arc: arc, calibration: calibration, isAssumed: calibration == assumedCamera,
+		}
+		if arc.IsJoined && index > 0 {
+			segments[index].previous, segments[index-1].next = segments[index-1], segments[index]
+		}
+	}
+	smoothRanges(segments)
+	return segments
+}
+
+// fitMotion iterates because the weight of a ray depends on its range, and the spin's acceleration on the speed.
+func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Estimate {
+	const iterationCount = 2
+	middleTime := (arc.FirstTime() + arc.LastTime()) / 2
+	rayCount := min(len(arc.Points), maxRayCount)
+	angularDeviation := 1.5 * balltrack.PositionDeviation / calibration.FocalLength *
+		math.Sqrt(float64(rayCount)/float64(len(arc.Points)))
+	const initialSpeed = 8
+	estimate, speed := newMotionPrior(middleTime, initialSpeed), float64(initialSpeed)
+	for range iterationCount {
+		refined := newMotionPrior(middleTime, speed)
+		for rayIndex := range rayCount {
+			time := arc.Points[rayIndex*(len(arc.Points)-1)/(rayCount-1)].Time()
+			ray := calibration.GetRay(arc.GetPosition(time))
+			variance := angularDeviation * angularDeviation * r3.Norm2(r3.Sub(estimate.GetPosition(time), calibration.Position))
+			across := r3.Unit(r3.Cross(ray, calibration.Orientation.Down))
+			for _, axis := range [...]r3.Vec{across, r3.Cross(ray, across)} {
+				refined.ObservePosition(time, axis, r3.Dot(axis, calibration.Position), variance)
+			}
+		}
+		estimate, speed = refined, r3.Norm(refined.GetVelocity(middleTime))
+	}
+	return estimate
+}
+
+// newMotionPrior returns a weak prior around the court. Spin and float add an acceleration that grows with speed.
+func newMotionPrior(time, speed float64) ballistic.Estimate {
+	lift := 0.35 + min(0.01*speed*speed, 5)
+	return ballistic.NewEstimate(time,
+		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -gravity}},
+		ballistic.Motion{
+			Position:     r3.Vec{X: 8, Y: 10, Z: 3},
+			Velocity:     r3.Vec{X: 10, Y: 16, Z: 10},
+			Acceleration: r3.Vec{X: lift, Y: lift, Z: lift},
+		})
+}
+
+// rangeEstimate is the ball's position along the camera's ray through a contact.
+type rangeEstimate struct {
+	time           float64
+	ray            r3.Vec
+	mean, variance float64
+}
+
+// smoothRanges makes joined segments agree on the range of their contact, by a forward and a backward pass. A short or
+// fast segment shows little of gravity and takes its range from its neighbors.
+func smoothRanges(segments []*TrajectorySegment) {
+	fromNext := make([]rangeEstimate, len(segments))
+	for index := len(segments) - 1; index >= 0; index-- {
+		backward := *segments[index]
+		if backward.next != nil {
+			backward.observeRange(fromNext[index])
+		}
+		if backward.previous != nil {
+			fromNext[index-1] = backward.estimateRange(backward.arc.StartTime)
+		}
+	}
+	for index, segment := range segments {
+		if segment.next != nil {
+			segment.next.observeRange(segment.estimateRange(segment.next.arc.StartTime))
+			segment.observeRange(fromNext[index])
+		}
+	}
+}
+
+func (segment *TrajectorySegment) estimateRange(time float64) rangeEstimate {
+	ray := segment.calibration.GetRay(segment.arc.GetPosition(time))
+	return rangeEstimate{time, ray, r3.Dot(ray, segment.GetPosition(time)), segment.GetPositionVariance(time, ray)}
+}
+
+// observeRange conditions the segment on a neighbor's estimate. It discounts one that disagrees by more than
+// maxStandardError, since that neighbor is probably another object.
+func (segment *TrajectorySegment) observeRange(neighbor rangeEstimate) {
+	const contactDeviation, maxStandardError = 0.25, 2.5
+	residual := (neighbor.mean - r3.Dot(neighbor.ray, segment.GetPosition(neighbor.time))) / maxStandardError
+	ownVariance := segment.GetPositionVariance(neighbor.time, neighbor.ray)
+	variance := max(neighbor.variance+contactDeviation*contactDeviation, residual*residual-ownVariance)
+	segment.ObservePosition(neighbor.time, neighbor.ray, neighbor.mean, variance)
+}
+
+// getDescentTime returns the first time from startTime at which the ball is falling and no higher than height.
+func (segment *TrajectorySegment) getDescentTime(startTime, height float64) float64 {
+	const tolerance = 0.01
+	low, high := startTime, startTime+maxFlightDuration
+	for high-low > tolerance {
+		if time := (low + high) / 2; segment.GetPosition(time).Z <= height && segment.GetVelocity(time).Z <= 0 {
+			high = time
+		} else {
+			low = time
+		}
+	}
+	return high
+}
