@@ -21,7 +21,7 @@ const maxGapFrameCount = 30 * observation.FrameRate
 
 // Recording holds the ball candidates of a video by frame of real time.
 type Recording struct {
-	frameSize observation.FrameSize
+	FrameSize observation.FrameSize
 	frames    []frame
 }
 
@@ -50,7 +50,7 @@ func NewRecording(observations *observation.Range) *Recording {
 		frames = append(frames, frame{videoFrameIndex: index, candidates: balls[:ballCount]})
 		balls = balls[ballCount:]
 	}
-	return &Recording{frameSize: observations.FrameSize, frames: frames}
+	return &Recording{FrameSize: observations.FrameSize, frames: frames}
 }
 
 // Duration returns the real time that the recording spans.
@@ -75,7 +75,7 @@ func (recording *Recording) GetRecordedDuration(start, end float64) float64 {
 // IsObservable reports whether the video shows position at time.
 func (recording *Recording) IsObservable(time float64, position r2.Vec) bool {
 	return time >= 0 && time < recording.Duration() &&
-		!recording.frames[recording.getFrameIndex(time)].isGap && recording.frameSize.Contains(position)
+		!recording.frames[recording.getFrameIndex(time)].isGap && recording.FrameSize.Contains(position)
 }
 
 func (recording *Recording) getFrameIndex(time float64) int {

@@ -9,7 +9,6 @@ import (
 
 	"rallyline/server/internal/analysis/balltrack"
 	"rallyline/server/internal/analysis/camera"
-	"rallyline/server/internal/analysis/observation"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -17,7 +16,7 @@ import (
 func (segment *TrajectorySegment) isCalibrated() bool { return !segment.isAssumed }
 
 // estimateCamera returns a typical camera, translated so that high arcs end above the center of the net.
-func (s *scene) estimateCamera(chain []balltrack.ChainArc, frameSize observation.FrameSize) *camera.Calibration {
+func (s *scene) estimateCamera(chain []balltrack.ChainArc) *camera.Calibration {
 	calibration := &camera.Calibration{Court: camera.NewIndoorCourt(), View: s.timeline.View}
 	if s.discipline == volleyball.Beach {
 		calibration.Court = camera.NewBeachCourt()
@@ -28,7 +27,7 @@ func (s *scene) estimateCamera(chain []balltrack.ChainArc, frameSize observation
 	}
 	calibration.Camera = camera.Camera{
 		Position: position, Orientation: camera.NewOrientation(yaw, 0.05, 0),
-		FocalLength: 0.8, PrincipalPoint: r2.Scale(0.5, frameSize.Extent()),
+		FocalLength: 0.8, PrincipalPoint: r2.Scale(0.5, s.recording.FrameSize.Extent()),
 	}
 	var xs, ys, zs []float64
 	for _, arc := range chain {

@@ -7,20 +7,24 @@ import (
 // FindRallies returns the ball of the filmed court, and its rallies with their most probable actions.
 func FindRallies(input Input) Result {
 	s := newScene(input)
+	segments := s.findSegments()
+	result := Result{Rallies: decodeSegments(s, segments).buildRallies()}
+	for _, segment := range segments {
+		for _, point := range segment.arc.Points {
+			result.Ball = append(result.Ball, *point.BallCandidate)
+		}
+	}
+	return result
+}
+
+// findSegments returns the trajectory of the ball that belongs to this court.
+func (s *scene) findSegments() []*TrajectorySegment {
 	arcs := balltrack.FindArcs(s.recording)
 	for _, arc := range arcs {
 		arc.Weight *= s.getCourtProbability(arc)
 	}
 	chain := balltrack.SelectChain(s.recording, arcs)
-	segments := s.fitSegments(chain, s.estimateCamera(chain, input.Observations.FrameSize))
-
-	result := Result{Rallies: decodeSegments(s, segments).buildRallies()}
-	for _, arc := range chain {
-		for _, point := range arc.Points {
-			result.Ball = append(result.Ball, *point.BallCandidate)
-		}
-	}
-	return result
+	return s.fitSegments(chain, s.estimateCamera(chain))
 }
 
 // getCourtProbability returns the probability that arc is above this court or its free zone, or 1 without a court.

@@ -41,6 +41,9 @@ type LabelledTrack struct {
 type Event struct {
 	TMs  int
 	Type string
+	// Side and IsUncertain are set in the labels of clips only.
+	Side        string
+	IsUncertain bool
 }
 
 // Interval is the time of a labelled rally.
@@ -64,26 +67,26 @@ type openCVCamera struct {
 	Rvec, Tvec [3]float64
 }
 
-// ReadTrack reads the JSON file at path.
-func ReadTrack(path string) (*LabelledTrack, error) {
+// ReadLabels reads the JSON file at path.
+func ReadLabels[Labels LabelledTrack | ClipLabels](path string) (*Labels, error) {
 	data, err := os.ReadFile(path)
 	if err != nil {
 		return nil, err
 	}
-	var track LabelledTrack
-	if err := json.Unmarshal(data, &track); err != nil {
+	var labels Labels
+	if err := json.Unmarshal(data, &labels); err != nil {
 		return nil, fmt.Errorf("decode %s: %w", path, err)
 	}
-	for _, interval := range track.ReviewedIntervals {
-		track.DurationMs = max(track.DurationMs, interval[1])
-	}
-	return &track, nil
+	return &labels, nil
 }
 
 // BuildInput returns the track as the input of play.FindRallies, with its players and camera where it has them.
 func (track *LabelledTrack) BuildInput() play.Input {
 	frameSize := observation.FrameSize{Width: track.Width, Height: track.Height}
 	observations := &observation.Range{EndMs: track.DurationMs, FrameSize: frameSize}
+	for _, interval := range track.ReviewedIntervals {
+		observations.EndMs = max(observations.EndMs, interval[1])
+	}
 	addBall := func(timeMs, x, y, confidence float64) {
 		ball := observation.BallCandidate{TimeMs: int(timeMs), Position: frameSize.FromFractions(x, y), Confidence: confidence}
 		observations.Balls = append(observations.Balls, ball)
