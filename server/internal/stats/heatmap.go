@@ -77,7 +77,8 @@ type Route struct {
 	TargetY float64  `json:"targetY"`
 }
 
-// ComputeHeatmap returns the map that query selects. A non-nil seasonTally adds the comparison with the season.
+// ComputeHeatmap returns the map that query selects. A non-nil seasonTally, which holds the season's cells that match
+// query.Dimensions, adds the comparison with the season.
 func ComputeHeatmap(match *Match, query HeatmapQuery, seasonTally Tally) Heatmap {
 	participants := indexParticipants(match)
 	teamFilter := Filter{Stats: query.Kind.ListStats(), Dimensions: Dimensions{TeamSide: query.TeamSide}}
@@ -94,7 +95,7 @@ func ComputeHeatmap(match *Match, query HeatmapQuery, seasonTally Tally) Heatmap
 		Routes:  listRoutes(credits, query.Kind),
 	}
 	if seasonTally != nil {
-		heatmap.Season = new(computeDistribution(seasonTally.Select(query.Dimensions), query, participants))
+		heatmap.Season = new(computeDistribution(seasonTally, query, participants))
 		heatmap.Insight = findInsight(query.Kind, &heatmap.Match, heatmap.Season)
 	}
 	return heatmap
