@@ -1,6 +1,7 @@
 package export
 
 import (
+	"bytes"
 	"fmt"
 	"io"
 	"strings"
@@ -40,8 +41,9 @@ type document struct{ *fpdf.Fpdf }
 // match.Date in that value's own time zone.
 func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
 	page := document{fpdf.New("landscape", "mm", "A4", "")}
-	page.AddUTF8FontFromBytes(fontFamily, "", goregular.TTF)
-	page.AddUTF8FontFromBytes(fontFamily, "B", gobold.TTF)
+	// fpdf writes into the font's bytes while it builds a subset.
+	page.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(goregular.TTF))
+	page.AddUTF8FontFromBytes(fontFamily, "B", bytes.Clone(gobold.TTF))
 	page.SetCreator("Rallyline", true)
 	page.SetMargins(pageMargin, pageMargin, pageMargin)
 	page.SetAutoPageBreak(true, pageMargin)

@@ -1,0 +1,70 @@
+package analytics
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"rallyline/server/internal/database"
+	"rallyline/server/internal/stats"
+)
+
+// clipPageMatchCount bounds the time of a request, since each match is loaded whole.
+const clipPageMatchCount = 2
+
+// ClipPage has all the matching clips of a few matches.
+type ClipPage struct {
+	Clips []stats.Clip
+	// Total is the filter's count over the season.
+	Total int
+	// NextMatchID starts the next page, and is nil on the last one.
+	NextMatchID *uuid.UUID
+}
+
+type matchCount struct {
+	ID    uuid.UUID
+	Count int
+}
+
+// ListSeasonClips returns the clips behind a season's count, newest match first. The page starts at firstMatchID, or at
+// the newest match when it is nil.
+func (s *Service) ListSeasonClips(ctx context.Context, teamID uuid.UUID, filter stats.Filter, firstMatchID *uuid.UUID) (ClipPage, error) {
+	return database.Query(ctx, s.DB, func(tx *gorm.DB) (ClipPage, error) {
+		page := ClipPage{Clips: []stats.Clip{}}
+		matches, err := countByMatch(tx, teamID, filter)
+		if err != nil {
+			return page, err
+		}
+		for _, match := range matches {
+			page.Total += match.Count
+		}
+		for firstMatchID != nil && len(matches) > 0 && matches[0].ID != *firstMatchID {
+			matches = matches[1:]
+		}
+		if len(matches) > clipPageMatchCount {
+			matches, page.NextMatchID = matches[:clipPageMatchCount], &matches[clipPageMatchCount].ID
+		}
+		for _, counted := range matches {
+			match, err := LoadMatch(tx, counted.ID)
+			if err != nil {
+				return page, err
+			}
+			page.Clips = append(page.Clips, stats.ListClips(match, 0, filter)...)
+		}
+		return page, nil
+	})
+}
+
+// countByMatch returns the season's matches in which filter counts anything, newest first.
+func countByMatch(tx *gorm.DB, teamID uuid.UUID, filter stats.Filter) ([]matchCount, error) {
+	teamSeason, err := findSeason(tx, teamID)
+	if err != nil {
+		return nil, err
+	}
+	var matches []matchCount
+	count := selectCells(tx, filter).Where("tally_cells.match_id = matches.id").Select("coalesce(sum(count), 0)")
+	err = selectSeasonMatches(tx, teamSeason).Select("matches.id, (?) AS count", count).Order("date DESC, matches.id").Find(&matches).Error
+	return slices.DeleteFunc(matches, func(match matchCount) bool { return match.Count == 0 }), err
+}
