@@ -1,6 +1,10 @@
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+
 import {test as base, expect} from '@playwright/test';
 
-import {createTeam, signUp} from './api.mjs';
+import {createMatch, createTeam, signUp, uploadVideo, waitForStatus} from './api.mjs';
+import {renderMatchVideo} from './video.mjs';
 
 export {expect};
 
@@ -27,6 +31,29 @@ export const test = base.extend({
 
   /** An indoor team of `coach`, with no players. */
   team: async ({coach}, provide) => provide(await createTeam(coach)),
+
+  /** A generated video of three rallies, with its ground truth. */
+  matchVideo: [
+    async ({}, provide, {project, workerIndex}) => {
+      mkdirSync(project.outputDir, {recursive: true});
+      await provide(renderMatchVideo(join(project.outputDir, `match-${workerIndex}.mp4`)));
+    },
+    {scope: 'worker'},
+  ],
+
+  /** `{coach, team, match, rallies}` for `matchVideo`, analysed once. Tests must not change it. */
+  readyMatch: [
+    async ({matchVideo}, provide) => {
+      const coach = await signUp();
+      const team = await createTeam(coach);
+      const createdMatch = await createMatch(coach, team);
+      await uploadVideo(coach, createdMatch, matchVideo.path);
+      const match = await waitForStatus(coach, createdMatch, 'ready');
+      const {items: rallies} = await coach.get(`/matches/${match.id}/rallies`);
+      await provide({coach, team, match, rallies});
+    },
+    {scope: 'worker'},
+  ],
 
   /** Returns a page with storage of its own, like a second phone. */
   createPhone: async ({browser}, provide) => {
