@@ -7,6 +7,8 @@ CREATE TABLE sessions (
   kind text NOT NULL CHECK (kind IN ('upload', 'record', 'live')),
   state text NOT NULL DEFAULT 'idle' CHECK (state IN ('idle', 'capturing', 'interrupted', 'ended', 'uploaded')),
   state_changed_at timestamptz NOT NULL DEFAULT now(),
+  -- When the phone first reported the end.
+  ended_at timestamptz,
   -- The phone went silent, so the server processed what it had. A new chunk clears this.
   is_abandoned boolean NOT NULL DEFAULT false,
   scorer_token text,
@@ -64,8 +66,9 @@ CREATE INDEX ON camera_files (session_id, captured_at);
 
 CALL enable_row_security('sessions');
 GRANT SELECT, DELETE,
-  INSERT (id, team_id, match_id, kind, state, state_changed_at, scorer_token, expected_byte_count, last_activity_at, created_at),
-  UPDATE (state, state_changed_at, is_abandoned, scorer_token, byte_count, last_activity_at)
+  INSERT (id, team_id, match_id, kind, state, state_changed_at, ended_at, scorer_token, expected_byte_count,
+    last_activity_at, created_at),
+  UPDATE (state, state_changed_at, ended_at, is_abandoned, scorer_token, byte_count, last_activity_at)
   ON sessions TO rallyline_api;
 CREATE POLICY member_select ON sessions FOR SELECT TO rallyline_api
   USING (team_id = ANY(ARRAY(SELECT get_member_team_ids())));

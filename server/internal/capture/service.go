@@ -89,9 +89,9 @@ func (s *Service) insertSession(tx *gorm.DB, teamID uuid.UUID, input NewSession)
 	now := s.Clock.Now()
 	session := Session{
 		ID: input.ID, TeamID: teamID, MatchID: input.MatchID, Kind: input.Kind,
-		State: cmp.Or(input.State, Idle), StateChangedAt: now,
 		ExpectedByteCount: input.ExpectedByteCount, LastActivityAt: now, CreatedAt: now,
 	}
+	session.setState(cmp.Or(input.State, Idle), now)
 	if input.Kind != Upload {
 		session.ScorerToken = new(cmp.Or(input.ScorerToken, secret.GenerateToken()))
 	}
@@ -104,7 +104,7 @@ func (s *Service) insertSession(tx *gorm.DB, teamID uuid.UUID, input NewSession)
 		}
 	}
 	isInserted, err := database.InsertOnce(tx.Select("id", "team_id", "match_id", "kind", "state", "state_changed_at",
-		"scorer_token", "expected_byte_count", "last_activity_at", "created_at"), &session)
+		"ended_at", "scorer_token", "expected_byte_count", "last_activity_at", "created_at"), &session)
 	if err == nil && !isInserted {
 		return Session{}, errSessionIDUsed
 	}
@@ -130,7 +130,7 @@ func (s *Service) ReportState(ctx context.Context, id uuid.UUID, state State) (D
 		if err != nil {
 			return Details{}, err
 		}
-		if session.State == Ended || session.State == Uploaded {
+		if session.EndedAt != nil {
 			return loadDetails(tx, session)
 		}
 		session.LastActivityAt = s.Clock.Now()

@@ -43,6 +43,8 @@ type Session struct {
 	Kind           Kind
 	State          State
 	StateChangedAt time.Time
+	// EndedAt is when the phone first reported the end.
+	EndedAt *time.Time
 	// IsAbandoned is true from when the server stops waiting for the phone until the phone returns.
 	IsAbandoned       bool
 	ScorerToken       *string
@@ -88,10 +90,13 @@ func lockSession(tx *gorm.DB, id uuid.UUID) (Session, error) {
 
 func (s *Session) setState(state State, now time.Time) {
 	s.State, s.StateChangedAt = state, now
+	if s.EndedAt == nil && (state == Ended || state == Uploaded) {
+		s.EndedAt = &now
+	}
 }
 
 // saveSession writes the fields that requests change. Triggers then update the match and request its jobs.
 func saveSession(tx *gorm.DB, session *Session) error {
-	return tx.Select("state", "state_changed_at", "is_abandoned", "scorer_token", "byte_count", "last_activity_at").
+	return tx.Select("state", "state_changed_at", "ended_at", "is_abandoned", "scorer_token", "byte_count", "last_activity_at").
 		Updates(session).Error
 }
