@@ -490,6 +490,131 @@ paths:
             application/json:
               schema: {type: array, items: {type: object}}
         default: {$ref: '#/components/responses/Error'}
+  /matches:
+    get:
+      operationId: listMatches
+      summary: List the matches of the caller's teams
+      parameters:
+        - {name: teamId, in: query, schema: {type: string, format: uuid}}
+        - {name: season, in: query, schema: {type: string, maxLength: 100}}
+        - name: status
+          in: query
+          description: One status, or several separated by commas.
+          explode: false
+          schema: {type: array, maxItems: 6, items: {$ref: '#/components/schemas/MatchStatus'}}
+        - name: search
+          in: query
+          description: Every word must occur in the opponent, the location or the team's name.
+          schema: {type: string, maxLength: 100}
+        - name: upcoming
+          in: query
+          description: >-
+            True lists only the upcoming matches, soonest first: those that are scheduled and dated
+            no more than three hours ago. False lists all others. Unless true, the order is newest
+            first.
+          schema: {type: boolean}
+        - {name: cursor, in: query, schema: {type: string, maxLength: 200}}
+        - {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 100, default: 30}}
+      responses:
+        '200':
+          description: One page of matches
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MatchList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createMatch
+      summary: Create a match (staff and members who may film)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewMatch'}
+      responses:
+        '201':
+          description: The match
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Match'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getMatch
+      summary: Get a match
+      responses:
+        '200':
+          description: The match
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Match'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateMatch
+      summary: Edit a match (staff)
+      description: >-
+        A new discipline without a format sets that discipline's default format. A new discipline or
+        format recomputes the rallies of an analysed match from its stored observations.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MatchUpdate'}
+      responses:
+        '200':
+          description: The match
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Match'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteMatch
+      summary: Delete a match with its rallies, actions, playlists and video (staff)
+      description: A member who may film can also delete a match that they created, while it is `scheduled`.
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/analysis:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: restartAnalysis
+      summary: Retry a failed analysis, or analyse a ready match again (staff)
+      description: Changes nothing while the match is processing. 409 `no_video` until its video has arrived.
+      responses:
+        '202':
+          description: The match, now processing
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Match'}
+        default: {$ref: '#/components/responses/Error'}
+  /media/{token}/{name}:
+    get:
+      operationId: getMedia
+      summary: Download a match's video, thumbnail, live playlist or live segment
+      description: Take the URL from a match. The token's user must still be a member of the match's team.
+      tags: [manual]
+      security: []
+      x-timeout-seconds: 14400
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string, maxLength: 200}}
+        - name: name
+          in: path
+          required: true
+          schema: {type: string, pattern: '^(live\.m3u8|[0-9a-f-]{36}\.(mp4|jpg|ts))$'}
+        - {name: Range, in: header, schema: {type: string}}
+      responses:
+        '200':
+          description: The whole file
+          content:
+            '*/*': {}
+        '206':
+          description: The requested byte range
+          content:
+            '*/*': {}
+        '416': {description: The range lies outside the file}
+        default: {$ref: '#/components/responses/Error'}
   /teams/{id}/members:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -678,6 +803,146 @@ paths:
       responses:
         '204':
           description: Erased.
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/sessions:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createSession
+      summary: Start the session that carries a match's video (staff and members who may film)
+      description: >-
+        A match has one session. A new one replaces a session that has no chunks or whose video was
+        unreadable; otherwise the answer is 409 `match_has_video`. 413 `video_too_large` or
+        `video_too_long` when the declared size exceeds 4 GiB or 3 hours, and `team_storage_full`
+        when the team has no room for it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewSession'}
+      responses:
+        '201':
+          description: The session
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
+  /sessions/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getSession
+      summary: Get a session
+      responses:
+        '200':
+          description: The session
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateSession
+      summary: Report the camera's state
+      description: >-
+        Optional, since a first chunk implies `capturing` and finishing implies `ended`. It lets
+        viewers see an interruption or the end at once. A report after the phone has ended the
+        session changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [state]
+              properties:
+                state: {$ref: '#/components/schemas/CameraState'}
+      responses:
+        '200':
+          description: The session
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: discardSession
+      summary: Cancel an upload or discard a recording
+      description: >-
+        Deletes the chunks and returns the match to `scheduled`. 409 `session_finished` once the
+        video has reached the Library; deleting the match removes it then.
+      responses:
+        '204': {description: Discarded}
+        default: {$ref: '#/components/responses/Error'}
+  /sessions/{id}/chunks/{n}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: putChunk
+      summary: Store one chunk
+      description: >-
+        Chunks may arrive in any order and more than once. The answer comes after the bytes are
+        synced to disk. 409 `chunk_conflict` when `n` already holds other bytes, and
+        `session_finished` for a new chunk after a successful finish. 413 `video_too_large`,
+        `video_too_long` or `team_storage_full`; the session can still be finished with the chunks
+        stored so far.
+      tags: [manual]
+      x-max-body-bytes: 67108864
+      x-timeout-seconds: 900
+      parameters:
+        - name: n
+          in: path
+          required: true
+          description: The chunk's index in the session, counted from 0 across all files.
+          schema: {type: integer, minimum: 0, maximum: 9999}
+        - {name: fileIndex, in: query, schema: {type: integer, minimum: 0, maximum: 9999, default: 0}}
+        - name: isFileEnd
+          in: query
+          description: True on the last chunk of a file. A camera file is packaged as soon as it is complete.
+          schema: {type: boolean, default: false}
+        - name: capturedAt
+          in: query
+          description: When the camera started this chunk's file, on the server's clock.
+          schema: {type: string, format: date-time}
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: {type: string, format: binary}
+      responses:
+        '200':
+          description: The chunk is stored
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ChunkReceipt'}
+        default: {$ref: '#/components/responses/Error'}
+  /sessions/{id}/finish:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: finishSession
+      summary: End a session and start processing
+      description: Idempotent. 413 `video_too_long` when an upload lasts over 3 hours, which also fails
+        the match.
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [chunkCount]
+              properties:
+                chunkCount: {type: integer, minimum: 0, maximum: 10000}
+      responses:
+        '200':
+          description: The session, now `uploaded`
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        '409':
+          description: Chunks are missing. The session is `ended`; send them and finish again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MissingChunksError'}
         default: {$ref: '#/components/responses/Error'}
   /teams:
     get:
@@ -996,6 +1261,164 @@ components:
         email: {type: string}
         role: {$ref: '#/components/schemas/ClubRole'}
         expiresAt: {type: string, format: date-time}
+    MatchStatus:
+      type: string
+      description: A match is `scheduled` until a session starts, and `uploading` during Record as well.
+      enum: [scheduled, live, uploading, processing, ready, failed]
+    MatchFormat:
+      type: object
+      required: [bestOf, setTarget, decidingSetTarget]
+      properties:
+        bestOf: {type: integer, enum: [3, 5], x-go-type: int}
+        setTarget: {type: integer, minimum: 5, maximum: 50}
+        decidingSetTarget: {type: integer, minimum: 5, maximum: 50}
+        pointCap:
+          type: integer
+          nullable: true
+          minimum: 5
+          maximum: 99
+          description: The score that wins a set without a two-point lead. At least both targets.
+    MatchSet:
+      type: object
+      required: [setNo, pointsHome, pointsAway, isComplete]
+      properties:
+        setNo: {type: integer}
+        pointsHome: {type: integer}
+        pointsAway: {type: integer}
+        isComplete: {type: boolean}
+    MatchNotice:
+      type: string
+      description: |
+        A limit of the video or of its analysis.
+        - `video_truncated`: a file ended early, and its readable part was kept.
+        - `video_parts_missing`: a file was unreadable or has not arrived, and was left out.
+        - `no_rallies`: no volleyball was found.
+        - `no_court`: the court was not found, so touches have no positions.
+        - `provisional_home`: which team is ours is a guess, so the match stays out of season figures.
+        - `portrait_video`, `moving_camera`: the filming limits the statistics.
+        - `uncertain_score`: the score needs review.
+      enum:
+        - video_truncated
+        - video_parts_missing
+        - no_rallies
+        - no_court
+        - provisional_home
+        - portrait_video
+        - moving_camera
+        - uncertain_score
+    LiveStream:
+      type: object
+      description: Present on a match only while it is `live`.
+      required: [url, rotation, durationMs, startedAt, isInterrupted]
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: An HLS event playlist whose position is video time. Null until the first segment exists.
+        rotation:
+          type: integer
+          description: Clockwise degrees (0, 90, 180 or 270) by which the view must turn the HLS picture.
+        durationMs: {type: integer, description: Video time at the live edge.}
+        startedAt: {type: string, format: date-time}
+        isInterrupted:
+          type: boolean
+          description: The camera reported an interruption or has sent nothing for 30 seconds.
+    Match:
+      type: object
+      description: Media URLs stay the same for 24 hours and work for at least 24 hours after they are issued.
+      required:
+        - id
+        - teamId
+        - teamName
+        - season
+        - opponent
+        - date
+        - discipline
+        - location
+        - format
+        - status
+        - sessionId
+        - byteCount
+        - expectedByteCount
+        - stage
+        - progress
+        - remainingSec
+        - failureReason
+        - isRetryable
+        - notices
+        - videoAssetId
+        - videoUrl
+        - thumbnailUrl
+        - durationSec
+        - setsHome
+        - setsAway
+        - sets
+        - rallyCount
+      properties:
+        id: {type: string, format: uuid}
+        teamId: {type: string, format: uuid}
+        teamName: {type: string}
+        season: {type: string}
+        opponent: {type: string}
+        date: {type: string, format: date-time}
+        discipline: {$ref: '#/components/schemas/Discipline'}
+        location: {type: string, description: Empty when not given.}
+        format: {$ref: '#/components/schemas/MatchFormat'}
+        status: {$ref: '#/components/schemas/MatchStatus'}
+        sessionId: {type: string, format: uuid, nullable: true}
+        byteCount: {type: integer, format: int64, description: Bytes of video received.}
+        expectedByteCount: {type: integer, format: int64, nullable: true, description: The size that the upload declared.}
+        stage:
+          type: string
+          nullable: true
+          description: >-
+            The step that is running, or that failed: making the playable video, following the ball
+            and the players, or working out rallies and the score.
+          enum: [preparing, analyzing, scoring]
+        progress: {type: number, minimum: 0, maximum: 1, description: Progress of processing over all stages.}
+        remainingSec: {type: integer, nullable: true, description: Null until it can be estimated.}
+        failureReason: {type: string, nullable: true, description: A sentence to show to the coach.}
+        isRetryable:
+          type: boolean
+          description: >-
+            Whether a retry can help a failed match. When false the file is at fault, and the match
+            accepts a new session.
+        notices: {type: array, items: {$ref: '#/components/schemas/MatchNotice'}}
+        videoAssetId: {type: string, format: uuid, nullable: true}
+        videoUrl: {type: string, nullable: true, description: An MP4. Set once the `preparing` stage ends.}
+        thumbnailUrl: {type: string, nullable: true}
+        live: {$ref: '#/components/schemas/LiveStream'}
+        durationSec: {type: integer}
+        setsHome: {type: integer}
+        setsAway: {type: integer}
+        sets: {type: array, items: {$ref: '#/components/schemas/MatchSet'}}
+        rallyCount: {type: integer}
+    MatchList:
+      type: object
+      required: [items, nextCursor, totalCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Match'}}
+        nextCursor: {type: string, nullable: true}
+        totalCount: {type: integer, description: Matches on all pages.}
+    NewMatch:
+      type: object
+      required: [teamId, opponent, date, discipline]
+      properties:
+        id: {type: string, format: uuid}
+        teamId: {type: string, format: uuid}
+        opponent: {type: string, minLength: 1, maxLength: 100}
+        date: {type: string, format: date-time}
+        discipline: {$ref: '#/components/schemas/Discipline'}
+        location: {type: string, maxLength: 200}
+        format: {$ref: '#/components/schemas/MatchFormat'}
+    MatchUpdate:
+      type: object
+      properties:
+        opponent: {type: string, minLength: 1, maxLength: 100}
+        date: {type: string, format: date-time}
+        discipline: {$ref: '#/components/schemas/Discipline'}
+        location: {type: string, maxLength: 200}
+        format: {$ref: '#/components/schemas/MatchFormat'}
     MemberRole:
       type: string
       enum: [admin, coach, player, parent]
@@ -1048,6 +1471,53 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Player'}}
         nextCursor: {type: string, nullable: true}
+    SessionKind: {type: string, enum: [upload, record, live]}
+    SessionState: {type: string, enum: [idle, capturing, interrupted, ended, uploaded]}
+    CameraState: {type: string, enum: [capturing, interrupted, ended]}
+    NewSession:
+      type: object
+      required: [kind]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/SessionKind'}
+        state: {$ref: '#/components/schemas/CameraState'}
+        scorerToken:
+          type: string
+          pattern: '^[A-Za-z0-9_-]{22,64}$'
+          description: A random token made by the phone, so that it can show the QR code before it is online.
+        byteCount: {type: integer, format: int64, minimum: 0, description: Total size of the picked files.}
+        durationMs: {type: integer, format: int64, minimum: 0, description: Total duration of the picked files.}
+    Session:
+      type: object
+      required: [id, matchId, kind, state, chunkCount, byteCount, durationMs, scorerToken, serverTime]
+      properties:
+        id: {type: string, format: uuid}
+        matchId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/SessionKind'}
+        state: {$ref: '#/components/schemas/SessionState'}
+        chunkCount:
+          type: integer
+          description: The number of consecutive chunks stored from index 0, and so the next `n` to send.
+        byteCount: {type: integer, format: int64}
+        durationMs: {type: integer, description: Measured duration of the camera files packaged so far.}
+        scorerToken:
+          type: string
+          nullable: true
+          description: For the scorer's QR code. Null for an upload, and once the session is `uploaded`.
+        serverTime: {type: string, format: date-time, description: Lets the phone measure its clock's offset.}
+    ChunkReceipt:
+      type: object
+      required: [index, byteCount]
+      properties:
+        index: {type: integer}
+        byteCount: {type: integer, format: int64}
+    MissingChunksError:
+      type: object
+      required: [code, message, missingChunks]
+      properties:
+        code: {type: string, description: Always `missing_chunks`.}
+        message: {type: string}
+        missingChunks: {type: array, items: {type: integer}}
     Season:
       type: string
       minLength: 1

@@ -9,4 +9,6 @@ import (
 // registerRoutes adds the generated routes, then those of the operations tagged manual.
 func (s *Server) registerRoutes(router fiber.Router) {
 	api.RegisterHandlers(router, api.NewStrictHandler(s, nil))
+	s.registerLinkRoutes(router)
+	s.registerVideoRoutes(router)
 }

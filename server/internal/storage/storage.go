@@ -73,7 +73,7 @@ func (s *Store) getTemporaryRoot() string { return filepath.Join(s.root, "tempor
 
 // Publish moves a temporary file to path. Once it returns, the file survives a power failure.
 func Publish(temporaryPath, path string) error {
-	if err := Sync(temporaryPath); err != nil {
+	if err := syncPath(temporaryPath); err != nil {
 		return err
 	}
 	if err := createDirectory(filepath.Dir(path)); err != nil {
@@ -82,7 +82,7 @@ func Publish(temporaryPath, path string) error {
 	if err := os.Rename(temporaryPath, path); err != nil {
 		return err
 	}
-	return Sync(filepath.Dir(path))
+	return syncPath(filepath.Dir(path))
 }
 
 // createDirectory is os.MkdirAll that also syncs each new directory's entry in its parent.
@@ -97,11 +97,10 @@ func createDirectory(directory string) error {
 	if err := os.MkdirAll(directory, directoryMode); err != nil {
 		return err
 	}
-	return Sync(parent)
+	return syncPath(parent)
 }
 
-// Sync flushes a file or directory to disk. Calling it before a transaction shortens Publish inside it.
-func Sync(path string) error {
+func syncPath(path string) error {
 	file, err := os.Open(path)
 	if err != nil {
 		return err
@@ -115,9 +114,13 @@ func IsDiskFull(err error) bool {
 }
 
 // RemoveFilesExcept removes every file under directory whose path is not in keptPaths.
-func RemoveFilesExcept(directory string, keptPaths map[string]bool) error {
+func RemoveFilesExcept(directory string, keptPaths []string) error {
+	isKept := make(map[string]bool, len(keptPaths))
+	for _, path := range keptPaths {
+		isKept[path] = true
+	}
 	return ignoreMissing(filepath.WalkDir(directory, func(path string, entry fs.DirEntry, err error) error {
-		if err != nil || entry.IsDir() || keptPaths[path] {
+		if err != nil || entry.IsDir() || isKept[path] {
 			return err
 		}
 		return os.Remove(path)
