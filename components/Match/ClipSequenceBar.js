@@ -6,7 +6,7 @@ import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {IconButton} from '../Common/IconButton';
 import {Text} from '../Common/Text';
 import {ScrubArea} from '../Video/ScrubArea';
-import {formatSetAndScore} from './moments';
+import {formatSetAndScore} from '../Video/moments';
 
 // Above this count, the gaps between segments would be wider than the segments.
 const MAX_SEPARATED_CLIP_COUNT = 40;

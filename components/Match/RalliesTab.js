@@ -1,6 +1,5 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
 import {spacing} from '../../constants/theme';
@@ -9,6 +8,7 @@ import {ChipRow} from '../Common/ChipRow';
 import {FilterChip} from '../Common/FilterChip';
 import {StateView} from '../Common/StateView';
 import {findCurrentRallyIndex} from '../Video/rallyPosition';
+import {useScrollToIndex} from '../Video/useScrollToIndex';
 import {MatchNotices} from './MatchNotices';
 import {RALLY_FILTERS} from './rallyFilters';
 import {RallyRow} from './RallyRow';
@@ -79,28 +79,6 @@ export function RalliesTab({match, rallies, playback, onPlayFrom}) {
       indicatorStyle="white"
     />
   );
-}
-
-/** Returns FlatList props that keep row `index` at the top. A negative `index` does not scroll. */
-function useScrollToIndex(index) {
-  const ref = useRef(null);
-  const animated = !useReducedMotion();
-  useEffect(() => {
-    if (index < 0) {
-      return undefined;
-    }
-    // The previous row collapses first, which changes the offset of this one.
-    const timeout = setTimeout(
-      () => ref.current.scrollToIndex({index, viewOffset: spacing.sm, animated}),
-      100,
-    );
-    return () => clearTimeout(timeout);
-  }, [index, animated]);
-  return {
-    ref,
-    onScrollToIndexFailed: ({averageItemLength}) =>
-      ref.current.scrollToOffset({offset: index * averageItemLength, animated}),
-  };
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import {Switch} from '../Common/Switch';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 import {useSheet} from '../Common/useSheet';
-import {formatSetAndScore} from './moments';
+import {formatSetAndScore} from '../Video/moments';
 import {RallyTimeline} from './RallyTimeline';
 
 /** The rally line of the playing set, with the set picker and the skip downtime switch. */

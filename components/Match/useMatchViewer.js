@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {findCurrentRallyIndex} from '../Video/rallyPosition';
 import {useClipSequence} from '../Video/useClipSequence';
 import {usePlayback} from '../Video/usePlayback';
-import {createClipMoment, createRallyMoment} from './moments';
+import {createClipMoment, createRallyMoment} from '../Video/moments';
 
 /** The state of the Match page's player: what it plays, and whether it is docked. */
 export function useMatchViewer(videoUrl, rallies) {
