@@ -43,10 +43,11 @@ const PLAYER_POSITIONS = [
 ];
 
 /** A decorative court. `variant` adds a traced rally, or six empty player positions. */
-export function CourtIllustration({variant = 'plain', width = '100%', style}) {
+export function CourtIllustration({variant = 'plain', width = '100%', height, style}) {
   const box = VIEW_BOXES[variant];
+  const size = height ? {width, height} : {width, aspectRatio: box.width / box.height};
   return (
-    <View aria-hidden style={[{width, aspectRatio: box.width / box.height}, style]}>
+    <View aria-hidden style={[size, style]}>
       <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <G stroke={colors.accentText} strokeWidth={1.2}>

@@ -11,6 +11,10 @@ import {StateView} from './StateView';
 // After these the user may no longer see the resource, so its cached copy is hidden too.
 const ACCESS_LOST_STATUSES = new Set([403, 404]);
 
+export function hasUsableData({data, error}) {
+  return data !== undefined && !ACCESS_LOST_STATUSES.has(error?.status);
+}
+
 /**
  * Renders every state of a react-query result: `skeleton`, an error with Retry, "Not allowed", or
  * `children(data)`. Cached data stays on screen under a banner when offline or after a failed
@@ -25,7 +29,7 @@ export function QueryView({
   children,
 }) {
   const {data, error, isPaused, refetch} = query;
-  if (data !== undefined && !ACCESS_LOST_STATUSES.has(error?.status)) {
+  if (hasUsableData(query)) {
     return (
       <>
         {hasOfflineBanner && (

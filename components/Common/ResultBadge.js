@@ -1,17 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
 import {formatScore} from './formatting';
+import {getMatchWinner} from './getMatchWinner';
 import {ResultMark} from './ResultMark';
 import {Text} from './Text';
 
-/** A match's result in sets. Renders nothing before a set is complete, and no mark for a tie. */
-export function ResultBadge({setsHome, setsAway}) {
+/** A match's score in sets, with W or L once it is decided. Renders nothing before a set is complete. */
+export function ResultBadge({match}) {
+  const {setsHome, setsAway} = match;
+  const winner = getMatchWinner(match);
   if (!setsHome && !setsAway) {
     return null;
   }
   return (
     <View style={styles.badge}>
-      {setsHome !== setsAway && <ResultMark isWin={setsHome > setsAway} />}
+      {winner && <ResultMark isWin={winner === 'home'} />}
       <Text variant="stat">{formatScore(setsHome, setsAway)}</Text>
     </View>
   );

@@ -6,11 +6,11 @@ import {CourtIllustration} from './CourtIllustration';
 import {formatDuration} from './formatting';
 import {Text} from './Text';
 
-/**
- * A 16:9 still, or a drawn court without `url`. `children` are centered over it. `cacheKey`
- * identifies the picture across the changing signatures of its `url`.
- */
-export function Thumbnail({url, cacheKey, width, durationSec, isDimmed = false, style, children}) {
+// A media URL's signed token changes daily, but its file name identifies the picture.
+const getCacheKey = url => url.slice(url.lastIndexOf('/') + 1);
+
+/** A 16:9 still, or a drawn court without `url`. `children` are centered over it. */
+export function Thumbnail({url, width, durationSec, isDimmed = false, style, children}) {
   return (
     <View style={[styles.frame, {width}, style]}>
       <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
@@ -19,7 +19,7 @@ export function Thumbnail({url, cacheKey, width, durationSec, isDimmed = false, 
       {Boolean(url) && (
         <Image
           alt=""
-          source={{uri: url, cacheKey}}
+          source={{uri: url, cacheKey: getCacheKey(url)}}
           contentFit="cover"
           style={StyleSheet.absoluteFill}
         />

@@ -40,6 +40,13 @@ export function formatBytes(byteCount) {
   return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
 }
 
+/** Formats two sizes as "0.8 of 2.1 GB", or "120 MB of 2.1 GB" when their units differ. */
+export function formatSentBytes(sentBytes, totalBytes) {
+  const total = formatBytes(totalBytes);
+  const unitSuffix = total.slice(total.indexOf(' '));
+  return `${formatBytes(sentBytes).replace(unitSuffix, '')} of ${total}`;
+}
+
 /** Formats a score or a win–loss record as "25–22". */
 export function formatScore(home, away) {
   return `${home}–${away}`;

@@ -1,9 +1,10 @@
 /** @import {Match, MatchList, MatchUpdate} from './schema' */
-import {keepPreviousData, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
+import {onlineManager, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {apiClient} from './client';
 import {useApiMutation} from './useApiMutation';
 
+const MAX_PAGE_SIZE = 100;
 const POLL_INTERVALS_MS = {processing: 1000, live: 3000, uploading: 3000};
 
 export const matchKeys = {
@@ -44,6 +45,11 @@ export function useMatches(filters, queryOptions) {
   });
 }
 
+/** A team's games that are yet to be played, soonest first. */
+export function useUpcomingMatches(teamId, queryOptions) {
+  return useMatches({teamId, upcoming: true, limit: MAX_PAGE_SIZE}, queryOptions);
+}
+
 const selectPages = data => ({
   matches: getListedMatches(data),
   totalCount: data.pages[0].totalCount,
@@ -57,7 +63,8 @@ export function useMatchPages(filters, queryOptions) {
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: selectPages,
-    placeholderData: keepPreviousData,
+    // Offline, nothing would replace the placeholder, and it would pass for the filtered result.
+    placeholderData: previousData => (onlineManager.isOnline() ? previousData : undefined),
     refetchInterval: getListPollInterval,
     ...queryOptions,
   });
@@ -85,6 +92,10 @@ export function useMatch(matchId, queryOptions) {
     refetchInterval: ({state}) => state.data !== undefined && getPollInterval([state.data]),
     ...queryOptions,
   });
+}
+
+export function useCreateMatch() {
+  return useApiMutation(match => apiClient.post('/matches', match), [matchKeys.lists]);
 }
 
 export function useUpdateMatch(matchId) {

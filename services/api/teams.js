@@ -17,9 +17,11 @@ async function fetchTeams() {
   return items;
 }
 
+export const teamListQuery = {queryKey: teamKeys.list, queryFn: fetchTeams};
+
 /** Every team that the user can open, newest first. */
-export function useTeams() {
-  return useQuery({queryKey: teamKeys.list, queryFn: fetchTeams});
+export function useTeams(queryOptions) {
+  return useQuery({...teamListQuery, ...queryOptions});
 }
 
 export function useTeam(teamId) {

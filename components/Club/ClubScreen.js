@@ -1,0 +1,83 @@
+import {StyleSheet} from 'react-native';
+
+import {BackButton} from '../Common/BackButton';
+import {Card} from '../Common/Card';
+import {CrestHeader} from '../Common/CrestHeader';
+import {formatCount} from '../Common/formatting';
+import {IconButton} from '../Common/IconButton';
+import {ListCard} from '../Common/ListCard';
+import {ListRow} from '../Common/ListRow';
+import {NavigationBar} from '../Common/NavigationBar';
+import {hasUsableData, QueryView} from '../Common/QueryView';
+import {Screen} from '../Common/Screen';
+import {ScrollContent} from '../Common/ScrollContent';
+import {Section} from '../Common/Section';
+import {StateView} from '../Common/StateView';
+import {useSheet} from '../Common/useSheet';
+import {useOpenTeam} from '../Team/useOpenTeam';
+import {AddTeamSheet} from './AddTeamSheet';
+import {StaffSection} from './StaffSection';
+import {useClubWithTeams} from './useClubWithTeams';
+
+export function ClubScreen({navigation, route}) {
+  const {clubId} = route.params;
+  const query = useClubWithTeams(clubId);
+  const header = hasUsableData(query) ? (
+    <CrestHeader
+      name={query.data.club.name}
+      subtitle={`Club · ${formatCount(query.data.clubTeams.length, 'team')}`}
+      leading={<BackButton />}
+      trailing={
+        <IconButton
+          icon="cog-outline"
+          label="Club settings"
+          onPress={() => navigation.navigate('ClubSettings', {clubId})}
+        />
+      }
+    />
+  ) : (
+    <NavigationBar title="Club" />
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={query} subject="This club">
+        {({club, clubTeams}) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <TeamsSection club={club} clubTeams={clubTeams} />
+            <StaffSection club={club} clubTeams={clubTeams} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function TeamsSection({club, clubTeams}) {
+  const openTeam = useOpenTeam();
+  const addSheet = useSheet();
+  return (
+    <Section title="Teams" actionLabel="Add team" onAction={addSheet.open}>
+      {clubTeams.length > 0 ? (
+        <ListCard>
+          {clubTeams.map(team => (
+            <ListRow key={team.id} title={team.name} onPress={() => openTeam(team.id)} />
+          ))}
+        </ListCard>
+      ) : (
+        <Card style={styles.emptyCard}>
+          <StateView
+            isCompact
+            icon="account-group-outline"
+            title="No teams yet"
+            message="Add a team that you coach, or invite coaches to add theirs."
+          />
+        </Card>
+      )}
+      <AddTeamSheet {...addSheet.props} club={club} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: {padding: 0},
+});

@@ -1,0 +1,24 @@
+import {usePlayers} from '../../services/api/players';
+import {ListCard} from '../Common/ListCard';
+import {getLinkedPlayers} from '../Team/Members/athleteLinks';
+import {PlayerRow} from '../Team/Roster/PlayerRow';
+
+/** The roster entries that the user is or follows. */
+export function LinkedAthletes({team}) {
+  const {data: players = []} = usePlayers(team.id);
+  const linkedPlayers = getLinkedPlayers(team.athleteLinks, players);
+  if (linkedPlayers.length === 0) {
+    return null;
+  }
+  return (
+    <ListCard variant="feature">
+      {linkedPlayers.map(player => (
+        <PlayerRow
+          key={player.id}
+          player={player}
+          subtitle={player.isConfirmed ? undefined : 'Waiting for the coach to confirm'}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,71 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import {useMatches} from '../../services/api/matches';
+import {useUploads} from '../../services/upload/useUploads';
+import {Card} from '../Common/Card';
+import {QueryView} from '../Common/QueryView';
+import {Section} from '../Common/Section';
+import {addLocalMatches} from '../Library/addLocalMatches';
+import {NoMatchesState} from '../Library/NoMatchesState';
+import {CARD_WIDTH, MatchCard} from './MatchCard';
+import {MatchCardsSkeleton} from './MatchCardsSkeleton';
+
+const MATCH_COUNT = 6;
+
+export function RecentMatches({team}) {
+  const navigation = useNavigation();
+  const uploads = useUploads();
+  const filters = {teamId: team.id, upcoming: false, limit: MATCH_COUNT};
+  const query = useMatches(filters, {subscribed: useIsFocused()});
+  return (
+    <Section
+      title="Recent matches"
+      actionLabel="See all"
+      onAction={query.data?.length > 0 ? () => navigation.navigate('Library') : undefined}>
+      <QueryView
+        query={query}
+        subject="The match list"
+        skeleton={<MatchCardsSkeleton />}
+        hasOfflineBanner={false}
+        isCompact>
+        {matches => (
+          <MatchCarousel team={team} matches={addLocalMatches(matches, uploads, filters)} />
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+function MatchCarousel({team, matches}) {
+  if (matches.length === 0) {
+    return (
+      <Card style={styles.emptyCard}>
+        <NoMatchesState team={team} isCompact />
+      </Card>
+    );
+  }
+  if (matches.length === 1) {
+    return <MatchCard match={matches[0]} width="100%" />;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={CARD_WIDTH + spacing.md}
+      decelerationRate="fast"
+      style={styles.carousel}
+      contentContainerStyle={styles.cards}>
+      {matches.map(match => (
+        <MatchCard key={match.id} match={match} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: {padding: 0},
+  carousel: {marginHorizontal: -spacing.gutter},
+  cards: {gap: spacing.md, paddingHorizontal: spacing.gutter},
+});

@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import {colors, fonts} from '../../constants/theme';
+import {DISCIPLINE_LABELS} from '../../constants/volleyball';
+import {useClubs} from '../../services/api/clubs';
+import {useTeams} from '../../services/api/teams';
+import {formatCount} from '../Common/formatting';
+import {Icon} from '../Common/Icon';
+import {ListCard} from '../Common/ListCard';
+import {ListRow} from '../Common/ListRow';
+import {Section} from '../Common/Section';
+import {TeamCrest} from '../Common/TeamCrest';
+import {Text} from '../Common/Text';
+import {describeTeam} from '../Team/describeTeam';
+import {formatInviteCode} from '../Team/inviteCode';
+import {useOpenTeam} from '../Team/useOpenTeam';
+
+/** The user's own teams and their clubs. A club's other teams are listed on its dashboard. */
+export function TeamList({activeTeam}) {
+  const navigation = useNavigation();
+  const {data: teams = []} = useTeams();
+  const {data: clubs = []} = useClubs();
+  const ownTeams = teams.filter(team => team.isMember || team.id === activeTeam.id);
+  const hasSeveralSeasons = ownTeams.some(team => team.season !== activeTeam.season);
+  return (
+    <Section
+      title="Your teams"
+      actionLabel="Create or join"
+      onAction={() => navigation.navigate('TeamSetup')}>
+      <ListCard>
+        {ownTeams.map(team => (
+          <TeamRow
+            key={team.id}
+            team={team}
+            isActive={team.id === activeTeam.id}
+            isSeasonShown={hasSeveralSeasons}
+          />
+        ))}
+      </ListCard>
+      {clubs.map(club => (
+        <ListCard key={club.id} variant="feature">
+          <ListRow
+            leading={
+              <Icon
+                name="shield-star-outline"
+                size={32}
+                color={colors.accentText}
+                style={styles.clubIcon}
+              />
+            }
+            title={club.name}
+            subtitle={`Club dashboard · ${formatCount(teams.filter(team => team.clubId === club.id).length, 'team')}`}
+            onPress={() => navigation.navigate('Club', {clubId: club.id})}
+          />
+        </ListCard>
+      ))}
+    </Section>
+  );
+}
+
+function TeamRow({team, isActive, isSeasonShown}) {
+  const openTeam = useOpenTeam();
+  const subtitle = team.inviteCode ? (
+    <>
+      {isSeasonShown ? team.season : DISCIPLINE_LABELS[team.discipline]} · Invite code{' '}
+      <Text variant="caption" color={colors.textSecondary} style={styles.inviteCode}>
+        {formatInviteCode(team.inviteCode)}
+      </Text>
+    </>
+  ) : (
+    describeTeam(team)
+  );
+  return (
+    <ListRow
+      leading={<TeamCrest name={team.name} side={isActive ? 'home' : 'neutral'} size={40} />}
+      title={team.name}
+      subtitle={subtitle}
+      onPress={() => openTeam(team.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clubIcon: {width: 40, textAlign: 'center'},
+  inviteCode: {fontFamily: fonts.semiBold},
+});

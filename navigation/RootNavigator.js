@@ -1,0 +1,58 @@
+import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {LinkSentScreen} from '../components/Auth/LinkSentScreen';
+import {SignInLinkScreen} from '../components/Auth/SignInLinkScreen';
+import {SignInScreen} from '../components/Auth/SignInScreen';
+import {SignUpScreen} from '../components/Auth/SignUpScreen';
+import {colors} from '../constants/theme';
+import {useAuthenticationStore} from '../stores/authentication';
+import {linking} from './linking';
+import {stackScreens} from './stackScreens';
+import {TabNavigator} from './TabNavigator';
+import {useSignInRedirect} from './useSignInRedirect';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.barBackground,
+  },
+};
+const SCREEN_OPTIONS = {headerShown: false, orientation: 'portrait_up', title: 'Rallyline'};
+
+/** Mount it after the stored session is restored: the launch link is resolved once, against that session. */
+export function RootNavigator() {
+  const userId = useAuthenticationStore(state => state.userId);
+  const navigationRef = useNavigationContainerRef();
+  useSignInRedirect(navigationRef, userId);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={THEME} linking={linking}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {/* A new navigationKey drops every route, so no screen outlives its account. */}
+        <Stack.Group navigationKey={userId ?? 'signedOut'}>
+          {userId ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              {stackScreens.map(screen => (
+                <Stack.Screen key={screen.name} {...screen} />
+              ))}
+            </>
+          ) : (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="SignUp" component={SignUpScreen} />
+              <Stack.Screen name="LinkSent" component={LinkSentScreen} />
+            </>
+          )}
+          <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

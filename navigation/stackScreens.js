@@ -1,0 +1,38 @@
+import {AccountScreen} from '../components/Account/AccountScreen';
+import {ClubInvitationScreen} from '../components/Club/ClubInvitationScreen';
+import {ClubScreen} from '../components/Club/ClubScreen';
+import {ClubSettingsScreen} from '../components/Club/ClubSettingsScreen';
+import {AddGameScreen} from '../components/Library/AddGameScreen';
+import {EditMatchScreen} from '../components/Library/EditMatchScreen';
+import {MatchScreen} from '../components/Match/MatchScreen';
+import {AthleteLinksScreen} from '../components/Team/Members/AthleteLinksScreen';
+import {InviteScreen} from '../components/Team/Members/InviteScreen';
+import {MemberScreen} from '../components/Team/Members/MemberScreen';
+import {MembersScreen} from '../components/Team/Members/MembersScreen';
+import {PasteRosterScreen} from '../components/Team/Roster/PasteRosterScreen';
+import {EditTeamScreen} from '../components/Team/Settings/EditTeamScreen';
+import {NewSeasonScreen} from '../components/Team/Settings/NewSeasonScreen';
+import {TeamSettingsScreen} from '../components/Team/Settings/TeamSettingsScreen';
+import {TeamSetupScreen} from '../components/Team/Setup/TeamSetupScreen';
+import {matchDayScreens} from './matchDayScreens';
+
+/** The screens that a signed-in user can open above the tabs: `{name, component, options?}`. */
+export const stackScreens = [
+  {name: 'TeamSetup', component: TeamSetupScreen},
+  {name: 'TeamSettings', component: TeamSettingsScreen},
+  {name: 'EditTeam', component: EditTeamScreen},
+  {name: 'NewSeason', component: NewSeasonScreen},
+  {name: 'PasteRoster', component: PasteRosterScreen},
+  {name: 'Invite', component: InviteScreen},
+  {name: 'Members', component: MembersScreen},
+  {name: 'Member', component: MemberScreen},
+  {name: 'AthleteLinks', component: AthleteLinksScreen},
+  {name: 'Match', component: MatchScreen},
+  {name: 'AddGame', component: AddGameScreen},
+  {name: 'EditMatch', component: EditMatchScreen},
+  {name: 'Club', component: ClubScreen},
+  {name: 'ClubSettings', component: ClubSettingsScreen},
+  {name: 'ClubInvitation', component: ClubInvitationScreen},
+  {name: 'Account', component: AccountScreen},
+  ...matchDayScreens,
+];
