@@ -123,10 +123,10 @@ function DataSection({disabled}) {
   const deleteSheet = useSheet();
   const dataExport = useMutation({
     mutationFn: async () =>
-      sharing.shareText({
+      sharing.shareFile({
         fileName: 'rallyline-account.json',
         mimeType: 'application/json',
-        text: JSON.stringify(await fetchAccountExport(), null, 2),
+        content: JSON.stringify(await fetchAccountExport(), null, 2),
       }),
     onError: showError,
   });
