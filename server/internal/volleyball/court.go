@@ -16,7 +16,10 @@ func (d Discipline) CourtLengthMeters() float64 { return 2 * d.CourtWidthMeters(
 
 // Point is a court position in one team's view, facing the net. X runs from 0 (left sideline) to 1; Y runs from 0 (own
 // end line) through 0.5 (net) to 1. Positions out of court lie outside that range.
-type Point struct{ X, Y float64 }
+type Point struct {
+	X float64 `json:"x"`
+	Y float64 `json:"y"`
+}
 
 // Mirror returns the same position in the opponent's view.
 func (p Point) Mirror() Point { return Point{X: 1 - p.X, Y: 1 - p.Y} }

@@ -31,6 +31,21 @@ type Rally struct {
 	Actions []Action `json:"actions"`
 }
 
+// GetEnd returns the end of the court that side had during the rally, or nil when it is unknown.
+func (r *Rally) GetEnd(side TeamSide) *CourtEnd {
+	if r.HomeEnd == nil || side == Home {
+		return r.HomeEnd
+	}
+	return new(r.HomeEnd.Opposite())
+}
+
+// RosterPlayer is a number that a player of the home team wears. A libero with two numbers has two entries.
+type RosterPlayer struct {
+	ID       uuid.UUID `json:"id"`
+	Jersey   int       `json:"jersey"`
+	Position Position  `json:"position"`
+}
+
 // Identity says who a player on the video is. A roster player has a PlayerID; "Unassigned #N" and opponents have only
 // JerseyDetected; a player with no readable number has only the ClusterID of an unnamed group; an unknown player has none.
 type Identity struct {

@@ -1,0 +1,114 @@
+package correction
+
+import (
+	"slices"
+	"sort"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/evidence"
+	"rallyline/server/internal/volleyball"
+)
+
+// touchToleranceMs is how far a new analysis may move a touch that a correction names.
+const touchToleranceMs = 250
+
+// findTouch returns the rally and the index of the touch that anchor names, or a nil rally.
+func (r *Result) findTouch(anchor TouchAnchor) (rally *evidence.Rally, touchIndex int) {
+	nearestMs := touchToleranceMs
+	for rallyIndex := range r.Rallies {
+		touches := r.Rallies[rallyIndex].Touches
+		for index := range touches {
+			distanceMs := max(touches[index].TimeMs-anchor.TimeMs, anchor.TimeMs-touches[index].TimeMs)
+			if distanceMs <= nearestMs && touches[index].Half == evidence.ToHalf(anchor.End) {
+				rally, touchIndex, nearestMs = &r.Rallies[rallyIndex], index, distanceMs
+			}
+		}
+	}
+	return rally, touchIndex
+}
+
+func (r *Result) editTouch(edit *EditTouch) {
+	timeMs := edit.Touch.TimeMs
+	rally, index := r.findTouch(edit.Touch)
+	if rally == nil {
+		// A new analysis may already give the touch to the corrected team.
+		rally, index = r.findTouch(TouchAnchor{TimeMs: timeMs, End: edit.End})
+	}
+	if rally == nil {
+		rally = &r.Rallies[r.findOrAddRally(edit.Rally)]
+		rally.StartMs, rally.EndMs = min(rally.StartMs, timeMs), max(rally.EndMs, timeMs)
+		index = sort.Search(len(rally.Touches), func(index int) bool { return rally.Touches[index].TimeMs > timeMs })
+		rally.Touches = slices.Insert(rally.Touches, index, evidence.Touch{TimeMs: timeMs})
+	}
+	rally.Constraint.IsRally = true
+
+	touch := &rally.Touches[index]
+	if half := evidence.ToHalf(edit.End); half != touch.Half {
+		*touch = evidence.Touch{TimeMs: touch.TimeMs, Half: half}
+	}
+	setType(touch, edit.Type)
+	touch.Confidence, touch.Constraint.IsConfirmed = 1, true
+	if edit.Player != nil {
+		touch.Constraint.Player = edit.Player
+	}
+	if touch.Type == volleyball.ActionServe {
+		rally.NearServeProbability = getNearProbability(touch.Half)
+	}
+	if edit.Outcome != nil {
+		touch.Constraint.Outcome = edit.Outcome
+	}
+	if winnerHalf := getImpliedWinner(touch); winnerHalf != camera.UnknownHalf {
+		setWinner(rally, winnerHalf)
+	}
+}
+
+// setType changes the type of touch, and clears what was measured for the old type.
+func setType(touch *evidence.Touch, actionType volleyball.ActionType) {
+	if touch.Type != actionType {
+		touch.Type, touch.IsFreeBall = actionType, false
+		touch.PassRating, touch.SpeedKmh, touch.ContactHeightMeters, touch.AssistTrackIDs = nil, nil, nil, nil
+	}
+}
+
+// getImpliedWinner returns the half that won according to the stated outcome of touch, if that decides the rally.
+func getImpliedWinner(touch *evidence.Touch) camera.Half {
+	switch outcome := touch.Constraint.Outcome; {
+	case outcome == nil || *outcome == volleyball.OutcomeContinue:
+		return camera.UnknownHalf
+	case *outcome == volleyball.OutcomePoint:
+		return touch.Half
+	default:
+		return touch.Half.Opposite()
+	}
+}
+
+// setWinner states the winner of rally, and withdraws the stated outcomes that contradict it.
+func setWinner(rally *evidence.Rally, half camera.Half) {
+	rally.Constraint.WinnerHalf = half
+	for index := range rally.Touches {
+		if touch := &rally.Touches[index]; getImpliedWinner(touch) == half.Opposite() {
+			touch.Constraint.Outcome = nil
+		}
+	}
+}
+
+func getNearProbability(half camera.Half) float64 {
+	if half == camera.NearHalf {
+		return 1
+	}
+	return 0
+}
+
+func (r *Result) removeTouch(anchor TouchAnchor) {
+	if rally, index := r.findTouch(anchor); rally != nil {
+		rally.Touches = slices.Delete(rally.Touches, index, index+1)
+	}
+}
+
+func (r *Result) nameCluster(cluster *Cluster) {
+	for _, anchor := range cluster.Touches {
+		if rally, index := r.findTouch(anchor); rally != nil {
+			rally.Touches[index].Constraint.Player = &volleyball.Identity{PlayerID: &cluster.PlayerID}
+		}
+	}
+}
