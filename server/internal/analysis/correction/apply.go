@@ -1,6 +1,7 @@
 package correction
 
 import (
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -17,9 +18,9 @@ type Result struct {
 	// Lineups and SetScores are keyed by set number.
 	Lineups   map[int][]uuid.UUID
 	SetScores map[int]volleyball.SetScore
-	// Jerseys maps a number to its player, or to nil when it is to stay unassigned.
-	Jerseys map[int]*uuid.UUID
 
+	// jerseys maps a number to its player, or to nil when it is to stay unassigned.
+	jerseys  map[int]*uuid.UUID
 	downtime []Span
 }
 
@@ -39,7 +40,7 @@ func Apply(rallies []evidence.Rally, corrections []Correction) *Result {
 		Rallies:   slices.Clone(rallies),
 		Lineups:   map[int][]uuid.UUID{},
 		SetScores: map[int]volleyball.SetScore{},
-		Jerseys:   map[int]*uuid.UUID{},
+		jerseys:   map[int]*uuid.UUID{},
 	}
 	for index := range result.Rallies {
 		result.Rallies[index].Touches = slices.Clone(rallies[index].Touches)
@@ -64,7 +65,7 @@ func (r *Result) applyCorrection(correction Correction) {
 			Winner: volleyball.FindLeader(set.PointsHome, set.PointsAway),
 		}
 	case correction.Jersey != nil:
-		r.Jerseys[correction.Jersey.Number] = correction.Jersey.PlayerID
+		r.jerseys[correction.Jersey.Number] = correction.Jersey.PlayerID
 	case correction.Cluster != nil:
 		r.nameCluster(correction.Cluster)
 	case correction.EditTouch != nil:
@@ -78,4 +79,18 @@ func (r *Result) applyCorrection(correction Correction) {
 	case correction.MarkDowntime != nil:
 		r.markDowntime(*correction.MarkDowntime)
 	}
+}
+
+// ReassignJerseys returns a copy of roster in which each corrected number belongs to its stated player, or to nobody.
+func (r *Result) ReassignJerseys(roster []volleyball.RosterPlayer) []volleyball.RosterPlayer {
+	reassigned := slices.DeleteFunc(slices.Clone(roster), func(player volleyball.RosterPlayer) bool {
+		_, isCorrected := r.jerseys[player.Jersey]
+		return isCorrected
+	})
+	for _, number := range slices.Sorted(maps.Keys(r.jerseys)) {
+		if playerID := r.jerseys[number]; playerID != nil {
+			reassigned = append(reassigned, volleyball.RosterPlayer{ID: *playerID, Jersey: number})
+		}
+	}
+	return reassigned
 }

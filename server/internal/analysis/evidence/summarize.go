@@ -37,7 +37,7 @@ func Summarize(input play.Input, rallies []play.Rally) *Match {
 func NewCourt(calibration *camera.Calibration, frameSize observation.FrameSize, timeMs int) *Court {
 	toFractions := func(position r2.Vec) [2]float64 {
 		position = frameSize.ToFractions(position)
-		return [2]float64{roundValue(position.X), roundValue(position.Y)}
+		return [2]float64{RoundValue(position.X), RoundValue(position.Y)}
 	}
 	court := &Court{TimeMs: timeMs, Confidence: calibration.Confidence}
 	for index, corner := range calibration.ProjectCorners() {
@@ -78,7 +78,7 @@ func summarizeRally(input play.Input, source play.Rally, calibration *camera.Cal
 			StartMs:      max(track.StartMs(), source.StartMs),
 			EndMs:        min(track.EndMs(), source.EndMs),
 			Appearance:   track.Appearance,
-			HeightMeters: roundValue(track.HeightMeters),
+			HeightMeters: RoundValue(track.HeightMeters),
 			JerseyVotes:  track.JerseyVotes,
 		}
 		if sample, ok := track.GetSample(source.StartMs); ok && sample.HasPosition && source.IsStartVisible {
@@ -123,8 +123,8 @@ func summarizeTouch(action play.Action, frameSize observation.FrameSize) Touch {
 func ToTeamView(position r3.Vec, half camera.Half, court camera.Court) volleyball.Point {
 	sign := -float64(half)
 	return volleyball.Point{
-		X: roundValue(0.5 + sign*position.X/(2*court.HalfWidth)),
-		Y: roundValue(0.5 + sign*position.Y/(2*court.HalfLength)),
+		X: RoundValue(0.5 + sign*position.X/(2*court.HalfWidth)),
+		Y: RoundValue(0.5 + sign*position.Y/(2*court.HalfLength)),
 	}
 }
 
@@ -133,9 +133,9 @@ func ToImageBox(box observation.Box, frameSize observation.FrameSize) volleyball
 	origin := frameSize.ToFractions(r2.Vec{X: box.Left, Y: box.Top})
 	size := frameSize.ToFractions(r2.Vec{X: box.Width(), Y: box.Height()})
 	return volleyball.ImageBox{
-		X: roundValue(origin.X), Y: roundValue(origin.Y), Width: roundValue(size.X), Height: roundValue(size.Y),
+		X: RoundValue(origin.X), Y: RoundValue(origin.Y), Width: RoundValue(size.X), Height: RoundValue(size.Y),
 	}
 }
 
-// roundValue keeps three decimals, which is finer than any measurement here and halves the size of the JSON.
-func roundValue(value float64) float64 { return math.Round(1000*value) / 1000 }
+// RoundValue keeps three decimals, which is finer than any measurement here and halves the size of the JSON.
+func RoundValue(value float64) float64 { return math.Round(1000*value) / 1000 }

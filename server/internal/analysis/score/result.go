@@ -2,6 +2,7 @@ package score
 
 import (
 	"cmp"
+	"iter"
 	"slices"
 
 	"rallyline/server/internal/volleyball"
@@ -10,75 +11,69 @@ import (
 // minSideProbability is the posterior under which a server or a winner that no other rally confirms stays unknown.
 const minSideProbability = 0.55
 
-func (d *decoder) readResult(lattice *lattice, steps []plannedStep) Result {
-	path, cost := lattice.findBestPath()
-	// The extra entry takes the steps after the last candidate.
-	rallies := make([]Rally, len(d.Rallies)+1)
-	var sets []Set
-	var finalStates []state
-	var sideOutsHome, sideOutsAway int
-	var isInferred bool
-	for stepIndex, transition := range path {
-		planned, event, from := steps[stepIndex], transition.event, transition.from
-		rally := &rallies[planned.rallyIndex]
+// readPath returns the decisions along path. An extra last rally takes the steps after the last candidate.
+func (d *decoder) readPath(path []transition, steps []plannedStep) Result {
+	result := Result{Rallies: make([]Rally, len(d.Rallies)+1)}
+	sideOutCounts, hasMissedPoint := map[team]int{}, false
+	for _, transition := range path {
+		planned, event, from := steps[transition.stepIndex], transition.event, transition.from
+		rally := &result.Rallies[planned.rallyIndex]
 		rally.HomeHalf = from.homeHalf
 		switch event.kind {
 		case rallyEvent:
 			rally.IsRally, rally.SetNo, rally.Server, rally.Winner = true, int(from.setNo), event.server.toSide(), event.winner.toSide()
 			rally.PointsHome, rally.PointsAway = int(transition.to.pointsHome), int(transition.to.pointsAway)
-			rally.SideOutsHome, rally.SideOutsAway = sideOutsHome, sideOutsAway
+			rally.SideOutsHome, rally.SideOutsAway = sideOutCounts[home], sideOutCounts[away]
 		case missedPointEvent:
-			isInferred = true
+			hasMissedPoint = true
 		case setEndEvent, videoEndEvent:
-			score := volleyball.SetScore{
-				SetNo: int(from.setNo), PointsHome: int(from.pointsHome), PointsAway: int(from.pointsAway), Winner: event.winner.toSide(),
+			set := Set{SetScore: from.getScore(), IsInferred: hasMissedPoint}
+			if event.kind == setEndEvent {
+				set.Winner, set.IsInferred = event.winner.toSide(), hasMissedPoint || !planned.isStated && !d.isSetComplete(from)
 			}
-			isIrregular := event.kind == setEndEvent && !planned.isStated && !d.isSetComplete(from)
-			sets, finalStates = append(sets, Set{SetScore: score, IsInferred: isInferred || isIrregular}), append(finalStates, from)
-			sideOutsHome, sideOutsAway, isInferred = 0, 0, false
+			result.Sets = append(result.Sets, set)
+			sideOutCounts, hasMissedPoint = map[team]int{}, false
 		}
-		if event.server == away && event.winner == home {
-			sideOutsHome++
-		} else if event.server == home && event.winner == away {
-			sideOutsAway++
+		if event.server == -event.winner {
+			sideOutCounts[event.winner]++
 		}
 	}
+	return result
+}
 
-	homeServeProbabilities := make([]float64, len(rallies))
-	lattice.visitPosteriors(func(stepIndex int, transition transition, probability float64) {
-		index := steps[stepIndex].rallyIndex
-		rally, event := &rallies[index], transition.event
-		// Sides are compared by half, which stays decisive when nothing tells the teams apart.
-		isHome := func(team team) bool { return transition.from.getHalf(team) == rally.HomeHalf }
+// addPosteriors sets the probabilities of the rallies and sets, and clears each first server that rests on no evidence.
+func (r *Result) addPosteriors(posteriors iter.Seq2[transition, float64], steps []plannedStep) {
+	homeServeProbabilities := make([]float64, len(r.Rallies))
+	for transition, probability := range posteriors {
+		index := steps[transition.stepIndex].rallyIndex
+		rally, event := &r.Rallies[index], transition.event
 		switch event.kind {
 		case rallyEvent:
+			// Sides are compared by half, which stays decisive when nothing tells the teams apart.
 			rally.RallyProbability += probability
-			if isHome(event.winner) {
+			if transition.from.getHalf(event.winner) == rally.HomeHalf {
 				rally.HomeWinProbability += probability
 			}
-			if isHome(event.server) {
+			if transition.from.getHalf(event.server) == rally.HomeHalf {
 				homeServeProbabilities[index] += probability
 			}
 		case missedPointEvent:
 			rally.MissedPointProbability += probability
 		case setEndEvent, videoEndEvent:
-			if setIndex := slices.IndexFunc(finalStates, transition.from.hasSameScore); setIndex >= 0 {
-				sets[setIndex].Probability += probability
+			for setIndex, set := range r.Sets {
+				if set.Winner = nil; set.SetScore == transition.from.getScore() {
+					r.Sets[setIndex].Probability += probability
+				}
 			}
 		}
-	})
-
-	result := Result{Rallies: rallies[:len(d.Rallies)], Sets: sets, Cost: cost}
-	for index := range result.Rallies {
-		rally := &result.Rallies[index]
+	}
+	for index := range r.Rallies {
+		rally := &r.Rallies[index]
 		rally.HomeWinProbability = divideProbability(rally.HomeWinProbability, rally.RallyProbability)
 		if rally.PointsHome+rally.PointsAway == 1 && isUndecided(divideProbability(homeServeProbabilities[index], rally.RallyProbability)) {
 			rally.Server = nil
 		}
 	}
-	result.clearUndecidedWinners()
-	result.applyFinalScores(d.FinalScores)
-	return result
 }
 
 // divideProbability returns the probability of a side given that the candidate is a rally.
@@ -89,7 +84,9 @@ func divideProbability(jointProbability, rallyProbability float64) float64 {
 	return jointProbability / rallyProbability
 }
 
-func isUndecided(probability float64) bool { return max(probability, 1-probability) < minSideProbability }
+func isUndecided(probability float64) bool {
+	return max(probability, 1-probability) < minSideProbability
+}
 
 // clearUndecidedWinners takes back the points of an unfinished set that rest on no evidence.
 func (r *Result) clearUndecidedWinners() {

@@ -114,11 +114,14 @@ func (d *decoder) decode() Result {
 	steps = append(steps, d.planUnfilmedPoints(len(d.Rallies))...)
 	steps = append(steps, plannedStep{step: d.endVideo, rallyIndex: len(d.Rallies)})
 
-	lattice := newLattice(state{setNo: 1, homeHalf: d.Ends.DefaultHalf})
-	for _, planned := range steps {
-		lattice.addStep(planned.step)
-	}
-	return d.readResult(lattice, steps)
+	graph, end := searchSteps(state{setNo: 1, homeHalf: d.Ends.DefaultHalf}, steps)
+	result := d.readPath(graph.FindBestPath(end), steps)
+	result.Cost = -graph.GetTotalScore(end)
+	result.addPosteriors(graph.IteratePosteriors(end), steps)
+	result.Rallies = result.Rallies[:len(d.Rallies)]
+	result.clearUndecidedWinners()
+	result.applyFinalScores(d.FinalScores)
+	return result
 }
 
 func (d *decoder) planUnfilmedPoints(index int) []plannedStep {

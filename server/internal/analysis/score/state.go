@@ -52,8 +52,8 @@ func (s state) getPointCount() int { return int(s.pointsHome) + int(s.pointsAway
 
 func (s state) getHalf(team team) camera.Half { return s.homeHalf * camera.Half(team) }
 
-func (s state) hasSameScore(other state) bool {
-	return s.setNo == other.setNo && s.pointsHome == other.pointsHome && s.pointsAway == other.pointsAway
+func (s state) getScore() volleyball.SetScore {
+	return volleyball.SetScore{SetNo: int(s.setNo), PointsHome: int(s.pointsHome), PointsAway: int(s.pointsAway)}
 }
 
 func (s state) changeEnds() state {

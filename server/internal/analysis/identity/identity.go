@@ -1,0 +1,97 @@
+// Package identity tells the two teams apart, and decides which player made each touch and in which rotation.
+//
+// A number is readable in only some rallies. The other tracks are named by what the readable ones teach: who is on court,
+// what each player looks like, and who serves, stands and plays where in each rotation.
+package identity
+
+import (
+	"github.com/google/uuid"
+
+	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/evidence"
+	"rallyline/server/internal/volleyball"
+)
+
+const (
+	maxJersey = 99
+	// minProbability is the posterior under which a player stays unknown.
+	minProbability = 0.6
+	// refinementCount is the number of rounds in which the models are refitted to the latest posteriors.
+	refinementCount = 5
+)
+
+// Input describes one team in one match.
+type Input struct {
+	Discipline volleyball.Discipline
+	Rallies    []Rally
+	// Roster and Lineups are empty for the opponents. Lineups holds the players in positions 1 to 6, by set number.
+	Roster  []volleyball.RosterPlayer
+	Lineups map[int][]uuid.UUID
+	// ClusterNamespace makes the ids of this team's unnamed groups unique and repeatable.
+	ClusterNamespace uuid.UUID
+}
+
+// Rally is a decoded rally as one team played it.
+type Rally struct {
+	*evidence.Rally
+	Half  camera.Half
+	SetNo int
+	// SideOutCount is the number of side-outs that the team has won in the set before the rally.
+	SideOutCount int
+	IsServing    bool
+}
+
+// Attribution says who made one touch.
+type Attribution struct {
+	Player volleyball.Identity
+	// Probability is that of Player, or of the likeliest candidate when Player is unknown.
+	Probability float64
+	// Assists holds the other players in a block.
+	Assists []volleyball.Identity
+}
+
+// RallyResult is the decision on one team in one rally.
+type RallyResult struct {
+	// Attributions is keyed by the index of each of the team's touches.
+	Attributions map[int]Attribution
+	Rotation     *int
+}
+
+// IdentifyPlayers returns a result for each of input.Rallies.
+func IdentifyPlayers(input Input) []RallyResult {
+	t := newTeam(input)
+	t.readJerseys()
+	t.addPlayerClusters()
+	for range refinementCount {
+		t.rotations = t.decodeRotations()
+		t.updatePosteriors()
+	}
+	t.rotations = t.decodeRotations()
+
+	results := make([]RallyResult, len(input.Rallies))
+	for rallyIndex, rally := range input.Rallies {
+		result := RallyResult{Attributions: map[int]Attribution{}, Rotation: t.rotations[rallyIndex]}
+		for _, sighting := range t.sightings[rallyIndex] {
+			for _, touchIndex := range sighting.touchIndices {
+				result.Attributions[touchIndex] = t.attributeTouch(sighting, &rally.Touches[touchIndex])
+			}
+		}
+		results[rallyIndex] = result
+	}
+	return results
+}
+
+func (t *team) attributeTouch(toucher *sighting, touch *evidence.Touch) Attribution {
+	var attribution Attribution
+	attribution.Player, attribution.Probability = t.getIdentity(toucher)
+	if stated := touch.Constraint.Player; stated != nil && *stated == (volleyball.Identity{}) {
+		attribution = Attribution{}
+	}
+	for _, trackID := range touch.AssistTrackIDs {
+		if blocker := t.findSighting(toucher.rallyIndex, trackID); blocker != nil && blocker != toucher {
+			player, _ := t.getIdentity(blocker)
+			attribution.Assists = append(attribution.Assists, player)
+		}
+	}
+	return attribution
+}

@@ -1,0 +1,204 @@
+package identity
+
+import (
+	"iter"
+	"math"
+	"slices"
+
+	"github.com/google/uuid"
+	"gonum.org/v1/gonum/floats"
+
+	"rallyline/server/internal/analysis/evidence"
+	"rallyline/server/internal/volleyball"
+)
+
+// unknownPlayer is the index of the candidate that stands for everyone who is not another candidate.
+const unknownPlayer = 0
+
+// team is the state of the identification of one team. Every distribution in it is indexed like candidates.
+type team struct {
+	Input
+	// candidates holds the players that a sighting can be.
+	candidates []volleyball.Identity
+	// sightings and rotations are indexed by rally.
+	sightings [][]*sighting
+	rotations []*int
+}
+
+// sighting is one player in one rally: a track, or a touch that has no track.
+type sighting struct {
+	rallyIndex   int
+	track        *evidence.Track
+	touchIndices []int
+	// statedPlayer is the candidate that a coach has named, or unknownPlayer.
+	statedPlayer int
+	// likelihood holds the sighting's own evidence: jersey reads and a coach's statement.
+	likelihood []float64
+	posterior  []float64
+}
+
+func newTeam(input Input) *team {
+	t := &team{Input: input, candidates: []volleyball.Identity{unknownPlayer: {}}, sightings: make([][]*sighting, len(input.Rallies))}
+	for rallyIndex, rally := range input.Rallies {
+		for index := range rally.Tracks {
+			if track := &rally.Tracks[index]; track.Half == rally.Half {
+				t.addSighting(rallyIndex, track)
+				if number, ok := track.JerseyVotes.GetNumber(); ok {
+					t.addCandidate(volleyball.Identity{JerseyDetected: &number})
+				}
+			}
+		}
+	}
+	for rallyIndex, rally := range input.Rallies {
+		for _, playerID := range input.Lineups[rally.SetNo] {
+			t.addCandidate(volleyball.Identity{PlayerID: &playerID})
+		}
+		for touchIndex := range rally.Touches {
+			if rally.Touches[touchIndex].Half == rally.Half {
+				t.addTouch(rallyIndex, touchIndex)
+			}
+		}
+	}
+	return t
+}
+
+func (t *team) addSighting(rallyIndex int, track *evidence.Track) *sighting {
+	added := &sighting{rallyIndex: rallyIndex, track: track}
+	t.sightings[rallyIndex] = append(t.sightings[rallyIndex], added)
+	return added
+}
+
+func (t *team) findSighting(rallyIndex, trackID int) *sighting {
+	for _, sighting := range t.sightings[rallyIndex] {
+		if sighting.track != nil && sighting.track.ID == trackID {
+			return sighting
+		}
+	}
+	return nil
+}
+
+func (t *team) iterateSightings() iter.Seq[*sighting] {
+	return slices.Values(slices.Concat(t.sightings...))
+}
+
+// addTouch gives a touch to the sighting of its track. A coach's statement about the touch names that whole sighting,
+// unless the track is known to be someone else, in which case the touch had the wrong track.
+func (t *team) addTouch(rallyIndex, touchIndex int) {
+	touch := &t.Rallies[rallyIndex].Touches[touchIndex]
+	statedPlayer := unknownPlayer
+	if touch.Constraint.Player != nil {
+		statedPlayer = t.addCandidate(*touch.Constraint.Player)
+	}
+	var toucher *sighting
+	if touch.TrackID != nil {
+		toucher = t.findSighting(rallyIndex, *touch.TrackID)
+	}
+	if toucher == nil || statedPlayer != unknownPlayer && t.isOtherPlayer(toucher, statedPlayer) {
+		toucher = t.addSighting(rallyIndex, nil)
+	}
+	toucher.touchIndices = append(toucher.touchIndices, touchIndex)
+	toucher.statedPlayer = max(toucher.statedPlayer, statedPlayer)
+}
+
+func (t *team) isOtherPlayer(tracked *sighting, candidate int) bool {
+	known := tracked.statedPlayer
+	if number, ok := tracked.track.JerseyVotes.GetNumber(); ok {
+		known = t.findCandidate(volleyball.Identity{JerseyDetected: &number})
+	}
+	return known != unknownPlayer && known != candidate
+}
+
+func (t *team) findPlayerID(identity volleyball.Identity) *uuid.UUID {
+	if identity.PlayerID != nil || identity.JerseyDetected == nil {
+		return identity.PlayerID
+	}
+	for _, player := range t.Roster {
+		if player.Jersey == *identity.JerseyDetected {
+			return &player.ID
+		}
+	}
+	return nil
+}
+
+// findCandidate returns the candidate with the roster player or else the number of identity, or unknownPlayer.
+func (t *team) findCandidate(identity volleyball.Identity) int {
+	playerID := t.findPlayerID(identity)
+	return max(unknownPlayer, slices.IndexFunc(t.candidates, func(candidate volleyball.Identity) bool {
+		if playerID != nil {
+			return candidate.PlayerID != nil && *candidate.PlayerID == *playerID
+		}
+		return candidate.JerseyDetected != nil && identity.JerseyDetected != nil && *candidate.JerseyDetected == *identity.JerseyDetected
+	}))
+}
+
+// addCandidate returns the candidate of identity, after adding it if it is new.
+func (t *team) addCandidate(identity volleyball.Identity) int {
+	if index := t.findCandidate(identity); index != unknownPlayer || identity == (volleyball.Identity{}) {
+		return index
+	}
+	identity.PlayerID = t.findPlayerID(identity)
+	t.candidates = append(t.candidates, identity)
+	return len(t.candidates) - 1
+}
+
+// getIdentity returns the likeliest candidate of a sighting, if it is likely enough, and its probability.
+func (t *team) getIdentity(sighting *sighting) (volleyball.Identity, float64) {
+	best := floats.MaxIdx(sighting.posterior)
+	switch {
+	case best == unknownPlayer:
+		return volleyball.Identity{}, 0
+	case sighting.posterior[best] < minProbability:
+		return volleyball.Identity{}, sighting.posterior[best]
+	}
+	identity := t.candidates[best]
+	if sighting.track != nil {
+		// A player can have two numbers.
+		if number, ok := sighting.track.JerseyVotes.GetNumber(); ok && !t.isOtherPlayer(sighting, best) {
+			identity.JerseyDetected = &number
+		}
+	}
+	return identity, sighting.posterior[best]
+}
+
+// readJerseys sets each sighting's likelihood, and a first posterior from that alone.
+func (t *team) readJerseys() {
+	// unreadOdds is the prior odds of a player who is no candidate against any one candidate.
+	const unreadOdds = 40
+	for sighting := range t.iterateSightings() {
+		sighting.likelihood = t.computeLikelihood(sighting)
+		sighting.posterior = slices.Clone(sighting.likelihood)
+		sighting.posterior[unknownPlayer] *= unreadOdds
+		normalizeWeights(sighting.posterior)
+	}
+}
+
+func (t *team) computeLikelihood(sighting *sighting) []float64 {
+	// A wrong read is one of about confusableNumberCount numbers. The reads of one track repeat each other's errors, so
+	// weight beyond independentWeight counts less and less.
+	const confusableNumberCount, independentWeight = 60, 4
+	likelihood := make([]float64, len(t.candidates))
+	if sighting.statedPlayer != unknownPlayer {
+		likelihood[sighting.statedPlayer] = 1
+		return likelihood
+	}
+	if sighting.track != nil {
+		for number, weight := range sighting.track.JerseyVotes {
+			likelihood[t.findCandidate(volleyball.Identity{JerseyDetected: &number})] += weight
+		}
+	}
+	totalWeight := floats.Sum(likelihood)
+	likelihood[unknownPlayer] = 0
+	for candidate, weight := range likelihood {
+		likelihood[candidate] = 1
+		if weight > 0 {
+			readOdds := math.Pow(1+weight/independentWeight, independentWeight) - 1
+			likelihood[candidate] += confusableNumberCount * readOdds * weight / (totalWeight + 1)
+		}
+	}
+	return likelihood
+}
+
+func normalizeWeights(weights []float64) { floats.Scale(1/floats.Sum(weights), weights) }
+
+// getCertainty returns how much a sighting teaches about the other sightings, from 0 to 1.
+func (s *sighting) getCertainty() float64 { return floats.Dot(s.posterior, s.posterior) }
