@@ -14,6 +14,7 @@ import {EditTeamScreen} from '../components/Team/Settings/EditTeamScreen';
 import {NewSeasonScreen} from '../components/Team/Settings/NewSeasonScreen';
 import {TeamSettingsScreen} from '../components/Team/Settings/TeamSettingsScreen';
 import {TeamSetupScreen} from '../components/Team/Setup/TeamSetupScreen';
+import {ClipsScreen} from '../components/Video/ClipsScreen';
 import {matchDayScreens} from './matchDayScreens';
 
 /** The screens that a signed-in user can open above the tabs: `{name, component, options?}`. */
@@ -28,6 +29,7 @@ export const stackScreens = [
   {name: 'Member', component: MemberScreen},
   {name: 'AthleteLinks', component: AthleteLinksScreen},
   {name: 'Match', component: MatchScreen},
+  {name: 'Clips', component: ClipsScreen},
   {name: 'AddGame', component: AddGameScreen},
   {name: 'EditMatch', component: EditMatchScreen},
   {name: 'Club', component: ClubScreen},

@@ -1,15 +1,17 @@
 import {PERMISSIONS} from '../../constants/permissions';
 import {useTeam} from '../../services/api/teams';
 import {formatDay, formatScore} from '../Common/formatting';
+import {getMatchWinner} from '../Common/getMatchWinner';
 import {NavigationBar} from '../Common/NavigationBar';
 import {PermissionGate} from '../Common/PermissionGate';
 import {MatchMenu} from './MatchMenu';
 
-function describeResult({teamName, setsHome, setsAway}) {
-  if (setsHome === setsAway) {
-    return teamName;
+function describeResult(match) {
+  const winner = getMatchWinner(match);
+  if (!winner) {
+    return match.teamName;
   }
-  return `${setsHome > setsAway ? 'Won' : 'Lost'} ${formatScore(setsHome, setsAway)}`;
+  return `${winner === 'home' ? 'Won' : 'Lost'} ${formatScore(match.setsHome, match.setsAway)}`;
 }
 
 export function MatchHeader({match}) {
