@@ -22,7 +22,7 @@ export function NewMatchScreen({route}) {
       }>
       {matchId ? (
         <QueryView query={matchQuery} subject="This match" hasOfflineBanner={false}>
-          {match => <ExistingMatchForm match={match} team={teamQuery.data} />}
+          {match => <ExistingMatchForm match={match} />}
         </QueryView>
       ) : (
         <QueryView query={teamQuery} subject="This team" hasOfflineBanner={false}>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {useUploadQueue} from '../../services/upload/useUploads';
+import {showResumePrompt} from '../../stores/capture';
 import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {ConfirmSheet} from '../Common/ConfirmSheet';
@@ -87,6 +88,13 @@ function getAction(upload, queue) {
   }
   if (upload.status === 'failed') {
     return {icon: 'refresh', label: 'Retry', onPress: resumeUpload};
+  }
+  if (upload.state === 'interrupted') {
+    return {
+      icon: 'record-circle-outline',
+      label: 'Resume or finish',
+      onPress: () => showResumePrompt(upload.id),
+    };
   }
   if (upload.isPaused) {
     return {icon: 'play', label: 'Resume upload', onPress: resumeUpload};

@@ -1,10 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import {useIsOnline} from '../../services/api/useIsOnline';
+import {useUploadQueue} from '../../services/upload/useUploads';
 import {FieldError} from '../Common/FieldError';
 import {OfflineBanner} from '../Common/OfflineBanner';
 import {OptionSheet} from '../Common/OptionSheet';
 import {SectionHeader} from '../Common/SectionHeader';
+import {showErrorToast} from '../Common/Toast';
+import {GoLiveCard} from './GoLiveCard';
 import {SourceTile} from './SourceTile';
 import {PICKER_OPTIONS, useVideoUpload} from './useVideoUpload';
 import {VideoOrderSheet} from './VideoOrderSheet';
@@ -14,7 +20,18 @@ import {VideoOrderSheet} from './VideoOrderSheet';
  * `action` with the match's fields once they are valid.
  */
 export function VideoSources({teamName, withMatch}) {
+  const navigation = useNavigation();
+  const queue = useUploadQueue();
+  const isOnline = useIsOnline();
   const upload = useVideoUpload(teamName);
+  const cameraOpening = useMutation({
+    mutationFn: queue.openUpload,
+    onSuccess: ({id}) => navigation.navigate('Capture', {uploadId: id}),
+    onError: () => showErrorToast('This phone has no room for a recording.'),
+  });
+  const openCamera = kind => withMatch(match => cameraOpening.mutate({kind, match, teamName}));
+  const isBusy = upload.isPreparing || cameraOpening.isPending;
+
   return (
     <View style={styles.sources}>
       <SectionHeader title="Add the video" />
@@ -28,7 +45,19 @@ export function VideoSources({teamName, withMatch}) {
           isLoading={upload.isPreparing}
           onPress={withMatch(upload.pickerSheet.openFor)}
         />
+        <SourceTile
+          icon="record-circle-outline"
+          title="Record"
+          caption="Works without a signal"
+          disabled={isBusy}
+          onPress={openCamera('record')}
+        />
       </View>
+      <GoLiveCard
+        caption={isOnline ? 'Stream to families with a scoreboard' : 'Needs a connection'}
+        disabled={isBusy || !isOnline}
+        onPress={openCamera('live')}
+      />
       <OptionSheet
         {...upload.pickerSheet.props}
         title="Where is the video?"

@@ -30,10 +30,10 @@ function addTotals(first, second) {
 /**
  * Creates the loop that records consecutive camera files and hands them to `transport`. Its zustand
  * `store` has the session's totals and its `state`: idle, capturing, interrupted or ended.
- * @param {{kind: 'record'|'live', transport: LiveTransport}} options
+ * @param {{kind: 'record'|'live', transport: LiveTransport, initialState?: object}} options
  */
-export function createRecorder({kind, transport, durationMs = 0, sizeBytes = 0}) {
-  const store = createStore(() => ({state: 'idle', durationMs, sizeBytes}));
+export function createRecorder({kind, transport, initialState}) {
+  const store = createStore(() => ({state: 'idle', durationMs: 0, sizeBytes: 0, ...initialState}));
   let camera = null;
   let captureTask = null;
   let isStopRequested = false;

@@ -10,6 +10,7 @@ const PROGRESS_TIMEOUT_MS = 8000;
 /** Records one file with `view`. `progressListener` is the ref that receives its progress events. */
 function recordFile(view, progressListener, {maxDurationSec, onProgress}) {
   let capturedAt = null;
+  let recordedMs = 0;
   let timeout;
   return new Promise((resolve, reject) => {
     function restartTimeout() {
@@ -22,7 +23,11 @@ function recordFile(view, progressListener, {maxDurationSec, onProgress}) {
     progressListener.current = ({duration, fileSize}) => {
       const durationMs = Math.round(1000 * duration);
       capturedAt ??= Date.now() - durationMs;
-      restartTimeout();
+      // iOS keeps reporting the same duration while a call holds the camera.
+      if (durationMs > recordedMs) {
+        recordedMs = durationMs;
+        restartTimeout();
+      }
       onProgress({durationMs, sizeBytes: fileSize});
     };
     restartTimeout();

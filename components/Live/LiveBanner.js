@@ -1,0 +1,75 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {useScore} from '../../services/api/score';
+import {useViewerStore} from '../../stores/viewer';
+import {Card} from '../Common/Card';
+import {formatScore} from '../Common/formatting';
+import {Icon} from '../Common/Icon';
+import {StatusBadge} from '../Common/StatusBadge';
+import {Text} from '../Common/Text';
+import {Thumbnail} from '../Common/Thumbnail';
+import {VersusRow} from './VersusRow';
+
+export function LiveBanner({match}) {
+  const navigation = useNavigation();
+  const areSpoilersHidden = useViewerStore(state => state.areSpoilersHidden);
+  const {data: score} = useScore(match.id, {enabled: useIsFocused() && !areSpoilersHidden});
+  const scoreboard = !areSpoilersHidden && score?.events.length > 0 ? score.scoreboard : null;
+  return (
+    <Card
+      aria-label={`Watch ${match.teamName} vs ${match.opponent} live`}
+      onPress={() => navigation.navigate('LiveViewer', {matchId: match.id})}
+      style={styles.banner}>
+      <Thumbnail url={match.thumbnailUrl} style={styles.picture}>
+        <StatusBadge status="live" label="Live now" style={styles.badge} />
+        <View style={styles.watch}>
+          <Icon name="play" size={20} color={colors.background} />
+          <Text variant="bodyStrong" color={colors.background}>
+            Watch
+          </Text>
+        </View>
+      </Thumbnail>
+      <Card edgeColors={[colors.home, colors.away]} style={styles.teams}>
+        <VersusRow match={match}>
+          {scoreboard ? (
+            <>
+              <Text variant="score" numberOfLines={1} maxFontSizeMultiplier={1}>
+                {formatScore(scoreboard.pointsHome, scoreboard.pointsAway)}
+              </Text>
+              <Text variant="label" color={colors.textSecondary}>
+                Set {scoreboard.setNo} · Sets{' '}
+                {formatScore(scoreboard.setsHome, scoreboard.setsAway)}
+              </Text>
+            </>
+          ) : (
+            <Text variant="stat" color={colors.textMuted}>
+              vs
+            </Text>
+          )}
+        </VersusRow>
+      </Card>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {padding: 0},
+  picture: {borderRadius: 0},
+  badge: {position: 'absolute', top: spacing.md, left: spacing.md},
+  watch: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textPrimary,
+  },
+  teams: {padding: spacing.md, borderWidth: 0, borderRadius: 0},
+});

@@ -1,0 +1,93 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, spacing} from '../../constants/theme';
+import {findLeader} from '../../services/score/computeScoreboard';
+import {Card} from '../Common/Card';
+import {Divider} from '../Common/Divider';
+import {formatCount, formatScore} from '../Common/formatting';
+import {Icon} from '../Common/Icon';
+import {TeamCrest} from '../Common/TeamCrest';
+import {Text} from '../Common/Text';
+import {SIDE_DETAILS} from './sides';
+
+/** Sets, the current score and the serving side. */
+export function LiveScoreboard({match, scoreboard}) {
+  const earlierSets = scoreboard.sets.filter(set => set.setNo < scoreboard.setNo);
+  const rowProps = {match, scoreboard, earlierSets};
+  return (
+    <Card variant="feature" style={styles.card}>
+      <View aria-hidden style={styles.row}>
+        <Text variant="label" color={colors.textMuted} style={styles.team}>
+          {scoreboard.isMatchComplete ? 'Final' : 'Sets'}{' '}
+          {formatScore(scoreboard.setsHome, scoreboard.setsAway)}
+        </Text>
+        {earlierSets.map(({setNo}) => (
+          <Text key={setNo} variant="label" color={colors.textMuted} style={styles.set}>
+            {setNo}
+          </Text>
+        ))}
+        <Text variant="label" style={styles.points}>
+          Set {scoreboard.setNo}
+        </Text>
+      </View>
+      <TeamRow details={SIDE_DETAILS.home} {...rowProps} />
+      <Divider />
+      <TeamRow details={SIDE_DETAILS.away} {...rowProps} />
+    </Card>
+  );
+}
+
+function TeamRow({details, match, scoreboard, earlierSets}) {
+  const {side, nameKey, pointsKey, setsKey} = details;
+  const isServing = scoreboard.server === side && !scoreboard.isSetComplete;
+  const leader = findLeader(scoreboard.pointsHome, scoreboard.pointsAway) ?? side;
+  const description = [
+    match[nameKey],
+    formatCount(scoreboard[pointsKey], 'point'),
+    formatCount(scoreboard[setsKey], 'set'),
+    ...(isServing ? ['serving'] : []),
+  ].join(', ');
+  return (
+    <View accessible aria-label={description} style={styles.row}>
+      <TeamCrest name={match[nameKey]} side={side} size={40} />
+      <View style={[styles.team, styles.name]}>
+        <Text variant="title" numberOfLines={1}>
+          {match[nameKey]}
+        </Text>
+        {isServing && (
+          <View style={styles.serving}>
+            <Icon name="volleyball" size={15} />
+            <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+              Serving
+            </Text>
+          </View>
+        )}
+      </View>
+      {earlierSets.map(set => (
+        <Text
+          key={set.setNo}
+          variant="number"
+          color={set.winner === side ? colors.textPrimary : colors.textMuted}
+          style={styles.set}>
+          {set[pointsKey]}
+        </Text>
+      ))}
+      <Text
+        variant="score"
+        color={leader === side ? colors.textPrimary : colors.textSecondary}
+        style={styles.points}>
+        {scoreboard[pointsKey]}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.xs, paddingVertical: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  team: {flex: 1},
+  name: {paddingLeft: 10},
+  serving: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  set: {minWidth: 28, textAlign: 'center'},
+  points: {minWidth: 70, textAlign: 'right'},
+});

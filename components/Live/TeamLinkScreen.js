@@ -1,0 +1,39 @@
+import {useEffect} from 'react';
+
+import {useMatches} from '../../services/api/matches';
+import {useTeam} from '../../services/api/teams';
+import {setActiveTeamId} from '../../stores/activeTeam';
+import {NavigationBar} from '../Common/NavigationBar';
+import {QueryView} from '../Common/QueryView';
+import {Screen} from '../Common/Screen';
+import {LiveViewerSkeleton} from './LiveViewerSkeleton';
+
+/** The target of a team link. It forwards to the team's live stream, or to the team when off air. */
+export function TeamLinkScreen({navigation, route}) {
+  const {teamId} = route.params;
+  const teamQuery = useTeam(teamId);
+  const liveQuery = useMatches({teamId, status: 'live'}, {refetchOnMount: 'always'});
+  const isCurrent = liveQuery.isFetchedAfterMount && !liveQuery.isFetching;
+  const isResolved = teamQuery.isSuccess && (isCurrent || liveQuery.isPaused);
+  const matchId = isCurrent && liveQuery.isSuccess ? liveQuery.data[0]?.id : undefined;
+
+  useEffect(() => {
+    if (!isResolved) {
+      return;
+    }
+    setActiveTeamId(teamId);
+    if (matchId) {
+      navigation.replace('LiveViewer', {matchId});
+    } else {
+      navigation.popTo('Tabs', {screen: 'Team'});
+    }
+  }, [navigation, isResolved, teamId, matchId]);
+
+  return (
+    <Screen isFlat header={<NavigationBar title={teamQuery.data?.name} />}>
+      <QueryView query={teamQuery} subject="This team" skeleton={<LiveViewerSkeleton />}>
+        {() => <LiveViewerSkeleton />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const systemSettings = {open: () => window.alert('On a phone, this opens Settings.')};
