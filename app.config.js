@@ -15,7 +15,11 @@ module.exports = {
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
   ios: {bundleIdentifier: APPLICATION_ID, config: {usesNonExemptEncryption: false}},
-  android: {package: APPLICATION_ID, allowBackup: false},
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
   plugins: [
     [
       'expo-camera',

@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 
 import {restoreAuthentication} from '../stores/authentication';
 import {setApiUrl} from './api/client';
+import {startReminders} from './reminders/startReminders';
 
 /** Connects the API client, the query cache and the stores to the device `services`. */
 export function startServices(services, apiUrl) {
@@ -10,5 +11,5 @@ export function startServices(services, apiUrl) {
   onlineManager.setEventListener(services.network.subscribe);
   // React Query polls only while focused, so polling stops in the background.
   AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
-  return restoreAuthentication(services.secureStore);
+  startReminders(services, restoreAuthentication(services.secureStore));
 }

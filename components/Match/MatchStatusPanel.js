@@ -1,11 +1,12 @@
 import {FailedPanel} from './FailedPanel';
+import {LivePanel} from './LivePanel';
 import {ProcessingPanel} from './ProcessingPanel';
 import {ScheduledPanel} from './ScheduledPanel';
 import {UploadingPanel} from './UploadingPanel';
 
 const PANELS_BY_STATUS = {
   scheduled: ScheduledPanel,
-  live: UploadingPanel,
+  live: LivePanel,
   uploading: UploadingPanel,
   processing: ProcessingPanel,
   failed: FailedPanel,

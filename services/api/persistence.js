@@ -5,6 +5,7 @@ import {CACHE_MAX_AGE_MS} from './queryClient';
 
 // Android cannot read an AsyncStorage value of more than 2 MB.
 const MAX_CACHE_CHARACTER_COUNT = 1800000;
+const SAVE_INTERVAL_MS = 5000;
 
 /** Serializes the most recently updated queries that fit in `maxCharacterCount`. */
 export function serializeCache(cache, maxCharacterCount = MAX_CACHE_CHARACTER_COUNT) {
@@ -25,7 +26,11 @@ export function serializeCache(cache, maxCharacterCount = MAX_CACHE_CHARACTER_CO
 
 /** Options of the offline cache. A query opts out with `meta: {isPersisted: false}`. */
 export const persistOptions = {
-  persister: createAsyncStoragePersister({storage: AsyncStorage, serialize: serializeCache}),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    serialize: serializeCache,
+    throttleTime: SAVE_INTERVAL_MS,
+  }),
   maxAge: CACHE_MAX_AGE_MS,
   dehydrateOptions: {
     // The default filter drops a query whose last refresh failed, although it still has data.

@@ -1,3 +1,4 @@
+import {backgroundRefresh} from './backgroundRefresh';
 import {battery} from './battery';
 import {clipboard} from './clipboard';
 import {datePicker} from './datePicker';
@@ -5,14 +6,17 @@ import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
 import {linkSharing} from './linkSharing';
 import {network} from './network';
+import {notifications} from './notifications';
 import {orientation} from './orientation';
 import {screenReader} from './screenReader';
 import {secureStore} from './secureStore';
 import {sharing} from './sharing';
+import {systemSettings} from './systemSettings';
 import {uploadFiles} from './uploadFiles';
 import {videoPicker} from './videoPicker';
 
 export const deviceServices = {
+  backgroundRefresh,
   battery,
   clipboard,
   datePicker,
@@ -20,10 +24,12 @@ export const deviceServices = {
   keepAwake,
   linkSharing,
   network,
+  notifications,
   orientation,
   screenReader,
   secureStore,
   sharing,
+  systemSettings,
   uploadFiles,
   videoPicker,
 };
