@@ -1,0 +1,115 @@
+package score
+
+import (
+	"cmp"
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"rallyline/server/internal/apperror"
+	"rallyline/server/internal/capture"
+	"rallyline/server/internal/database"
+	"rallyline/server/internal/match"
+	"rallyline/server/internal/volleyball"
+)
+
+const (
+	// duplicatePointWindow is shorter than the quickest rally together with the walk to the next serve.
+	duplicatePointWindow = 8 * time.Second
+	// finalTapWindow lets the scorer enter the last point after the camera has stopped.
+	finalTapWindow = 5 * time.Minute
+	// lateDeliveryWindow is how long after the end an offline phone can still deliver its taps.
+	lateDeliveryWindow = 7 * 24 * time.Hour
+)
+
+// The conflicts between two scorers.
+var (
+	ErrSeqConflict    = apperror.New(apperror.Conflict, "seq_conflict", "The score was changed on another phone")
+	ErrDuplicatePoint = apperror.New(apperror.Conflict, "duplicate_point", "Another scorer already counted that point")
+)
+
+var errScoringEnded = apperror.New(apperror.Gone, "scoring_ended", "This match is over, so its score can't be changed here")
+
+// Event is a row of score_events.
+type Event struct {
+	ID uuid.UUID
+	volleyball.ScoreEvent
+	// OccurredAt is the time of the tap on the server's clock, if the phone sent it.
+	OccurredAt *time.Time
+
+	MatchID   uuid.UUID
+	TeamID    uuid.UUID
+	SessionID *uuid.UUID
+	CreatedBy uuid.UUID
+}
+
+// AppendEvent stores a tap once and returns the score, with the events from that tap on. It is for
+// members who may film and for scorers who have joined. It fails with ErrSeqConflict,
+// ErrDuplicatePoint or scoring_ended.
+func (s *Service) AppendEvent(ctx context.Context, event Event) (Score, error) {
+	event.CreatedBy = database.GetUserID(ctx)
+	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Score, error) {
+		scoredMatch, err := match.Find(tx, event.MatchID)
+		if err != nil {
+			return Score{}, err
+		}
+		if err := match.Lock(tx, event.MatchID); err != nil {
+			return Score{}, err
+		}
+		var storedCount int64
+		if err := tx.Model(&Event{}).Where("id = ? AND match_id = ?", event.ID, event.MatchID).Count(&storedCount).Error; err != nil {
+			return Score{}, err
+		}
+		if storedCount == 0 {
+			event.TeamID = scoredMatch.TeamID
+			if err := s.insertEvent(tx, event); err != nil {
+				return Score{}, err
+			}
+		}
+		return findScore(tx, event.MatchID, event.Seq-1)
+	})
+}
+
+func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
+	session, err := capture.FindSessionOfMatch(tx, event.MatchID)
+	if err != nil {
+		return err
+	}
+	if session != nil {
+		if isScoringOver(*session, event.OccurredAt, s.Clock.Now()) {
+			return errScoringEnded
+		}
+		event.SessionID = &session.ID
+	}
+
+	var previous Event
+	if err := tx.Order("seq DESC").Limit(1).Find(&previous, "match_id = ?", event.MatchID).Error; err != nil {
+		return err
+	}
+	switch {
+	case event.Seq <= previous.Seq:
+		return ErrSeqConflict
+	case isDuplicatePoint(event, previous):
+		return ErrDuplicatePoint
+	default:
+		return tx.Create(&event).Error
+	}
+}
+
+func isScoringOver(session capture.Session, occurredAt *time.Time, now time.Time) bool {
+	if session.EndedAt == nil {
+		return false
+	}
+	return cmp.Or(occurredAt, &now).Sub(*session.EndedAt) > finalTapWindow || now.Sub(*session.EndedAt) > lateDeliveryWindow
+}
+
+// isDuplicatePoint detects two scorers tapping for one rally, where the second phone had already
+// polled the first one's event and so chose the next seq. One scorer may tap quickly to catch up.
+func isDuplicatePoint(event, previous Event) bool {
+	isPoint := event.Type == volleyball.EventPointHome || event.Type == volleyball.EventPointAway
+	return isPoint && event.Type == previous.Type && event.CreatedBy != previous.CreatedBy &&
+		event.OccurredAt != nil && previous.OccurredAt != nil &&
+		event.OccurredAt.Sub(*previous.OccurredAt).Abs() < duplicatePointWindow
+}
