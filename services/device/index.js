@@ -1,5 +1,6 @@
 import {backgroundRefresh} from './backgroundRefresh';
 import {battery} from './battery';
+import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {datePicker} from './datePicker';
 import {haptics} from './haptics';
@@ -18,6 +19,7 @@ import {videoPicker} from './videoPicker';
 export const deviceServices = {
   backgroundRefresh,
   battery,
+  camera,
   clipboard,
   datePicker,
   haptics,

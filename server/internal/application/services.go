@@ -6,7 +6,9 @@ import (
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/club"
 	"rallyline/server/internal/match"
+	"rallyline/server/internal/score"
 	"rallyline/server/internal/storage"
+	"rallyline/server/internal/stream"
 	"rallyline/server/internal/team"
 )
 
@@ -21,6 +23,8 @@ type Services struct {
 	Matches   *match.Service
 	Capture   *capture.Service
 	Analytics *analytics.Service
+	Scores    *score.Service
+	Streams   *stream.Service
 }
 
 func newServices(shared *Infrastructure) (*Services, error) {
@@ -45,5 +49,9 @@ func newServices(shared *Infrastructure) (*Services, error) {
 	}
 	services.Capture = &capture.Service{DB: shared.DB, Clock: shared.Clock, Storage: store}
 	services.Analytics = &analytics.Service{DB: shared.DB}
+	services.Scores = &score.Service{DB: shared.DB, Clock: shared.Clock}
+	services.Streams = &stream.Service{
+		DB: shared.DB, Clock: shared.Clock, Mail: shared.Mail, Limiter: shared.Limiter, PublicURL: settings.PublicURL,
+	}
 	return services, nil
 }
