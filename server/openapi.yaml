@@ -197,6 +197,58 @@ paths:
                   type: array
                   items: {type: object}
         default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/clips:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMatchClips
+      description: The touches or rallies behind a count of the match, in time order and in one page.
+      parameters:
+        - $ref: '#/components/parameters/StatsFilter'
+        - $ref: '#/components/parameters/TeamSideFilter'
+        - $ref: '#/components/parameters/PlayerFilter'
+        - $ref: '#/components/parameters/RotationFilter'
+        - $ref: '#/components/parameters/ZoneFilter'
+        - $ref: '#/components/parameters/DirectionFilter'
+        - $ref: '#/components/parameters/PassQualityFilter'
+        - $ref: '#/components/parameters/AttackerFilter'
+        - $ref: '#/components/parameters/SetFilter'
+        - {name: actionId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The clips.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClipList'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/clips:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listSeasonClips
+      description: The touches or rallies behind a count of the season, newest match first, a few matches
+        a page.
+      parameters:
+        - $ref: '#/components/parameters/StatsFilter'
+        - $ref: '#/components/parameters/TeamSideFilter'
+        - $ref: '#/components/parameters/PlayerFilter'
+        - $ref: '#/components/parameters/RotationFilter'
+        - $ref: '#/components/parameters/ZoneFilter'
+        - $ref: '#/components/parameters/DirectionFilter'
+        - $ref: '#/components/parameters/PassQualityFilter'
+        - $ref: '#/components/parameters/AttackerFilter'
+        - name: discipline
+          in: query
+          description: Defaults to the team's.
+          schema: {$ref: '#/components/schemas/Discipline'}
+        - {name: cursor, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The clips.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClipList'}
+        default: {$ref: '#/components/responses/Error'}
   /clubs:
     get:
       operationId: listClubs
@@ -399,6 +451,28 @@ paths:
         '204':
           description: Revoked.
         default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/heatmap:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getHeatmap
+      parameters:
+        - {name: kind, in: query, required: true, schema: {$ref: '#/components/schemas/HeatmapKind'}}
+        - $ref: '#/components/parameters/TeamSideFilter'
+        - $ref: '#/components/parameters/PlayerFilter'
+        - $ref: '#/components/parameters/SetFilter'
+        - $ref: '#/components/parameters/PassQualityFilter'
+        - name: includeSeason
+          in: query
+          description: Adds the same map over every set of the team's matches in this discipline.
+          schema: {type: boolean}
+      responses:
+        '200':
+          description: The map.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Heatmap'}
+        default: {$ref: '#/components/responses/Error'}
   /sign-in/{target}:
     get:
       operationId: getSignInPage
@@ -489,6 +563,53 @@ paths:
           content:
             application/json:
               schema: {type: array, items: {type: object}}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/summary:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getMatchSummary
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MatchSummary'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/score-sheet:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getScoreSheet
+      parameters:
+        - $ref: '#/components/parameters/SetFilter'
+      responses:
+        '200':
+          description: Both teams' box scores.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScoreSheet'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/score-sheet/export:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: exportScoreSheet
+      parameters:
+        - {name: format, in: query, required: true, schema: {type: string, enum: [csv, pdf]}}
+        - $ref: '#/components/parameters/SetFilter'
+        - name: utcOffsetMinutes
+          in: query
+          description: The offset at which the PDF prints the match's date.
+          schema: {type: integer, minimum: -840, maximum: 840}
+      responses:
+        '200':
+          description: The score sheet as a file.
+          content:
+            text/csv:
+              schema: {type: string, format: binary}
+            application/pdf:
+              schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Error'}
   /matches:
     get:
@@ -803,6 +924,62 @@ paths:
       responses:
         '204':
           description: Erased.
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/rallies:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listRallies
+      description: Every rally of the match in time order, in one page. Empty until an analysis has finished.
+      responses:
+        '200':
+          description: The rallies.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Rally'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/analytics:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTeamAnalytics
+      description: Every role but parent.
+      responses:
+        '200':
+          description: The season's trends, rotations, strengths and weaknesses.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TeamAnalytics'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/score-sheet:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getSeasonScoreSheet
+      responses:
+        '200':
+          description: The season's box scores.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SeasonScoreSheet'}
+        default: {$ref: '#/components/responses/Error'}
+  /clubs/{id}/dashboard:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getClubDashboard
+      description: The club's staff only.
+      responses:
+        '200':
+          description: The figures of each team and of the whole club.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClubDashboard'}
         default: {$ref: '#/components/responses/Error'}
   /matches/{id}/sessions:
     parameters:
@@ -1128,12 +1305,41 @@ components:
       in: path
       required: true
       schema: {type: string, format: uuid}
+    StatsFilter:
+      name: stats
+      in: query
+      required: true
+      schema: {type: array, minItems: 1, maxItems: 32, items: {$ref: '#/components/schemas/Stat'}}
+    TeamSideFilter:
+      name: teamSide
+      in: query
+      description: Defaults to `home`.
+      schema: {$ref: '#/components/schemas/TeamSide'}
+    PlayerFilter: {name: player, in: query, schema: {$ref: '#/components/schemas/PlayerKey'}}
+    RotationFilter: {name: rotation, in: query, schema: {type: integer, minimum: 1, maximum: 6}}
+    ZoneFilter:
+      name: zone
+      in: query
+      description: Where an attack was hit from, a set went, or a serve landed.
+      schema: {type: integer, minimum: 1, maximum: 9}
+    DirectionFilter: {name: direction, in: query, schema: {$ref: '#/components/schemas/AttackDirection'}}
+    PassQualityFilter: {name: passQuality, in: query, schema: {$ref: '#/components/schemas/PassQuality'}}
+    AttackerFilter:
+      name: attacker
+      in: query
+      description: The player whom a set went to.
+      schema: {$ref: '#/components/schemas/PlayerKey'}
     LinkTarget:
       name: target
       in: path
       required: true
       description: The token, invite code or id that the app needs.
       schema: {type: string}
+    SetFilter:
+      name: setNo
+      in: query
+      description: One set instead of the whole match.
+      schema: {type: integer, minimum: 1, maximum: 99}
     UserId:
       name: userId
       in: path
@@ -1224,6 +1430,65 @@ components:
           type: boolean
           description: False without a password, and for an hour after signing in by link.
         createdAt: {type: string, format: date-time}
+    ClipList:
+      type: object
+      required: [items, total, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Clip'}}
+        total: {type: integer, description: The count over all pages.}
+        nextCursor: {type: string, format: uuid, nullable: true}
+    PlayerKey:
+      type: string
+      description: A participant's `key`.
+      pattern: '^[a-z0-9-]{1,64}$'
+      x-go-type: stats.PlayerKey
+    AttackDirection:
+      type: string
+      x-go-type: stats.Direction
+      enum: [cross, middle, line]
+    PassQuality:
+      type: string
+      description: 'The ball before a set: a reception rated 3, 2, or lower, or any other ball.'
+      x-go-type: stats.PassQuality
+      enum: [perfect, good, poor, transition]
+    Clip:
+      type: object
+      description: A stretch of a match's video that shows one touch with its build-up, or one rally.
+      x-go-type: stats.Clip
+      required:
+        [
+          id,
+          matchId,
+          rallyId,
+          actionId,
+          actionType,
+          teamSide,
+          title,
+          startMs,
+          endMs,
+          tMs,
+          setNo,
+          pointsHome,
+          pointsAway,
+          opponent,
+          isFlagged
+        ]
+      properties:
+        id: {type: string, format: uuid, description: '`actionId`, or `rallyId` for a whole rally.'}
+        matchId: {type: string, format: uuid}
+        rallyId: {type: string, format: uuid}
+        actionId: {type: string, format: uuid, nullable: true}
+        actionType: {type: string, nullable: true, enum: [serve, pass, set, attack, block, dig, null]}
+        teamSide: {$ref: '#/components/schemas/TeamSide'}
+        title: {type: string, example: 'Kill · #7 Okafor'}
+        startMs: {type: integer}
+        endMs: {type: integer, description: May pass the end of the video.}
+        tMs: {type: integer, description: 'Video time of the touch, or of the serve.'}
+        setNo: {type: integer}
+        pointsHome: {type: integer}
+        pointsAway: {type: integer}
+        opponent: {type: string}
+        isFlagged: {type: boolean}
     ClubRole:
       type: string
       description: An admin manages the club and all its teams; a coach can view them.
@@ -1261,6 +1526,284 @@ components:
         email: {type: string}
         role: {$ref: '#/components/schemas/ClubRole'}
         expiresAt: {type: string, format: date-time}
+    HeatmapKind:
+      type: string
+      x-go-type: stats.HeatmapKind
+      enum: [set-distribution, setter-tendencies, attack-routes, attack-efficiency, serve-map]
+    Heatmap:
+      type: object
+      x-go-type: stats.Heatmap
+      required: [players, match, season, insight, routes]
+      properties:
+        players:
+          type: array
+          description: Everyone whom the map can be filtered by.
+          items: {$ref: '#/components/schemas/Participant'}
+        match: {$ref: '#/components/schemas/Distribution'}
+        season:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/Distribution'}]
+        insight:
+          type: object
+          nullable: true
+          description: The largest difference from the season, when it is large enough to mention.
+          required: [figure, title, detail]
+          properties:
+            figure: {type: string}
+            title: {type: string}
+            detail: {type: string}
+        routes:
+          type: array
+          description: The attacks or serves of the match that have a target.
+          items: {$ref: '#/components/schemas/BallRoute'}
+    BallRoute:
+      type: object
+      required: [actionId, player, outcome, courtX, courtY, targetX, targetY]
+      properties:
+        actionId: {type: string, format: uuid}
+        player: {type: string, description: A participant's key.}
+        outcome: {type: string, enum: [point, error, continue]}
+        courtX: {type: number, nullable: true}
+        courtY: {type: number, nullable: true}
+        targetX: {type: number}
+        targetY: {type: number}
+    Distribution:
+      type: object
+      description: A list that the map's kind does not show is empty.
+      required: [total, zones, rotations, directions, players]
+      properties:
+        total: {$ref: '#/components/schemas/Breakdown'}
+        zones: {$ref: '#/components/schemas/ZoneBreakdowns'}
+        rotations:
+          type: array
+          description: Empty on the beach.
+          items:
+            type: object
+            required: [rotation, total, zones]
+            properties:
+              rotation: {type: integer}
+              total: {$ref: '#/components/schemas/Breakdown'}
+              zones: {$ref: '#/components/schemas/ZoneBreakdowns'}
+        directions:
+          type: array
+          items:
+            allOf:
+              - $ref: '#/components/schemas/Breakdown'
+              - type: object
+                required: [direction]
+                properties:
+                  direction: {$ref: '#/components/schemas/AttackDirection'}
+        players:
+          type: array
+          description: The attackers of a setter's sets, or the servers, most attempts first.
+          items:
+            allOf:
+              - $ref: '#/components/schemas/Breakdown'
+              - type: object
+                required: [player]
+                properties:
+                  player: {$ref: '#/components/schemas/Participant'}
+    ZoneBreakdowns:
+      type: array
+      description: |
+        Rows of three, in reading order with the acting team at the bottom: its own six zones for sets
+        and attacks, and the receivers' nine for serves.
+      items:
+        allOf:
+          - $ref: '#/components/schemas/Breakdown'
+          - type: object
+            required: [zone]
+            properties:
+              zone: {type: integer}
+    Breakdown:
+      type: object
+      description: A group of attacks or serves by outcome. Sets have only `attempts` and `share`.
+      required: [attempts, points, inPlay, errors, flaggedCount, locatedCount, share, efficiency, inRate]
+      properties:
+        attempts: {type: integer}
+        points: {type: integer, description: Kills or aces.}
+        inPlay: {type: integer}
+        errors: {type: integer}
+        flaggedCount: {type: integer}
+        locatedCount: {type: integer, description: The attempts that have a zone.}
+        share: {type: number, nullable: true, description: Of the attempts in the same list.}
+        efficiency: {type: number, nullable: true}
+        inRate: {type: number, nullable: true}
+    MatchSummary:
+      type: object
+      x-go-type: stats.Summary
+      required:
+        [
+          sets,
+          setsHome,
+          setsAway,
+          isFinal,
+          rallyCount,
+          flaggedCount,
+          recap,
+          topPerformers,
+          home,
+          away
+        ]
+      properties:
+        sets:
+          type: array
+          items:
+            allOf:
+              - $ref: '#/components/schemas/SetResult'
+              - type: object
+                required: [leads]
+                properties:
+                  leads:
+                    type: array
+                    description: Our points minus theirs after each rally.
+                    items: {type: integer}
+        setsHome: {type: integer}
+        setsAway: {type: integer}
+        isFinal: {type: boolean, description: False when the video ends before the match does.}
+        rallyCount: {type: integer}
+        flaggedCount: {type: integer}
+        recap:
+          type: array
+          description: Spans that concatenate to one paragraph.
+          items:
+            type: object
+            required: [text, isEmphasized]
+            properties:
+              text: {type: string}
+              isEmphasized: {type: boolean}
+        topPerformers:
+          type: array
+          items:
+            type: object
+            required: [player, stat, count, flaggedCount]
+            properties:
+              player: {$ref: '#/components/schemas/Participant'}
+              stat: {$ref: '#/components/schemas/Stat'}
+              count: {type: integer}
+              flaggedCount: {type: integer}
+        home: {$ref: '#/components/schemas/TeamSummary'}
+        away: {$ref: '#/components/schemas/TeamSummary'}
+    TeamSummary:
+      type: object
+      required: [name, totals, rates]
+      properties:
+        name: {type: string}
+        totals: {$ref: '#/components/schemas/BoxScore'}
+        rates: {$ref: '#/components/schemas/Rates'}
+    ScoreSheet:
+      type: object
+      x-go-type: stats.ScoreSheet
+      required: [sets, rallyCount, flaggedCount, home, away]
+      properties:
+        sets:
+          type: array
+          description: Every set of the match, whichever one the sheet covers.
+          items: {$ref: '#/components/schemas/SetResult'}
+        rallyCount: {type: integer}
+        flaggedCount: {type: integer}
+        home: {$ref: '#/components/schemas/TeamSheet'}
+        away: {$ref: '#/components/schemas/TeamSheet'}
+    TeamSheet:
+      type: object
+      description: The counts of `players` sum to `totals`.
+      required: [name, totals, players]
+      properties:
+        name: {type: string}
+        totals: {$ref: '#/components/schemas/BoxScore'}
+        players: {type: array, items: {$ref: '#/components/schemas/PlayerBoxScore'}}
+    PlayerBoxScore:
+      allOf:
+        - $ref: '#/components/schemas/Participant'
+        - $ref: '#/components/schemas/BoxScore'
+    BoxScore:
+      type: object
+      required:
+        [
+          setsPlayed,
+          points,
+          kills,
+          attacksInPlay,
+          attackErrors,
+          attacksBlocked,
+          attackAttempts,
+          attackEfficiency,
+          aces,
+          serviceErrors,
+          serveAttempts,
+          receptionAttempts,
+          receptionErrors,
+          receptionsRated3,
+          passRating,
+          setAttempts,
+          assists,
+          digs,
+          blockTouches,
+          blockPoints,
+          blockSolos,
+          blockAssists,
+          blockErrors,
+          flaggedCounts
+        ]
+      properties:
+        setsPlayed: {type: integer}
+        points: {type: number, description: A block assist is half a point.}
+        kills: {type: integer}
+        attacksInPlay: {type: integer}
+        attackErrors: {type: integer, description: Includes `attacksBlocked`.}
+        attacksBlocked: {type: integer}
+        attackAttempts: {type: integer}
+        attackEfficiency: {type: number, nullable: true}
+        aces: {type: integer}
+        serviceErrors: {type: integer}
+        serveAttempts: {type: integer}
+        receptionAttempts: {type: integer}
+        receptionErrors: {type: integer}
+        receptionsRated3: {type: integer}
+        passRating: {type: number, nullable: true}
+        setAttempts: {type: integer}
+        assists: {type: integer}
+        digs: {type: integer}
+        blockTouches: {type: integer}
+        blockPoints: {type: integer}
+        blockSolos: {type: integer}
+        blockAssists: {type: integer}
+        blockErrors: {type: integer}
+        flaggedCounts:
+          type: object
+          description: The number of flagged touches in each `Stat` that rests on any.
+          additionalProperties: {type: integer}
+    Rates:
+      type: object
+      description: A rate is null when its denominator is zero.
+      required:
+        [
+          attackEfficiency,
+          sideOutRate,
+          breakPointRate,
+          firstBallSideOutRate,
+          passRating,
+          acesPerSet,
+          blocksPerSet,
+          digsPerSet
+        ]
+      properties:
+        attackEfficiency: {type: number, nullable: true}
+        sideOutRate: {type: number, nullable: true}
+        breakPointRate: {type: number, nullable: true}
+        firstBallSideOutRate: {type: number, nullable: true}
+        passRating: {type: number, nullable: true}
+        acesPerSet: {type: number, nullable: true}
+        blocksPerSet: {type: number, nullable: true}
+        digsPerSet: {type: number, nullable: true}
+    SetResult:
+      type: object
+      required: [setNo, pointsHome, pointsAway, winner]
+      properties:
+        setNo: {type: integer}
+        pointsHome: {type: integer}
+        pointsAway: {type: integer}
+        winner: {type: string, nullable: true, enum: [home, away, null]}
     MatchStatus:
       type: string
       description: A match is `scheduled` until a session starts, and `uploading` during Record as well.
@@ -1471,6 +2014,304 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Player'}}
         nextCursor: {type: string, nullable: true}
+    Rally:
+      type: object
+      description: A null value is unknown and counts in no statistic.
+      x-go-type: stats.RallyView
+      x-go-type-import: {path: rallyline/server/internal/stats}
+      required:
+        - id
+        - matchId
+        - index
+        - startMs
+        - endMs
+        - setNo
+        - server
+        - winner
+        - pointsHome
+        - pointsAway
+        - homeRotation
+        - awayRotation
+        - homeEnd
+        - hasGap
+        - isSideOut
+        - isFlagged
+        - ending
+        - decidingActionId
+        - title
+        - actions
+      properties:
+        id: {type: string, format: uuid}
+        matchId: {type: string, format: uuid}
+        index: {type: integer, description: Zero-based order in the match.}
+        startMs: {type: integer, description: Video time of the serve.}
+        endMs: {type: integer, description: Video time of the dead ball.}
+        setNo: {type: integer, minimum: 1}
+        server: {type: string, nullable: true, enum: [home, away, null]}
+        winner: {type: string, nullable: true, enum: [home, away, null]}
+        pointsHome: {type: integer, description: Score of the set after the rally.}
+        pointsAway: {type: integer}
+        homeRotation: {type: integer, nullable: true, minimum: 1, maximum: 6}
+        awayRotation: {type: integer, nullable: true, minimum: 1, maximum: 6}
+        homeEnd: {type: string, nullable: true, enum: [near, far, left, right, null]}
+        hasGap: {type: boolean, description: The recording lost video during the rally.}
+        isSideOut: {type: boolean, description: The receiving team won.}
+        isFlagged: {type: boolean, description: One of its actions is flagged.}
+        ending:
+          type: string
+          nullable: true
+          enum: [kill, ace, block, serviceError, attackError, blockError, handlingError, null]
+        decidingActionId: {type: string, format: uuid, nullable: true}
+        title: {type: string, example: 'Kill · #7 Okafor'}
+        actions: {type: array, items: {$ref: '#/components/schemas/Action'}}
+    ActionType:
+      type: string
+      enum: [serve, pass, set, attack, block, dig]
+    Action:
+      type: object
+      description: |
+        One touch. Court coordinates are in the acting team's view: x from its left sideline, y from
+        its own end line (0) through the net (0.5). Balls out of court lie outside 0–1.
+      required:
+        - id
+        - rallyId
+        - teamSide
+        - playerId
+        - jerseyDetected
+        - clusterId
+        - player
+        - type
+        - outcome
+        - tMs
+        - courtX
+        - courtY
+        - targetX
+        - targetY
+        - rotation
+        - confidence
+        - passRating
+        - isFreeBall
+        - isBlocked
+        - blockers
+        - speedKmh
+        - contactHeightMeters
+        - playerBox
+        - isConfirmed
+        - isFlagged
+        - stats
+      properties:
+        id: {type: string, format: uuid}
+        rallyId: {type: string, format: uuid}
+        teamSide: {$ref: '#/components/schemas/TeamSide'}
+        playerId: {type: string, format: uuid, nullable: true}
+        jerseyDetected: {type: integer, nullable: true}
+        clusterId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The unnamed group of a player with no readable number.
+        player: {$ref: '#/components/schemas/Participant'}
+        type: {$ref: '#/components/schemas/ActionType'}
+        outcome: {type: string, nullable: true, enum: [point, error, continue, null]}
+        tMs: {type: integer}
+        courtX: {type: number, nullable: true}
+        courtY: {type: number, nullable: true}
+        targetX: {type: number, nullable: true}
+        targetY: {type: number, nullable: true}
+        rotation: {type: integer, nullable: true, minimum: 1, maximum: 6}
+        confidence: {type: number, minimum: 0, maximum: 1}
+        passRating: {type: integer, nullable: true, minimum: 0, maximum: 3}
+        isFreeBall: {type: boolean}
+        isBlocked: {type: boolean}
+        blockers:
+          type: array
+          description: Every player in a block, starting with the one who touched the ball.
+          items:
+            type: object
+            required: [playerId, jerseyDetected, clusterId]
+            properties:
+              playerId: {type: string, format: uuid, nullable: true}
+              jerseyDetected: {type: integer, nullable: true}
+              clusterId: {type: string, format: uuid, nullable: true}
+        speedKmh: {type: number, nullable: true, description: Approximate.}
+        contactHeightMeters: {type: number, nullable: true, description: Approximate.}
+        playerBox:
+          type: object
+          nullable: true
+          description: The player at `tMs`, in fractions of the frame from its top-left corner.
+          required: [x, y, width, height]
+          properties:
+            x: {type: number}
+            y: {type: number}
+            width: {type: number}
+            height: {type: number}
+        isConfirmed: {type: boolean}
+        isFlagged: {type: boolean, description: Unconfirmed and below 0.5 confidence.}
+        stats:
+          type: array
+          description: The statistics that this touch counts in.
+          items: {$ref: '#/components/schemas/Stat'}
+    Participant:
+      type: object
+      description: Whoever a touch is attributed to.
+      required: [key, kind, playerId, name, shortName, label, jersey, position]
+      properties:
+        key:
+          type: string
+          description: Value for `player` filters, unique within a team. A roster player's is their id.
+        kind:
+          type: string
+          description: |
+            `roster` has a roster entry; `jersey` only a detected number (unassigned, or an
+            opponent); `cluster` is an unnamed group; `unknown` collects every other touch.
+          enum: [roster, jersey, cluster, unknown]
+        playerId: {type: string, format: uuid, nullable: true}
+        name: {type: string, description: '"Riley Okafor", "Unassigned #18", "Player A"'}
+        shortName: {type: string, description: '"Okafor", "Unassigned #18", "Player A"'}
+        label: {type: string, description: '"#7 Okafor", "Northgate #4"; the team''s name when unknown'}
+        jersey: {type: integer, nullable: true}
+        position: {type: string, nullable: true, enum: [S, OH, OPP, MB, L, DS, other, null]}
+    Stat:
+      type: string
+      description: A count. `docs/stats.md` has the definitions.
+      x-go-type: stats.Stat
+      x-go-type-import: {path: rallyline/server/internal/stats}
+      enum:
+        - attackAttempts
+        - kills
+        - attacksInPlay
+        - attackErrors
+        - attacksBlocked
+        - firstBallKills
+        - serveAttempts
+        - aces
+        - servesInPlay
+        - serviceErrors
+        - receptionAttempts
+        - receptionErrors
+        - receptionsRated0
+        - receptionsRated1
+        - receptionsRated2
+        - receptionsRated3
+        - setAttempts
+        - assists
+        - digs
+        - blockTouches
+        - blockPoints
+        - blockSolos
+        - blockAssists
+        - blockErrors
+        - receiveRallies
+        - sideOuts
+        - serveRallies
+        - breakPoints
+    SeasonOverview:
+      type: object
+      description: Covers the matches in the team's discipline that have rallies and in which our side is known.
+      required: [matchCount, flaggedCount, record, rates]
+      properties:
+        matchCount: {type: integer}
+        flaggedCount: {type: integer}
+        record:
+          type: object
+          required: [wins, losses, winRate]
+          properties:
+            wins: {type: integer}
+            losses: {type: integer}
+            winRate: {type: number, nullable: true}
+        rates: {$ref: '#/components/schemas/Rates'}
+    TeamAnalytics:
+      x-go-type: stats.Analytics
+      allOf:
+        - $ref: '#/components/schemas/SeasonOverview'
+        - type: object
+          required: [trend, rotations, strengths, weaknesses]
+          properties:
+            trend: {type: array, items: {$ref: '#/components/schemas/TrendPoint'}}
+            rotations:
+              type: array
+              description: Empty on the beach.
+              items: {$ref: '#/components/schemas/RotationRates'}
+            strengths: {type: array, items: {$ref: '#/components/schemas/Finding'}}
+            weaknesses: {type: array, items: {$ref: '#/components/schemas/Finding'}}
+    TrendPoint:
+      type: object
+      required: [matchId, opponent, date, setsHome, setsAway, rates]
+      properties:
+        matchId: {type: string, format: uuid}
+        opponent: {type: string}
+        date: {type: string, format: date-time}
+        setsHome: {type: integer}
+        setsAway: {type: integer}
+        rates: {$ref: '#/components/schemas/Rates'}
+    RotationRates:
+      type: object
+      required: [rotation, receiveRallies, sideOuts, sideOutRate, serveRallies, breakPoints, breakPointRate]
+      properties:
+        rotation: {type: integer}
+        receiveRallies: {type: integer}
+        sideOuts: {type: integer}
+        sideOutRate: {type: number, nullable: true}
+        serveRallies: {type: integer}
+        breakPoints: {type: integer}
+        breakPointRate: {type: number, nullable: true}
+    Finding:
+      type: object
+      required: [title, figure, measure, baseline, sampleSize, sampleUnit, filter]
+      properties:
+        title: {type: string, example: Rotation 4}
+        figure: {type: string, example: 47%}
+        measure: {type: string, example: side-out}
+        baseline: {type: string, example: Other rotations 62%}
+        sampleSize: {type: integer}
+        sampleUnit: {type: string, example: rallies}
+        filter:
+          type: object
+          description: The parameters of `listSeasonClips` that select the sample.
+          additionalProperties: true
+    SeasonScoreSheet:
+      x-go-type: stats.SeasonScoreSheet
+      allOf:
+        - $ref: '#/components/schemas/SeasonOverview'
+        - type: object
+          required: [totals, players]
+          properties:
+            totals: {$ref: '#/components/schemas/BoxScore'}
+            players: {type: array, items: {$ref: '#/components/schemas/SeasonBoxScore'}}
+    SeasonBoxScore:
+      allOf:
+        - $ref: '#/components/schemas/PlayerBoxScore'
+        - type: object
+          required: [headline]
+          properties:
+            headline:
+              type: object
+              nullable: true
+              description: The count that best stands for the player's position.
+              required: [count, label]
+              properties:
+                count: {type: integer}
+                label: {type: string, example: digs}
+    ClubDashboard:
+      x-go-type: stats.ClubDashboard
+      allOf:
+        - $ref: '#/components/schemas/SeasonOverview'
+        - type: object
+          required: [playerCount, teams]
+          properties:
+            playerCount: {type: integer}
+            teams: {type: array, items: {$ref: '#/components/schemas/ClubTeamOverview'}}
+    ClubTeamOverview:
+      allOf:
+        - $ref: '#/components/schemas/SeasonOverview'
+        - type: object
+          required: [teamId, name, discipline, season, playerCount]
+          properties:
+            teamId: {type: string, format: uuid}
+            name: {type: string}
+            discipline: {$ref: '#/components/schemas/Discipline'}
+            season: {type: string}
+            playerCount: {type: integer}
     SessionKind: {type: string, enum: [upload, record, live]}
     SessionState: {type: string, enum: [idle, capturing, interrupted, ended, uploaded]}
     CameraState: {type: string, enum: [capturing, interrupted, ended]}

@@ -1,6 +1,7 @@
 package analytics
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -9,6 +10,7 @@ import (
 
 	"rallyline/server/internal/database"
 	"rallyline/server/internal/stats"
+	"rallyline/server/internal/volleyball"
 )
 
 // clipPageMatchCount bounds the time of a request, since each match is loaded whole.
@@ -23,24 +25,32 @@ type ClipPage struct {
 	NextMatchID *uuid.UUID
 }
 
+// SeasonClipQuery selects a page of a season's clips.
+type SeasonClipQuery struct {
+	Filter stats.Filter
+	// Discipline defaults to the team's.
+	Discipline volleyball.Discipline
+	// FirstMatchID defaults to the newest match.
+	FirstMatchID *uuid.UUID
+}
+
 type matchCount struct {
 	ID    uuid.UUID
 	Count int
 }
 
-// ListSeasonClips returns the clips behind a season's count, newest match first. The page starts at firstMatchID, or at
-// the newest match when it is nil.
-func (s *Service) ListSeasonClips(ctx context.Context, teamID uuid.UUID, filter stats.Filter, firstMatchID *uuid.UUID) (ClipPage, error) {
+// ListSeasonClips returns the clips behind a season's count, newest match first.
+func (s *Service) ListSeasonClips(ctx context.Context, teamID uuid.UUID, query SeasonClipQuery) (ClipPage, error) {
 	return database.Query(ctx, s.DB, func(tx *gorm.DB) (ClipPage, error) {
 		page := ClipPage{Clips: []stats.Clip{}}
-		matches, err := countByMatch(tx, teamID, filter)
+		matches, err := countByMatch(tx, teamID, query)
 		if err != nil {
 			return page, err
 		}
 		for _, match := range matches {
 			page.Total += match.Count
 		}
-		for firstMatchID != nil && len(matches) > 0 && matches[0].ID != *firstMatchID {
+		for query.FirstMatchID != nil && len(matches) > 0 && matches[0].ID != *query.FirstMatchID {
 			matches = matches[1:]
 		}
 		if len(matches) > clipPageMatchCount {
@@ -51,20 +61,21 @@ func (s *Service) ListSeasonClips(ctx context.Context, teamID uuid.UUID, filter 
 			if err != nil {
 				return page, err
 			}
-			page.Clips = append(page.Clips, stats.ListClips(match, 0, filter)...)
+			page.Clips = append(page.Clips, stats.ListClips(match, 0, query.Filter)...)
 		}
 		return page, nil
 	})
 }
 
-// countByMatch returns the season's matches in which filter counts anything, newest first.
-func countByMatch(tx *gorm.DB, teamID uuid.UUID, filter stats.Filter) ([]matchCount, error) {
+// countByMatch returns the season's matches in which query counts anything, newest first.
+func countByMatch(tx *gorm.DB, teamID uuid.UUID, query SeasonClipQuery) ([]matchCount, error) {
 	teamSeason, err := findSeason(tx, teamID)
 	if err != nil {
 		return nil, err
 	}
+	teamSeason.Discipline = cmp.Or(query.Discipline, teamSeason.Discipline)
 	var matches []matchCount
-	count := selectCells(tx, filter).Where("tally_cells.match_id = matches.id").Select("coalesce(sum(count), 0)")
+	count := selectCells(tx, query.Filter).Where("tally_cells.match_id = matches.id").Select("coalesce(sum(count), 0)")
 	err = selectSeasonMatches(tx, teamSeason).Select("matches.id, (?) AS count", count).Order("date DESC, matches.id").Find(&matches).Error
 	return slices.DeleteFunc(matches, func(match matchCount) bool { return match.Count == 0 }), err
 }
