@@ -65,15 +65,35 @@ func (detector *CourtDetector) Detect() (observation.CourtEstimate, error) {
 	return estimate, nil
 }
 
-// GetAreaTop returns the y, in input pixels, of the top of the court's area in the last detection, or 0 if it found
-// no court.
-func (detector *CourtDetector) GetAreaTop() float64 {
-	area := detector.lines.data[int(observation.LineClassCount)*lineMapWidth*lineMapHeight:]
-	firstCell := slices.IndexFunc(area, func(probability float32) bool { return probability >= minAreaProbability })
-	if firstCell < 0 || detector.scene.data[0] < 0.5 {
-		return 0
+// CourtArea holds the horizontal extent of the court, in input pixels, on each row of the line maps. The court is
+// convex, so this describes it fully.
+type CourtArea [lineMapHeight]struct{ left, right float64 }
+
+// GetArea returns the court's area in the last detection, or the whole image if it found no court.
+func (detector *CourtDetector) GetArea() CourtArea {
+	var area CourtArea
+	probabilities := detector.lines.data[int(observation.LineClassCount)*lineMapWidth*lineMapHeight:]
+	hasCourt := detector.scene.data[0] >= 0.5 && slices.Max(probabilities) >= 0.5
+	for cell, probability := range probabilities {
+		if probability >= minAreaProbability || !hasCourt {
+			row, x := &area[cell/lineMapWidth], float64(cell%lineMapWidth*lineMapStride)
+			if row.right == 0 {
+				row.left = x
+			}
+			row.right = x + lineMapStride
+		}
 	}
-	return float64(firstCell / lineMapWidth * lineMapStride)
+	return area
+}
+
+// Intersects reports whether box, in input pixels, overlaps the court.
+func (area *CourtArea) Intersects(box observation.Box) bool {
+	for row := max(int(box.Top/lineMapStride), 0); row <= min(int(box.Bottom/lineMapStride), lineMapHeight-1); row++ {
+		if extent := area[row]; max(extent.left, box.Left) < min(extent.right, box.Right) {
+			return true
+		}
+	}
+	return false
 }
 
 func decodeKeypoints(data []float32) (keypoints [observation.CourtKeypointCount]observation.CourtKeypoint) {

@@ -11,12 +11,14 @@ const (
 	// minPlayerConfidence is below the network's operating point of 0.35, because a weak box can continue a track.
 	minPlayerConfidence = 0.25
 	suppressionIoU      = 0.5
+	averagingIoU        = 0.7
 )
 
 // PlayerBox is a detected person, in input pixels.
 type PlayerBox struct {
 	Box        observation.Box
 	Confidence float64
+	weight     float64
 }
 
 // PlayerDetector finds people in one RGB image.
@@ -65,17 +67,22 @@ func (detector *PlayerDetector) Detect() ([]PlayerBox, error) {
 			Confidence: float64(confidence),
 		})
 	}
-	return suppressNonMaxima(detector.boxes), nil
+	return mergeBoxes(detector.boxes), nil
 }
 
-// suppressNonMaxima keeps, in place, the most confident of each group of overlapping boxes.
-func suppressNonMaxima(boxes []PlayerBox) []PlayerBox {
+// mergeBoxes replaces, in place, each group of overlapping boxes by its confidence-weighted mean, which jitters less
+// between frames than the most confident box alone.
+func mergeBoxes(boxes []PlayerBox) []PlayerBox {
 	slices.SortStableFunc(boxes, func(first, second PlayerBox) int { return cmp.Compare(second.Confidence, first.Confidence) })
 	kept := boxes[:0]
 	for _, candidate := range boxes {
-		isSuppressed := slices.ContainsFunc(kept, func(other PlayerBox) bool { return other.Box.IoU(candidate.Box) > suppressionIoU })
-		if !isSuppressed {
+		candidate.weight = candidate.Confidence * candidate.Confidence
+		index := slices.IndexFunc(kept, func(other PlayerBox) bool { return other.Box.IoU(candidate.Box) > suppressionIoU })
+		if index < 0 {
 			kept = append(kept, candidate)
+		} else if group := &kept[index]; group.Box.IoU(candidate.Box) > averagingIoU {
+			group.weight += candidate.weight
+			group.Box = group.Box.Interpolate(candidate.Box, candidate.weight/group.weight)
 		}
 	}
 	return kept

@@ -30,6 +30,8 @@ type ballScanner struct {
 	// lastActiveIndex is the last frame of the latest window with a moving ball.
 	lastActiveIndex int
 	candidates      []observation.BallCandidate
+	// recentIndex is the index of the first candidate of the latest window in this block.
+	recentIndex int
 }
 
 func newBallScanner(networks *network.Set, geometry frameGeometry) *ballScanner {
@@ -42,7 +44,11 @@ func newBallScanner(networks *network.Set, geometry frameGeometry) *ballScanner 
 
 // startBlock assumes that the block starts in play.
 func (scanner *ballScanner) startBlock(frameIndex int) {
-	scanner.lastActiveIndex, scanner.hasDeferredWindow = frameIndex, false
+	scanner.lastActiveIndex, scanner.hasDeferredWindow, scanner.recentIndex = frameIndex, false, len(scanner.candidates)
+}
+
+func (scanner *ballScanner) getRecentCandidates() []observation.BallCandidate {
+	return scanner.candidates[scanner.recentIndex:]
 }
 
 func (scanner *ballScanner) isIdle(frameIndex int) bool {
@@ -79,7 +85,7 @@ func (scanner *ballScanner) scanWindow(lastIndex int, isBlockEnd bool) error {
 			scanner.addCandidates(deferredPeaks, startIndex-network.BallWindowLength, startIndex-1)
 		}
 	}
-	scanner.hasDeferredWindow = false
+	scanner.hasDeferredWindow, scanner.recentIndex = false, len(scanner.candidates)
 	scanner.addCandidates(peaks, startIndex, lastIndex)
 	return nil
 }

@@ -13,6 +13,8 @@ const (
 	medianSampleCount   = 5
 	// maxMedianShift is the camera motion, in image units, beyond which a median would blur the lines.
 	maxMedianShift = 0.004
+	// maxAreaShift is the camera motion beyond which the court's area is unknown until the next block.
+	maxAreaShift = 0.02
 )
 
 // courtScanner runs the court network on a temporal median, which removes most players. A fixed camera gives one
@@ -28,8 +30,10 @@ type courtScanner struct {
 	firstSampleIndex int
 	shift            r2.Vec
 	estimates        []observation.CourtEstimate
-	// areaTop is the y, in image units, of the court's farthest point in the current frame.
-	areaTop float64
+	// area is the court in the block's first frame, because the median is known only at the block's end.
+	area network.CourtArea
+	// areaShift is the background's motion since that frame.
+	areaShift r2.Vec
 }
 
 func newCourtScanner(networks *network.Set, frameSize observation.FrameSize) *courtScanner {
@@ -50,7 +54,7 @@ func newCourtScanner(networks *network.Set, frameSize observation.FrameSize) *co
 // scanFrame takes every color frame, with the background's shift since the previous one.
 func (scanner *courtScanner) scanFrame(frameIndex int, picture *colorImage, shift r2.Vec) error {
 	scanner.shift = r2.Add(scanner.shift, shift)
-	scanner.areaTop += shift.Y
+	scanner.areaShift = r2.Add(scanner.areaShift, shift)
 	if frameIndex%courtSampleInterval != 0 {
 		return nil
 	}
@@ -65,19 +69,40 @@ func (scanner *courtScanner) scanFrame(frameIndex int, picture *colorImage, shif
 	scanner.sampler.sampleRegion(scanner.samples[scanner.sampleCount], network.CourtInputWidth, picture, scanner.region)
 	scanner.sampleCount++
 	if frameIndex%blockFrameCount == 0 {
-		return scanner.updateAreaTop()
+		return scanner.updateArea()
 	}
 	return nil
 }
 
-// updateAreaTop locates the court in the block's first sample, because the median is known only at the block's end.
-func (scanner *courtScanner) updateAreaTop() error {
+func (scanner *courtScanner) updateArea() error {
 	copy(scanner.detector.GetInput(), scanner.samples[0])
 	if _, err := scanner.detector.Detect(); err != nil {
 		return err
 	}
-	scanner.areaTop = scanner.toImageUnits(r2.Vec{Y: scanner.detector.GetAreaTop()}).Y
+	scanner.area, scanner.areaShift = scanner.detector.GetArea(), r2.Vec{}
 	return nil
+}
+
+// isOnCourt reports whether a person stands on the court, or jumps above it.
+func (scanner *courtScanner) isOnCourt(box observation.Box) bool {
+	return scanner.intersectsArea(observation.Box{Left: box.Left, Top: box.Center().Y, Right: box.Right, Bottom: box.Bottom + box.Height()/2})
+}
+
+// isInStands reports whether a person's feet are more than their own height above the whole court.
+func (scanner *courtScanner) isInStands(box observation.Box) bool {
+	return !scanner.intersectsArea(observation.Box{Right: 1, Bottom: box.Bottom + box.Height()})
+}
+
+// intersectsArea is true for every box once the camera has moved.
+func (scanner *courtScanner) intersectsArea(box observation.Box) bool {
+	region := scanner.region
+	scale := network.CourtInputWidth / region.Width()
+	return r2.Norm(scanner.areaShift) > maxAreaShift || scanner.area.Intersects(observation.Box{
+		Left:   scale * (box.Left - region.Left),
+		Top:    scale * (box.Top - region.Top),
+		Right:  scale * (box.Right - region.Left),
+		Bottom: scale * (box.Bottom - region.Top),
+	})
 }
 
 // flush estimates the court from the pending samples and discards them.

@@ -38,7 +38,7 @@ func newPipeline(networks *network.Set, geometry frameGeometry, startIndex int) 
 		color:      media.NewColorFrame(geometry.colorSize),
 		ball:       newBallScanner(networks, geometry),
 		player:     newPlayerScanner(networks, geometry),
-		jersey:     newJerseyScanner(networks),
+		jersey:     &jerseyScanner{reader: networks.NewJerseyReader()},
 		court:      newCourtScanner(networks, geometry.frameSize),
 		motion:     newMotionEstimator(geometry.graySize),
 	}
@@ -47,7 +47,7 @@ func newPipeline(networks *network.Set, geometry frameGeometry, startIndex int) 
 // scanBlock advances frameIndex to endIndex, or to the end of the video if that comes first.
 func (pipeline *pipeline) scanBlock(reader *media.FrameReader, endIndex int) error {
 	pipeline.ball.startBlock(pipeline.frameIndex)
-	pipeline.jersey.startBlock()
+	pipeline.jersey.scheduler.startBlock()
 	pipeline.motion.startBlock()
 	pipeline.pendingShift = r2.Vec{}
 
@@ -93,7 +93,7 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	if pipeline.ball.isIdle(frameIndex) && frameIndex%idlePlayerInterval != 0 {
 		return nil
 	}
-	detections, err := pipeline.player.detectPlayers(frameIndex, &reducedPicture, pipeline.court.areaTop)
+	detections, err := pipeline.player.detectPlayers(frameIndex, &reducedPicture, pipeline.court.isInStands)
 	if err != nil {
 		return err
 	}
@@ -103,5 +103,9 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 		BackgroundShift: quantizePoint(pipeline.pendingShift),
 	})
 	pipeline.pendingShift = r2.Vec{}
-	return pipeline.jersey.readJerseys(&fullPicture, detections)
+	return pipeline.jersey.readJerseys(&fullPicture, detections, frameContext{
+		widthPixels: fullPicture.luma.Width,
+		isOnCourt:   pipeline.court.isOnCourt,
+		recentBalls: pipeline.ball.getRecentCandidates(),
+	})
 }

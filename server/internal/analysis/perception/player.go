@@ -35,9 +35,8 @@ func newPlayerScanner(networks *network.Set, geometry frameGeometry) *playerScan
 	return &playerScanner{geometry: geometry, detector: networks.NewPlayerDetector()}
 }
 
-// detectPlayers finds people in picture, which has the resolution of the gray frame. It omits those in the stands,
-// whose feet are more than their own height above courtTop.
-func (scanner *playerScanner) detectPlayers(frameIndex int, picture *colorImage, courtTop float64) ([]observation.PlayerDetection, error) {
+// detectPlayers finds the people in picture, which has the resolution of the gray frame, except those in the stands.
+func (scanner *playerScanner) detectPlayers(frameIndex int, picture *colorImage, isInStands func(observation.Box) bool) ([]observation.PlayerDetection, error) {
 	size := scanner.geometry.graySize
 	topRow := scanner.topRow
 	if frameIndex%fullSearchInterval == 0 {
@@ -52,7 +51,7 @@ func (scanner *playerScanner) detectPlayers(frameIndex int, picture *colorImage,
 	detections := make([]observation.PlayerDetection, 0, min(len(boxes), maxDetectionCount))
 	for _, detected := range boxes {
 		box := scanner.toImageUnits(detected.Box, topRow)
-		if box.Bottom+box.Height() >= courtTop && len(detections) < maxDetectionCount {
+		if !isInStands(box) && len(detections) < maxDetectionCount {
 			detections = append(detections, observation.PlayerDetection{
 				Box:        box,
 				Confidence: quantizeProbability(detected.Confidence),
