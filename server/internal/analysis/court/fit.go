@@ -57,20 +57,20 @@ func (evidence *evidence) searchCamera(view camera.View) fit {
 		if len(omitted) > 0 && len(subset.keypoints) == len(evidence.keypoints) {
 			continue
 		}
-		if candidate := evidence.refineCamera(subset.fitKeypoints(view)); candidate.cost < best.cost {
+		if candidate := evidence.refineCamera(subset.fitKeypoints(view, keypointSchedule)); candidate.cost < best.cost {
 			best = candidate
 		}
 	}
 	return best
 }
 
-func (evidence *evidence) fitKeypoints(view camera.View) parameters {
+func (evidence *evidence) fitKeypoints(view camera.View, schedule []lossScales) parameters {
 	best := fit{cost: math.Inf(1)}
 	for _, initialYaw := range initialYaws {
 		if view == camera.SideView {
 			initialYaw += math.Pi / 2
 		}
-		if candidate := evidence.runSchedule(newInitialParameters(initialYaw), keypointSchedule); candidate.cost < best.cost {
+		if candidate := evidence.runSchedule(newInitialParameters(initialYaw), schedule); candidate.cost < best.cost {
 			best = candidate
 		}
 	}

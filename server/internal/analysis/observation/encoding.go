@@ -46,3 +46,12 @@ func ReadFile(path string) (*Range, error) {
 	defer file.Close()
 	return Decode(file)
 }
+
+// WriteFile encodes observations to the file at path.
+func WriteFile(path string, observations *Range) error {
+	file, err := os.Create(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(Encode(file, observations), file.Close())
+}
