@@ -5,13 +5,11 @@ import (
 	"slices"
 
 	"gonum.org/v1/gonum/spatial/r2"
-
-	"rallyline/server/internal/analysis/observation"
 )
 
 // Scores are log-likelihood ratios against false detections.
 const (
-	minSeedConfidence = 0.4
+	minSeedScore = 1.5
 	// minSeedStep and maxSeedStep bound the motion per frame in image units, about 1 m/s and 60 m/s.
 	minSeedStep = 0.002
 	maxSeedStep = 0.12
@@ -29,7 +27,7 @@ const (
 type Arc struct {
 	Curve
 	// Points are ordered by time. There are at least two.
-	Points []Point
+	Points []*Point
 	// Weight, from 0 to 1, scales the evidence of the points in SelectChain.
 	Weight float64
 }
@@ -43,21 +41,19 @@ func (arc *Arc) LastTime() float64 { return arc.Points[len(arc.Points)-1].Time()
 // FindArcs returns every plausible arc, ordered by FirstTime. Arcs may overlap and share points.
 func FindArcs(recording *Recording) []*Arc {
 	var arcs []*Arc
-	isUsed := map[*observation.BallCandidate]bool{}
-	for frameIndex, frame := range recording.frames {
-		for index := range frame.candidates {
-			center := Point{&frame.candidates[index], frameIndex}
-			if center.Confidence < minSeedConfidence || isUsed[center.BallCandidate] {
-				continue
-			}
-			seed, ok := recording.findSeed(center)
-			if !ok {
-				continue
-			}
-			arc := recording.growArc(seed)
-			for _, point := range arc.Points[1 : len(arc.Points)-1] {
-				isUsed[point.BallCandidate] = true
-			}
+	for _, center := range recording.points {
+		if center.score < minSeedScore || center.isInArc {
+			continue
+		}
+		seed, ok := recording.findSeed(center)
+		if !ok {
+			continue
+		}
+		arc := recording.growArc(seed)
+		for _, point := range arc.Points[1 : len(arc.Points)-1] {
+			point.isInArc = true
+		}
+		if accumulateScores(arc)[len(arc.Points)]+maxJunctionScore > arcCost {
 			arcs = append(arcs, arc)
 		}
 	}
@@ -66,26 +62,26 @@ func FindArcs(recording *Recording) []*Arc {
 }
 
 // findSeed returns the three points around center that are closest to a uniform motion.
-func (recording *Recording) findSeed(center Point) (seed [3]Point, ok bool) {
+func (recording *Recording) findSeed(center *Point) (seed [3]*Point, ok bool) {
 	bestCost := math.Inf(1)
-	for previous := range recording.iteratePoints(center.frameIndex-2, center.frameIndex) {
+	for _, previous := range recording.getPoints(center.frameIndex-2, center.frameIndex) {
 		incomingStep := r2.Scale(FrameInterval, getMeanVelocity(previous, center))
 		stepLength := math.Sqrt(r2.Norm2(incomingStep))
 		if stepLength < minSeedStep || stepLength > maxSeedStep {
 			continue
 		}
-		for next := range recording.iteratePoints(center.frameIndex+1, center.frameIndex+3) {
+		for _, next := range recording.getPoints(center.frameIndex+1, center.frameIndex+3) {
 			outgoingStep := r2.Scale(FrameInterval, getMeanVelocity(center, next))
 			relativeError := math.Sqrt(r2.Norm2(r2.Sub(outgoingStep, incomingStep))) / (PositionDeviation + stepLength/3)
 			if cost := relativeError + float64(next.frameIndex-previous.frameIndex); relativeError < 1 && cost < bestCost {
-				seed, bestCost, ok = [3]Point{previous, center, next}, cost, true
+				seed, bestCost, ok = [3]*Point{previous, center, next}, cost, true
 			}
 		}
 	}
 	return seed, ok
 }
 
-func (recording *Recording) growArc(seed [3]Point) *Arc {
+func (recording *Recording) growArc(seed [3]*Point) *Arc {
 	curve := fitCurve(seed[:])
 	later := recording.extendCurve(&curve, seed[2].frameIndex, 1)
 	earlier := recording.extendCurve(&curve, seed[0].frameIndex, -1)
@@ -95,14 +91,16 @@ func (recording *Recording) growArc(seed [3]Point) *Arc {
 
 // extendCurve follows curve from frameIndex in the direction of step. It returns the points up to the maximum of the
 // cumulative score, and conditions curve on them.
-func (recording *Recording) extendCurve(curve *Curve, frameIndex, step int) []Point {
-	var points []Point
+func (recording *Recording) extendCurve(curve *Curve, frameIndex, step int) []*Point {
+	var points []*Point
 	var score, bestScore float64
 	extended, acceptedCount, unseenCount := *curve, 0, 0
 	for frameIndex += step; frameIndex >= 0 && frameIndex < len(recording.frames); frameIndex += step {
 		time := float64(frameIndex) * FrameInterval
 		predicted := extended.predictCandidate(time)
-		unseenCount++
+		if unseenCount++; unseenCount > 3 && predicted.getLogArea() > 5 {
+			break
+		}
 		if point, pointScore := recording.matchCandidate(frameIndex, &predicted); pointScore > 0 {
 			extended.observePoint(point, predicted.velocity)
 			points, score, unseenCount = append(points, point), score+pointScore, 0
@@ -120,28 +118,51 @@ func (recording *Recording) extendCurve(curve *Curve, frameIndex, step int) []Po
 }
 
 // matchCandidate returns the frame's candidate with the highest score. The score is 0 when none matches.
-func (recording *Recording) matchCandidate(frameIndex int, predicted *prediction) (best Point, bestScore float64) {
-	for point := range recording.iteratePoints(frameIndex, frameIndex+1) {
+func (recording *Recording) matchCandidate(frameIndex int, predicted *prediction) (best *Point, bestScore float64) {
+	for _, point := range recording.getPoints(frameIndex, frameIndex+1) {
 		squaredDistance := predicted.getSquaredDistance(point.Position)
 		if squaredDistance > maxSquaredDistance {
 			continue
 		}
-		if score := (5 + 5*point.Confidence - squaredDistance/2 - predicted.getLogArea()) / 2; score > bestScore {
+		if score := 1.5 + point.score - squaredDistance/4 - 0.6*predicted.getLogArea(); score > bestScore {
 			best, bestScore = point, score
 		}
 	}
 	return best, bestScore
 }
 
-func newArc(points []Point) *Arc {
+func newArc(points []*Point) *Arc {
 	arc := &Arc{Curve: fitCurve(points), Points: points}
-	// A ball that is held, carried or rolling shows no gravity. The ramp spans frames that are 120 m to 50 m wide.
-	const minGravity, fullGravity = 0.08, 0.2
-	gravity := arc.estimate.GetMotion().Acceleration.Y
-	arc.Weight = min(max((gravity-minGravity)/(fullGravity-minGravity), 0), 1)
-	// Heads and shoes move slowly, whereas a played ball exceeds about 3 m/s at one end of its arc.
-	const fullSpeed = 0.15
-	speed := max(r2.Norm(arc.GetVelocity(arc.FirstTime())), r2.Norm(arc.GetVelocity(arc.LastTime())))
-	arc.Weight *= min(speed/fullSpeed, 1)
+	arc.Weight = arc.measurePlausibility()
 	return arc
+}
+
+// measurePlausibility returns how far, from 0 to 1, the motion is that of a free ball.
+func (arc *Arc) measurePlausibility() float64 {
+	for _, time := range [...]float64{arc.FirstTime(), arc.LastTime()} {
+		// Only unrelated points fit a motion that nearly hits the camera.
+		if _, relativeDepth := arc.project(time); relativeDepth < 0.2 {
+			return 0
+		}
+	}
+	ramp := func(value, low, high float64) float64 { return min(max((value-low)/(high-low), 0), 1) }
+	first, last := arc.GetVelocity(arc.FirstTime()), arc.GetVelocity(arc.LastTime())
+	// A held, carried or rolling ball shows no gravity and little vertical speed. Heads and shoes move slowly.
+	gravity := ramp(arc.estimate.GetMotion().Acceleration.Y/typicalScale, 1.5, 4)
+	verticalSpeed := ramp(math.Abs(first.Y+last.Y)/2/typicalScale, 2, 4)
+	speed := ramp(max(r2.Norm(first), r2.Norm(last))/typicalScale, 0, 2.7)
+	return max(gravity, verticalSpeed) * speed
+}
+
+// getSquaredResidual returns the squared Mahalanobis distance of point from the arc.
+func (arc *Arc) getSquaredResidual(point *Point) float64 {
+	fitted := prediction{position: arc.GetPosition(point.Time()), axes: getErrorAxes(arc.GetVelocity(point.Time()))}
+	return fitted.getSquaredDistance(point.Position)
+}
+
+func (arc *Arc) sumSquaredResiduals() (sum float64) {
+	for _, point := range arc.Points {
+		sum += arc.getSquaredResidual(point)
+	}
+	return sum
 }

@@ -9,7 +9,7 @@ const (
 	// arcCost is the evidence that an arc needs. Meeting a neighbor refunds up to maxJunctionScore of it.
 	arcCost = 11
 	// minPointCount is the number of points that an arc must keep between its junctions.
-	minPointCount = 2
+	minPointCount = 3
 )
 
 // ChainArc is an arc of the selected ball. It shares no time with its neighbors.
@@ -18,6 +18,9 @@ type ChainArc struct {
 	// StartTime is the time of the contact with the previous arc when IsJoined is true, and FirstTime otherwise.
 	StartTime float64
 	IsJoined  bool
+	Junction  Junction
+	// Probability is that of the arc being a ball, rather than false detections.
+	Probability float64
 }
 
 // chainNode is the best chain that ends with arc.
@@ -48,9 +51,6 @@ func SelectChain(recording *Recording, arcs []*Arc) []ChainArc {
 	}
 	for _, arc := range arcs {
 		node := &chainNode{arc: arc, cumulativeScores: accumulateScores(arc)}
-		if node.getScoreFrom(0)+2*maxJunctionScore <= arcCost+4 {
-			continue
-		}
 		closeNodes(arc.FirstTime())
 		node.previous, node.score = closed, closed.score+node.getScoreFrom(0)-arcCost
 		node.entryTime = arc.FirstTime()
@@ -60,14 +60,13 @@ func SelectChain(recording *Recording, arcs []*Arc) []ChainArc {
 		open = append(open, node)
 	}
 	closeNodes(math.Inf(1))
-	return joinArcs(recording, trimArcs(closed))
+	return joinArcs(recording, mergeArcs(recording, trimArcs(closed)))
 }
 
 func accumulateScores(arc *Arc) []float64 {
 	scores := make([]float64, len(arc.Points)+1)
 	for index, point := range arc.Points {
-		fitted := prediction{position: arc.GetPosition(point.Time()), axes: getErrorAxes(arc.GetVelocity(point.Time()))}
-		score := arc.Weight*(1+3*point.Confidence) - min(fitted.getSquaredDistance(point.Position), maxSquaredDistance)/4
+		score := arc.Weight*point.score - min(arc.getSquaredResidual(point), maxSquaredDistance)/4
 		scores[index+1] = scores[index] + score
 	}
 	return scores
@@ -108,16 +107,46 @@ func trimArcs(last *chainNode) []*Arc {
 	return arcs
 }
 
+// mergeArcs unites arcs that one motion fits, such as the rise and the fall of a ball that left the frame. It drops the
+// arcs of other objects between them.
+func mergeArcs(recording *Recording, arcs []*Arc) []*Arc {
+	var merged []*Arc
+	for _, arc := range arcs {
+		for index, earlier := range slices.Backward(merged) {
+			if arc.FirstTime()-earlier.LastTime() > maxUnseenFrameCount*FrameInterval {
+				break
+			}
+			if union, ok := recording.uniteArcs(earlier, arc); ok {
+				merged, arc = merged[:index], union
+				break
+			}
+		}
+		merged = append(merged, arc)
+	}
+	return merged
+}
+
+func (recording *Recording) uniteArcs(earlier, later *Arc) (union *Arc, ok bool) {
+	const maxResidualIncrease, minWeight = 30, 0.9
+	union = newArc(slices.Concat(earlier.Points, later.Points))
+	increase := union.sumSquaredResiduals() - earlier.sumSquaredResiduals() - later.sumSquaredResiduals()
+	return union, increase < maxResidualIncrease && union.Weight > minWeight
+}
+
 func joinArcs(recording *Recording, arcs []*Arc) []ChainArc {
+	junctions := make([]Junction, len(arcs)+1)
+	for index := 1; index < len(arcs); index++ {
+		junctions[index] = recording.findJunction(arcs[index-1], arcs[index])
+	}
 	chain := make([]ChainArc, len(arcs))
 	for index, arc := range arcs {
-		chain[index] = ChainArc{Arc: arc, StartTime: arc.FirstTime()}
-		if index == 0 {
-			continue
-		}
-		if junction := recording.findJunction(arcs[index-1], arc); junction.score > 0 {
-			chain[index].StartTime = max(junction.time, chain[index-1].StartTime+FrameInterval)
-			chain[index].IsJoined = true
+		// Errors of neighboring points are correlated, so the score overstates the log odds.
+		const scorePerLogOdds = 4
+		score := accumulateScores(arc)[len(arc.Points)] + junctions[index].score + junctions[index+1].score - 20
+		chain[index] = ChainArc{Arc: arc, StartTime: arc.FirstTime(), Probability: 1 / (1 + math.Exp(-score/scorePerLogOdds))}
+		if junctions[index].score > 0 {
+			chain[index].StartTime = max(junctions[index].time, chain[index-1].StartTime+FrameInterval)
+			chain[index].IsJoined, chain[index].Junction = true, junctions[index]
 		}
 	}
 	return chain

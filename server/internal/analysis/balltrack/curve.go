@@ -10,6 +10,8 @@ import (
 )
 
 const (
+	// typicalScale is the image units per metre of a frame that is 18 m wide at the ball.
+	typicalScale = 1.0 / 18
 	// PositionDeviation is the error of a candidate's position in image units, about a third of a ball's radius.
 	PositionDeviation = 0.0016
 	// timeDeviation is the error of a frame's time, which resampling and motion blur cause. It displaces a candidate
@@ -27,17 +29,17 @@ type Curve struct {
 }
 
 // newCurve returns the prior of a curve through point, for a frame that is 7 to 50 m wide at the ball.
-func newCurve(point Point) Curve {
-	mean := ballistic.Motion{Position: r3.Vec{Z: 1}, Acceleration: r3.Vec{Y: 0.55, Z: 0.08}}
+func newCurve(point *Point) Curve {
+	mean := ballistic.Motion{Position: r3.Vec{Z: 1}, Acceleration: r3.Vec{Y: 9.81 * typicalScale, Z: 0.08}}
 	deviation := ballistic.Motion{
 		Position:     r3.Vec{X: 0.05, Y: 0.05},
-		Velocity:     r3.Vec{X: 1, Y: 1, Z: 0.5},
+		Velocity:     r3.Vec{X: 1, Y: 1, Z: 0.35},
 		Acceleration: r3.Vec{X: 0.06, Y: 0.3, Z: 0.1},
 	}
 	return Curve{estimate: ballistic.NewEstimate(point.Time(), mean, deviation), origin: point.Position}
 }
 
-func fitCurve(points []Point) Curve {
+func fitCurve(points []*Point) Curve {
 	curve := newCurve(points[len(points)/2])
 	for index, point := range points {
 		previous, next := points[max(index-1, 0)], points[min(index+1, len(points)-1)]
@@ -46,7 +48,7 @@ func fitCurve(points []Point) Curve {
 	return curve
 }
 
-func getMeanVelocity(from, to Point) r2.Vec {
+func getMeanVelocity(from, to *Point) r2.Vec {
 	return r2.Scale(1/max(to.Time()-from.Time(), FrameInterval), r2.Sub(to.Position, from.Position))
 }
 
@@ -70,7 +72,7 @@ func (curve *Curve) project(time float64) (offset r2.Vec, relativeDepth float64)
 	return r2.Vec{X: position.X / relativeDepth, Y: position.Y / relativeDepth}, relativeDepth
 }
 
-func (curve *Curve) observePoint(point Point, velocity r2.Vec) {
+func (curve *Curve) observePoint(point *Point, velocity r2.Vec) {
 	offset := r2.Sub(point.Position, curve.origin)
 	for _, axis := range getErrorAxes(velocity) {
 		curve.estimate.ObservePosition(point.Time(), getConstraintAxis(axis.direction, offset), 0, axis.variance)

@@ -9,23 +9,25 @@ import (
 const (
 	// maxJunctionInterval is the longest unseen time between two arcs that one contact joins.
 	maxJunctionInterval = 2.5
-	// contactDeviation is how far, in image units, the ball moves while a player touches it: about 0.15 m.
-	contactDeviation = 0.008
+	// contactDeviation is how far, in image units, the ball moves while a player touches it: about 0.1 m.
+	contactDeviation = 0.006
 	// maxJunctionScore is the score of two arcs that meet exactly.
-	maxJunctionScore = 7
+	maxJunctionScore = 8
 )
 
-// junction is the transition from one arc to the next.
-type junction struct {
+// Junction is the closest approach of two consecutive arcs.
+type Junction struct {
 	time float64
 	// score is positive when both arcs pass through one position at time.
 	score float64
+	// Distance separates the arcs in image units, and Deviation is its standard error.
+	Distance, Deviation float64
 }
 
 // findJunction returns the time at which earlier and later come closest.
-func (recording *Recording) findJunction(earlier, later *Arc) junction {
+func (recording *Recording) findJunction(earlier, later *Arc) Junction {
 	start, end := min(earlier.LastTime(), later.FirstTime()), max(earlier.LastTime(), later.FirstTime())
-	best := junction{time: later.FirstTime() - FrameInterval/2}
+	best := Junction{time: later.FirstTime() - FrameInterval/2}
 	if end-start > maxJunctionInterval {
 		return best
 	}
@@ -33,8 +35,8 @@ func (recording *Recording) findJunction(earlier, later *Arc) junction {
 	end = min(end+2*FrameInterval, later.LastTime())
 	step := max(FrameInterval/3, (end-start)/30)
 	for time := start + step/2; time < end; time += step {
-		if score := scoreMeeting(earlier, later, time); score > best.score {
-			best = junction{time: time, score: score}
+		if junction := evaluateJunction(earlier, later, time); junction.score > best.score {
+			best = junction
 		}
 	}
 	if best.score > 0 {
@@ -45,12 +47,12 @@ func (recording *Recording) findJunction(earlier, later *Arc) junction {
 	return best
 }
 
-// scoreMeeting returns the log-likelihood ratio of both arcs being at one position at time.
-func scoreMeeting(earlier, later *Arc, time float64) float64 {
-	const maxDistance = 0.12
+// evaluateJunction scores the hypothesis that both arcs are at one position at time.
+func evaluateJunction(earlier, later *Arc, time float64) Junction {
+	const maxDistance = 0.15
 	residual := r2.Sub(earlier.GetPosition(time), later.GetPosition(time))
 	if r2.Norm2(residual) > maxDistance*maxDistance {
-		return math.Inf(-1)
+		return Junction{}
 	}
 	const contactVariance = contactDeviation * contactDeviation
 	varianceX, varianceY, covariance := contactVariance, contactVariance, 0.0
@@ -65,9 +67,15 @@ func scoreMeeting(earlier, later *Arc, time float64) float64 {
 	squaredDistance := (varianceY*residual.X*residual.X - 2*covariance*residual.X*residual.Y +
 		varianceX*residual.Y*residual.Y) / determinant
 	// The Student's t tail admits an attack and its block, between which the ball moves unseen.
-	const degreesOfFreedom = 3
+	const degreesOfFreedom = 1.5
 	distanceCost := (degreesOfFreedom + 2) / 2.0 * math.Log1p(squaredDistance/degreesOfFreedom)
-	return maxJunctionScore - distanceCost - math.Log(math.Sqrt(determinant)/contactVariance)
+	distance := r2.Norm(residual)
+	return Junction{
+		time:      time,
+		score:     maxJunctionScore - distanceCost - math.Log(math.Sqrt(determinant)/contactVariance),
+		Distance:  distance,
+		Deviation: max(distance/math.Sqrt(squaredDistance+1e-9), contactDeviation),
+	}
 }
 
 // CountObservableFrames returns the number of frames strictly between start and end that show the position on curve.

@@ -4,7 +4,6 @@
 package balltrack
 
 import (
-	"iter"
 	"math"
 	"sort"
 
@@ -23,34 +22,51 @@ const maxGapFrameCount = 30 * observation.FrameRate
 type Recording struct {
 	FrameSize observation.FrameSize
 	frames    []frame
+	// points are ordered by time.
+	points []*Point
 }
 
 type frame struct {
 	// videoFrameIndex is that of the next recorded frame when isGap is true.
 	videoFrameIndex int
 	isGap           bool
-	candidates      []observation.BallCandidate
+	firstPointIndex int
 }
+
+// Point is a candidate with its frame of real time.
+type Point struct {
+	*observation.BallCandidate
+	frameIndex int
+	// score is the evidence that the candidate is a moving ball.
+	score float64
+	// isInArc is true once the point lies inside an arc, so that it seeds no other.
+	isInArc bool
+}
+
+// Time returns the point's real time.
+func (point *Point) Time() float64 { return float64(point.frameIndex) * FrameInterval }
 
 // NewRecording indexes observations. Real time 0 is observations.StartMs.
 func NewRecording(observations *observation.Range) *Recording {
-	firstIndex, endIndex := getVideoFrameIndex(observations.StartMs), getVideoFrameIndex(observations.EndMs)
-	frames := make([]frame, 0, max(endIndex-firstIndex, 0))
 	balls, gaps := observations.Balls, observations.Gaps
-	for index := firstIndex; index < endIndex; index++ {
+	var frames []frame
+	points := make([]*Point, 0, len(balls))
+	for index := getVideoFrameIndex(observations.StartMs); index < getVideoFrameIndex(observations.EndMs); index++ {
 		for ; len(gaps) > 0 && getVideoFrameIndex(gaps[0].TimeMs) <= index; gaps = gaps[1:] {
 			for range min(getVideoFrameIndex(gaps[0].DurationMs), maxGapFrameCount) {
-				frames = append(frames, frame{videoFrameIndex: index, isGap: true})
+				frames = append(frames, frame{videoFrameIndex: index, isGap: true, firstPointIndex: len(points)})
 			}
 		}
-		ballCount := 0
-		for ballCount < len(balls) && getVideoFrameIndex(balls[ballCount].TimeMs) <= index {
-			ballCount++
+		frames = append(frames, frame{videoFrameIndex: index, firstPointIndex: len(points)})
+		for ; len(balls) > 0 && getVideoFrameIndex(balls[0].TimeMs) <= index; balls = balls[1:] {
+			points = append(points, &Point{BallCandidate: &balls[0], frameIndex: len(frames) - 1})
 		}
-		frames = append(frames, frame{videoFrameIndex: index, candidates: balls[:ballCount]})
-		balls = balls[ballCount:]
 	}
-	return &Recording{FrameSize: observations.FrameSize, frames: frames}
+	recording := &Recording{FrameSize: observations.FrameSize, frames: frames, points: points}
+	if len(points) > 0 {
+		recording.scorePoints()
+	}
+	return recording
 }
 
 // Duration returns the real time that the recording spans.
@@ -85,29 +101,17 @@ func (recording *Recording) getFrameIndex(time float64) int {
 
 func getVideoFrameIndex(timeMs int) int { return (timeMs*observation.FrameRate + 500) / 1000 }
 
-// Point is a candidate with its frame of real time.
-type Point struct {
-	*observation.BallCandidate
-	frameIndex int
-}
-
-// Time returns the point's real time.
-func (point Point) Time() float64 { return float64(point.frameIndex) * FrameInterval }
-
-func countPointsBefore(points []Point, time float64) int {
-	return sort.Search(len(points), func(index int) bool { return points[index].Time() >= time })
-}
-
-// iteratePoints yields the candidates of the frames from startIndex up to endIndex.
-func (recording *Recording) iteratePoints(startIndex, endIndex int) iter.Seq[Point] {
-	return func(yield func(Point) bool) {
-		for frameIndex := max(startIndex, 0); frameIndex < min(endIndex, len(recording.frames)); frameIndex++ {
-			candidates := recording.frames[frameIndex].candidates
-			for index := range candidates {
-				if !yield(Point{&candidates[index], frameIndex}) {
-					return
-				}
-			}
+// getPoints returns the points of the frames from startIndex up to endIndex, which may lie outside the recording.
+func (recording *Recording) getPoints(startIndex, endIndex int) []*Point {
+	getFirstPointIndex := func(frameIndex int) int {
+		if frameIndex >= len(recording.frames) {
+			return len(recording.points)
 		}
+		return recording.frames[max(frameIndex, 0)].firstPointIndex
 	}
+	return recording.points[getFirstPointIndex(startIndex):getFirstPointIndex(endIndex)]
+}
+
+func countPointsBefore(points []*Point, time float64) int {
+	return sort.Search(len(points), func(index int) bool { return points[index].Time() >= time })
 }

@@ -6,6 +6,9 @@ import (
 	"rallyline/server/internal/analysis/lattice"
 )
 
+// beamWidth is how far a hypothesis may score under the best one at its segment.
+const beamWidth = 12
+
 // beam collects the edges of one decoding step, and adds those within beamWidth of the best to the lattice.
 type beam struct {
 	graph      *lattice.Lattice[event]
@@ -20,9 +23,13 @@ type extension struct {
 	nextContactTime interval
 }
 
-// newBeam returns a beam that competes with a path of referenceScore.
-func (d *decoder) newBeam(referenceScore float64) *beam {
-	return &beam{graph: d.graph, bestScore: referenceScore}
+// newBeam returns a beam that competes with a dead ball before segments[index], and with competitors.
+func (d *decoder) newBeam(index int, competitors ...hypothesis) *beam {
+	bestScore := d.graph.GetTotalScore(d.deadNodes[index])
+	for _, competitor := range competitors {
+		bestScore = max(bestScore, d.graph.GetTotalScore(competitor.node))
+	}
+	return &beam{graph: d.graph, bestScore: bestScore}
 }
 
 func (b *beam) isWithinWidth(source hypothesis, score float64) bool {

@@ -1,6 +1,10 @@
 package play
 
-import "math"
+import (
+	"math"
+
+	"gonum.org/v1/gonum/spatial/r3"
+)
 
 // measurement is a value with its standard deviation.
 type measurement struct {
@@ -11,6 +15,16 @@ func (m measurement) scale(factor float64) measurement {
 	return measurement{m.value * factor, m.deviation * math.Abs(factor)}
 }
 
+type vectorMeasurement struct {
+	x, y, z measurement
+}
+
+func newVectorMeasurement(value, deviation r3.Vec) vectorMeasurement {
+	return vectorMeasurement{measurement{value.X, deviation.X}, measurement{value.Y, deviation.Y}, measurement{value.Z, deviation.Z}}
+}
+
+func (v vectorMeasurement) getValue() r3.Vec { return r3.Vec{X: v.x.value, Y: v.y.value, Z: v.z.value} }
+
 // interval is a uniform distribution over the usual values of a quantity.
 type interval struct {
 	low, high float64
@@ -18,9 +32,7 @@ type interval struct {
 
 func newSymmetricInterval(halfWidth float64) interval { return interval{-halfWidth, halfWidth} }
 
-func (i interval) add(other interval) interval {
-	return interval{i.low + other.low, i.high + other.high}
-}
+func (i interval) shift(offset float64) interval { return interval{i.low + offset, i.high + offset} }
 
 func (i interval) getMidpoint() float64 { return (i.low + i.high) / 2 }
 

@@ -2,6 +2,7 @@ package play
 
 import (
 	"rallyline/server/internal/analysis/balltrack"
+	"rallyline/server/internal/analysis/camera"
 )
 
 // FindRallies returns the ball of the filmed court, and its rallies with their most probable actions.
@@ -20,24 +21,37 @@ func FindRallies(input Input) Result {
 // findSegments returns the trajectory of the ball that belongs to this court.
 func (s *scene) findSegments() []*TrajectorySegment {
 	arcs := balltrack.FindArcs(s.recording)
+	var highArcs []*balltrack.Arc
 	for _, arc := range arcs {
-		arc.Weight *= s.getCourtProbability(arc)
+		if isHigh := s.weighArc(arc); isHigh {
+			highArcs = append(highArcs, arc)
+		}
 	}
 	chain := balltrack.SelectChain(s.recording, arcs)
+	s.otherBallCounts = countOtherBalls(highArcs, chain)
 	return s.fitSegments(chain, s.estimateCamera(chain))
 }
 
-// getCourtProbability returns the probability that arc is above this court or its free zone, or 1 without a court.
-func (s *scene) getCourtProbability(arc *balltrack.Arc) float64 {
-	const freeZoneWidth = 3
+// weighArc lowers the weight of an arc that lies beyond this court's free zone. It reports whether the arc is certainly
+// a ball above the players of this court.
+func (s *scene) weighArc(arc *balltrack.Arc) (isHigh bool) {
+	const freeZoneWidth, minWeight, headHeight, minDuration = 3, 0.3, 2, 0.5
 	time := (arc.FirstTime() + arc.LastTime()) / 2
 	calibration := s.getCalibration(time)
-	if calibration == nil || arc.Weight == 0 {
-		return 1
+	if calibration == nil {
+		return false
 	}
-	segment := TrajectorySegment{Estimate: fitMotion(arc, calibration)}
-	position, _ := segment.measureState(time)
-	probability := newSymmetricInterval(calibration.Court.HalfWidth+freeZoneWidth).getProbability(position.x) *
-		newSymmetricInterval(calibration.Court.HalfLength+freeZoneWidth).getProbability(position.y)
-	return min(0.3+probability, 1)
+	motion := fitMotion(arc, calibration)
+	deviation, _ := motion.GetDeviations(time)
+	position := newVectorMeasurement(motion.GetPosition(time), deviation)
+	isHigh = arc.Weight == 1 && float64(len(arc.Points))*balltrack.FrameInterval > minDuration &&
+		position.z.value > headHeight && getCourtProbability(position, calibration.Court, 0) > 0.8
+	arc.Weight *= min(minWeight+getCourtProbability(position, calibration.Court, freeZoneWidth), 1)
+	return isHigh
+}
+
+// getCourtProbability returns the probability that position is above the court or within margin of it.
+func getCourtProbability(position vectorMeasurement, court camera.Court, margin float64) float64 {
+	return newSymmetricInterval(court.HalfWidth+margin).getProbability(position.x) *
+		newSymmetricInterval(court.HalfLength+margin).getProbability(position.y)
 }

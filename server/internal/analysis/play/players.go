@@ -19,65 +19,61 @@ type player struct {
 	tracking.Sample
 }
 
-// reachEvidence holds, for each half, the player who most probably touched the ball at a contact.
-type reachEvidence [len(halves)]struct {
-	nearest player
-	// probability is that of the ball being within reach of nearest.
-	probability float64
-	// likelihoodRatio compares a touch by this half's team with no touch. It is 1 when no player is tracked.
-	likelihoodRatio float64
-}
+func (p *player) canBeIn(half camera.Half) bool { return p.track.Half != half.Opposite() }
 
-func (s *scene) measureReach(contact *Contact) reachEvidence {
-	var evidence reachEvidence
+// reachEvidence holds, by half index, the likelihood ratio of a touch by that half's team against no touch. It is 1 when
+// no player is tracked.
+type reachEvidence [len(halves)]float64
+
+// measureReach sets the reach of each sample of contact.
+func (s *scene) measureReach(contact *Contact) {
 	var playerCounts [len(halves)]float64
 	if s.recording.IsObservable(contact.time, contact.imagePosition) {
 		for player := range s.iteratePlayers(contact.time) {
-			probability := getReachProbability(contact, player)
-			for index, half := range halves {
-				if player.track.Half == half.Opposite() {
+			for halfIndex, half := range halves {
+				if !player.canBeIn(half) {
 					continue
 				}
-				playerCounts[index]++
-				if probability > evidence[index].probability {
-					evidence[index].nearest, evidence[index].probability = player, probability
+				playerCounts[halfIndex]++
+				for index := range contact.samples {
+					sample := &contact.samples[index]
+					sample.reach[halfIndex] = max(sample.reach[halfIndex], player.getReachProbability(contact, sample.position))
 				}
 			}
 		}
 	}
-	for index := range evidence {
-		const maxCoverage, chanceProbability = 0.9, 0.4
-		coverage := maxCoverage * min(playerCounts[index]/float64(s.discipline.PlayerCount()), 1)
-		evidence[index].likelihoodRatio = 1 - coverage + coverage*evidence[index].probability/chanceProbability
+	// maxCoverage is the share of touching players that are tracked, and chanceProbability the mean reach with no touch.
+	const maxCoverage, chanceProbability = 0.9, 0.35
+	for halfIndex, playerCount := range playerCounts {
+		coverage := maxCoverage * min(playerCount/float64(s.discipline.PlayerCount()), 1)
+		for index := range contact.samples {
+			reach := &contact.samples[index].reach[halfIndex]
+			*reach = 1 - coverage + coverage**reach/chanceProbability
+		}
 	}
-	return evidence
 }
 
-// getReachProbability compares the ball with the player's box in the image, and with the player's range on the court.
-func getReachProbability(contact *Contact, player player) float64 {
-	segment, box := contact.getSegment(), player.Box
-	ball, cameraPosition := contact.position.getValue(), segment.calibration.Position
+// getReachProbability compares the ball at position with the player's box in the image, and with the player's range.
+func (p *player) getReachProbability(contact *Contact, position vectorMeasurement) float64 {
+	const armLength, playerHeight = 0.55, 1.7
+	segment, ball := contact.getSegment(), position.getValue()
 	scale := segment.calibration.GetScale(ball)
-	lateralError := (contact.imagePosition.X - box.Center().X) / scale / 0.55
-	const armLength = 0.55
-	verticalError := max((box.Top-contact.imagePosition.Y)/scale-armLength, (contact.imagePosition.Y-box.Bottom)/scale+0.2, 0) / 0.3
+	lateralError := (contact.imagePosition.X - p.Box.Center().X) / scale / armLength
+	heightAboveBox, depthBelowBox := (p.Box.Top-contact.imagePosition.Y)/scale, (contact.imagePosition.Y-p.Box.Bottom)/scale
+	verticalError := max(heightAboveBox-armLength, depthBelowBox+2*ballRadius, 0) / 0.3
 	squaredError := lateralError*lateralError + verticalError*verticalError
-	if player.HasPosition && segment.isCalibrated() {
-		getRange := func(point r3.Vec) float64 { return math.Hypot(point.X-cameraPosition.X, point.Y-cameraPosition.Y) }
-		rangeError := getRange(ball) - getRange(player.Position)
-		ballDeviation := max(contact.position.x.deviation, contact.position.y.deviation)
-		squaredError += rangeError * rangeError / (1.2*1.2 + ballDeviation*ballDeviation)
+	if p.HasPosition && segment.isCalibrated() {
+		getRange := func(point r3.Vec) float64 {
+			offset := r3.Sub(point, segment.calibration.Position)
+			return math.Sqrt(offset.X*offset.X + offset.Y*offset.Y)
+		}
+		const playerVariance = 1
+		rangeError, ballDeviation := getRange(ball)-getRange(p.Position), max(position.x.deviation, position.y.deviation)
+		squaredError += rangeError * rangeError / (playerVariance + ballDeviation*ballDeviation)
 	} else {
-		const playerHeight = 1.7
-		sizeError := math.Log(box.Height()/scale/playerHeight) / 0.3
+		sizeError := math.Log(p.Box.Height()/scale/playerHeight) / 0.3
 		squaredError += sizeError * sizeError
 	}
 	tail := 1 + squaredError/6
 	return 1 / (tail * tail * tail)
-}
-
-// getFormationProbability returns how well the number of players in each half fits a rally at time. It is 1 for a video
-// with no tracks.
-func (s *scene) getFormationProbability(time float64) float64 {
-	return 1
 }

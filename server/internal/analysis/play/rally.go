@@ -1,104 +1,62 @@
 package play
 
 import (
-	"cmp"
 	"slices"
-	"sort"
 
 	"rallyline/server/internal/analysis/balltrack"
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/volleyball"
 )
 
-// weightedEvent is an event with its posterior probability.
-type weightedEvent struct {
-	event
-	probability float64
-}
-
-// posterior holds the events of all plausible interpretations, ordered by time.
-type posterior []weightedEvent
-
-func (d *decoder) computePosterior() posterior {
-	const minProbability = 1e-4
-	var events posterior
-	for label, probability := range d.graph.IteratePosteriors(d.getEndNode()) {
-		if label.kind != noEvent && probability > minProbability {
-			events = append(events, weightedEvent{label, probability})
-		}
-	}
-	slices.SortStableFunc(events, func(a, b weightedEvent) int { return cmp.Compare(a.contact.time, b.contact.time) })
-	return events
-}
-
-// sumEvents returns the expected sum of getValue over the events within time.
-func (events posterior) sumEvents(time interval, getValue func(event) float64) (sum float64) {
-	index := sort.Search(len(events), func(index int) bool { return events[index].contact.time >= time.low })
-	for ; index < len(events) && events[index].contact.time <= time.high; index++ {
-		sum += events[index].probability * getValue(events[index].event)
-	}
-	return sum
-}
-
-// getProbability returns the probability of an event within time that satisfies isMatch.
-func (events posterior) getProbability(time interval, isMatch func(event) bool) float64 {
-	return min(1, events.sumEvents(time, func(candidate event) float64 {
-		if isMatch(candidate) {
-			return 1
-		}
-		return 0
-	}))
-}
-
 // buildRallies converts the best path of the lattice.
 func (d *decoder) buildRallies() []Rally {
-	events := d.computePosterior()
+	posterior := d.computePosterior()
 	var rallies []Rally
-	var touches []event
+	var events []event
 	for _, label := range d.graph.FindBestPath(d.getEndNode()) {
-		switch label.kind {
-		case touchEvent, unseenTouchEvent:
-			touches = append(touches, label)
-		case deadBallEvent:
-			rallies, touches = append(rallies, d.buildRally(touches, label, events)), nil
-		case noEvent:
+		if label.kind == noEvent || label.state.technique == tossTechnique {
+			continue
+		}
+		if events = append(events, label); label.kind == deadBallEvent {
+			rallies, events = append(rallies, d.buildRally(events, posterior)), nil
 		}
 	}
 	return rallies
 }
 
-func (s *scene) buildRally(touches []event, deadBall event, events posterior) Rally {
-	unseenCount := slices.IndexFunc(touches, func(touch event) bool { return touch.kind == touchEvent })
-	time := interval{touches[unseenCount].contact.time - 1.2*float64(unseenCount), deadBall.contact.time}
-	visible := interval{max(time.low, 0), min(time.high, s.recording.Duration())}
+// buildRally converts the events from a serve to the dead ball.
+func (s *scene) buildRally(events []event, posterior posterior) Rally {
+	unseenCount := slices.IndexFunc(events, func(touch event) bool { return touch.kind == touchEvent })
+	startTime := events[unseenCount].contact.time - meanFlightDuration*float64(unseenCount)
+	endTime := events[len(events)-1].contact.time
+	realDuration := min(endTime, s.recording.Duration()) - max(startTime, 0)
 	rally := Rally{
-		StartMs:              s.recording.GetVideoTimeMs(time.low),
-		EndMs:                s.recording.GetVideoTimeMs(time.high),
-		IsStartVisible:       time.low > -touchTolerance,
-		IsEndVisible:         time.high < s.recording.Duration(),
-		HasGap:               s.recording.GetRecordedDuration(visible.low, visible.high) < visible.high-visible.low-balltrack.FrameInterval,
+		StartMs:              s.recording.GetVideoTimeMs(startTime),
+		EndMs:                s.recording.GetVideoTimeMs(endTime),
+		IsStartVisible:       s.isOnVideo(startTime),
+		IsEndVisible:         s.isOnVideo(endTime),
+		HasGap:               s.recording.GetRecordedDuration(startTime, endTime) < realDuration-balltrack.FrameInterval/2,
 		NearServeProbability: 0.5,
-		Actions:              s.buildActions(touches, deadBall, events),
+		Actions:              s.buildActions(events, posterior),
 	}
-
-	searched := time.add(interval{-1, 0})
-	getServeProbability := func(half camera.Half) float64 {
-		return events.getProbability(searched, func(candidate event) bool {
-			return candidate.kind != deadBallEvent && candidate.state.hasAction(volleyball.ActionServe, half)
-		})
-	}
-	nearProbability, farProbability := getServeProbability(camera.NearHalf), getServeProbability(camera.FarHalf)
-	rally.Confidence = min(nearProbability+farProbability, 1)
-	const modelErrorProbability = 0.01
+	searched := interval{startTime - meanFlightDuration, endTime + meanFlightDuration}
+	nearServeProbability, serveCount := posterior.compareHalves(searched, countServes)
 	if rally.IsStartVisible {
-		rally.NearServeProbability = (nearProbability + modelErrorProbability) / (nearProbability + farProbability + 2*modelErrorProbability)
+		rally.NearServeProbability = nearServeProbability
 	}
-
-	searched = interval{time.low, time.high + minDowntime}
-	endProbability := events.getProbability(searched, func(candidate event) bool { return candidate.kind == deadBallEvent })
-	nearProbability = events.sumEvents(searched, func(candidate event) float64 { return s.getWinProbability(candidate, camera.NearHalf) })
-	farProbability = events.sumEvents(searched, func(candidate event) float64 { return s.getWinProbability(candidate, camera.FarHalf) })
-	_ = endProbability
-	rally.NearWinProbability = (nearProbability + modelErrorProbability) / (nearProbability + farProbability + 2*modelErrorProbability)
+	rally.Confidence = min(serveCount, 1)
+	rally.NearWinProbability, _ = posterior.compareHalves(searched, s.getWinProbability)
 	return rally
+}
+
+func countServes(e event, half camera.Half) float64 {
+	if e.kind != deadBallEvent && e.state.hasAction(volleyball.ActionServe, half) {
+		return 1
+	}
+	return 0
+}
+
+// isOnVideo reports whether time lies between the first and the last frame, within the precision of a contact's time.
+func (s *scene) isOnVideo(time float64) bool {
+	return time > -3*balltrack.FrameInterval && time < s.recording.Duration()
 }

@@ -65,10 +65,7 @@ type Action struct {
 	// PassRating runs from 0 to 3 and is set on serve receptions only.
 	PassRating *int
 	// IsFreeBall marks a ball sent over with no attempt to score, and the pass that receives it.
-	IsFreeBall bool
-	// IsBlocked marks an attack whose block is the last touch that kept the ball in play, with the ball returned to the
-	// attacker's half. It holds only if the blocking team won the rally.
-	IsBlocked           bool
+	IsFreeBall          bool
 	SpeedKmh            *float64
 	ContactHeightMeters *float64
 }

@@ -16,6 +16,8 @@ type scene struct {
 	timeline   camera.Timeline
 	// tracksBySecond lists the tracks that may have a sample in each second of video time.
 	tracksBySecond map[int][]*tracking.Track
+	// otherBallCounts is set by findSegments.
+	otherBallCounts map[int]int
 }
 
 func newScene(input Input) *scene {
@@ -25,7 +27,12 @@ func newScene(input Input) *scene {
 			tracksBySecond[second] = append(tracksBySecond[second], track)
 		}
 	}
-	return &scene{input.Discipline, balltrack.NewRecording(input.Observations), input.Timeline, tracksBySecond}
+	return &scene{
+		discipline:     input.Discipline,
+		recording:      balltrack.NewRecording(input.Observations),
+		timeline:       input.Timeline,
+		tracksBySecond: tracksBySecond,
+	}
 }
 
 // getCalibration returns nil when there is no trustworthy court at time.

@@ -1,7 +1,7 @@
 package play
 
 import (
-	"iter"
+	"math"
 
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/volleyball"
@@ -42,20 +42,19 @@ func (state playState) getEndProbability() float64 {
 	return state.technique.endProbability
 }
 
-// iterateSuccessors yields every legal state after the next touch, with its probability.
-func (state playState) iterateSuccessors(discipline volleyball.Discipline) iter.Seq2[playState, float64] {
-	return func(yield func(playState, float64) bool) {
-		techniques := rallyTechniques
-		if state.technique == nil {
-			techniques = serveTechniques
-		}
-		for _, half := range halves {
-			for _, technique := range techniques {
-				if next, probability := state.advance(discipline, technique, half); probability > 0 && !yield(next, probability) {
-					return
-				}
-			}
-		}
+// isFreeBall reports whether the touch was a second or third one, sent over the net with no attempt to score.
+func (state playState) isFreeBall() bool {
+	return state.grammar.LastType == volleyball.ActionPass && state.technique.isCrossing && state.grammar.TouchCount > 1
+}
+
+func (state playState) getNextTechniques() []*technique {
+	switch state.technique {
+	case nil:
+		return append([]*technique{tossTechnique}, serveTechniques...)
+	case tossTechnique:
+		return serveTechniques
+	default:
+		return rallyTechniques
 	}
 }
 
@@ -65,29 +64,40 @@ func (state playState) advance(discipline volleyball.Discipline, technique *tech
 	if technique.isCrossing {
 		next.ballHalf = half.Opposite()
 	}
-	if state.technique == nil {
+	if technique.actionType == volleyball.ActionServe {
 		next.grammar, _ = state.grammar.Advance(discipline, volleyball.ActionServe, false)
+	}
+	switch {
+	case state.technique == nil:
 		return next, technique.priors[0] / float64(len(halves))
+	case state.technique == tossTechnique && half == state.half:
+		return next, technique.priors[0]
+	case state.technique == tossTechnique:
+		return next, 0
 	}
 
 	actionType, lastType := technique.actionType, state.grammar.LastType
-	if actionType == volleyball.ActionPass && (lastType == volleyball.ActionAttack || lastType == volleyball.ActionBlock) {
+	isDefense := lastType == volleyball.ActionAttack || lastType == volleyball.ActionBlock
+	if actionType == volleyball.ActionPass && isDefense {
 		actionType = volleyball.ActionDig
 	}
 	grammar, isLegal := state.grammar.Advance(discipline, actionType, half == state.getLastHalf())
 	if !isLegal {
 		return next, 0
 	}
-	touchIndex := max(grammar.TouchCount-1, 0)
-	if lastType == volleyball.ActionBlock {
-		// On the beach the block counts as a touch, but the next one is still played like a first touch.
-		touchIndex = 0
+	// On the beach a block counts as a touch, but the next one is still played like a dig.
+	current := afterServe
+	switch {
+	case grammar.TouchCount > 1 && lastType != volleyball.ActionBlock:
+		current = secondTouch + situation(grammar.TouchCount-2)
+	case isDefense:
+		current = afterAttack
 	}
 	next.grammar = grammar
 	if technique.hasBlock {
 		next.grammar, _ = grammar.Advance(discipline, volleyball.ActionBlock, false)
 	}
-	probability := (1 - state.getEndProbability()) * technique.priors[touchIndex]
+	probability := (1 - state.getEndProbability()) * technique.priors[current]
 	if half != state.ballHalf {
 		const reachOverNetProbability = 0.02
 		probability *= reachOverNetProbability
@@ -99,4 +109,45 @@ func (state playState) advance(discipline volleyball.Discipline, technique *tech
 func (state playState) hasAction(actionType volleyball.ActionType, half camera.Half) bool {
 	return actionType == state.getActionType() && half == state.half ||
 		actionType == state.grammar.LastType && half == state.getLastHalf()
+}
+
+type transition struct {
+	next *playState
+	// score is the log probability of next.
+	score float64
+}
+
+// stateTable holds one copy of each state, so that states compare by pointer, and caches their transitions.
+type stateTable struct {
+	discipline  volleyball.Discipline
+	states      map[playState]*playState
+	transitions map[*playState][]transition
+}
+
+func newStateTable(discipline volleyball.Discipline) *stateTable {
+	return &stateTable{discipline, map[playState]*playState{}, map[*playState][]transition{}}
+}
+
+func (table *stateTable) intern(state playState) *playState {
+	if table.states[state] == nil {
+		table.states[state] = new(state)
+	}
+	return table.states[state]
+}
+
+// getTransitions returns every legal state after the next touch.
+func (table *stateTable) getTransitions(state *playState) []transition {
+	transitions, ok := table.transitions[state]
+	if ok {
+		return transitions
+	}
+	for _, technique := range state.getNextTechniques() {
+		for _, half := range halves {
+			if next, probability := state.advance(table.discipline, technique, half); probability > 0 {
+				transitions = append(transitions, transition{table.intern(next), math.Log(probability)})
+			}
+		}
+	}
+	table.transitions[state] = transitions
+	return transitions
 }

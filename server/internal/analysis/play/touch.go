@@ -10,9 +10,9 @@ import (
 // touchScores finds and caches the best of several contacts for each technique and half.
 type touchScores struct {
 	contacts []*Contact
-	// factor multiplies every likelihood.
-	factor float64
-	cache  map[touchKey]scoredContact
+	// baseScore is added to every log-likelihood.
+	baseScore float64
+	cache     map[touchKey]scoredContact
 }
 
 type touchKey struct {
@@ -25,8 +25,8 @@ type scoredContact struct {
 	score   float64
 }
 
-func newTouchScores(contacts []*Contact, factor float64) *touchScores {
-	return &touchScores{contacts: contacts, factor: factor, cache: map[touchKey]scoredContact{}}
+func newTouchScores(contacts []*Contact, baseScore float64) *touchScores {
+	return &touchScores{contacts: contacts, baseScore: baseScore, cache: map[touchKey]scoredContact{}}
 }
 
 // getBest returns the contact that best fits the touch that leads to state, and its log-likelihood.
@@ -41,21 +41,35 @@ func (scores *touchScores) getBest(state *playState) (*Contact, float64) {
 				best.contact, bestLikelihood = contact, likelihood
 			}
 		}
-		best.score = math.Log(scores.factor * bestLikelihood)
+		best.score = scores.baseScore + math.Log(bestLikelihood)
 		scores.cache[key] = best
 	}
 	return best.contact, best.score
 }
 
 // getTouchLikelihood is a density for a contact with an outgoing segment, and a probability for one without.
-func getTouchLikelihood(contact *Contact, technique *technique, half camera.Half) float64 {
-	reachRatio := contact.reach[getHalfIndex(half)].likelihoodRatio
-	if technique.actionType == volleyball.ActionServe {
-		// The server stands off the court and is often untracked.
-		reachRatio = max(reachRatio, 1)
+func getTouchLikelihood(contact *Contact, technique *technique, half camera.Half) (likelihood float64) {
+	for index := range contact.samples {
+		sample := &contact.samples[index]
+		likelihood += sample.weight * technique.getLikelihood(contact, sample, half)
 	}
-	if contact.outgoing == nil {
-		return contact.occlusionProbability * reachRatio * technique.getPositionProbability(contact, half)
+	return contact.occlusionProbability * likelihood * getJunctionRatio(contact, technique)
+}
+
+// getJunctionRatio returns the likelihood ratio, for an attack, of the distance by which its two segments miss each other.
+// They meet at the attacker's hand, unless the ball travelled on to the block in between.
+func getJunctionRatio(contact *Contact, technique *technique) float64 {
+	if technique.actionType != volleyball.ActionAttack || contact.outgoing == nil || contact.incoming == nil {
+		return 1
 	}
-	return contact.occlusionProbability * reachRatio * technique.getDensity(contact, half)
+	junction := contact.outgoing.arc.Junction
+	scale := contact.incoming.calibration.GetScale(contact.incoming.GetPosition(contact.time))
+	distance := measurement{junction.Distance, junction.Deviation * 0.7}.scale(1 / scale)
+	direct, displaced := newSymmetricInterval(0.1).getDensity(distance), newSymmetricInterval(1).getDensity(distance)
+	getDensity := func(displacedShare float64) float64 { return displacedShare*displaced + (1-displacedShare)*direct }
+	const blockedShare, unblockedShare, overallShare = 0.8, 0.02, 0.2
+	if technique.hasBlock || !technique.isCrossing {
+		return getDensity(blockedShare) / getDensity(overallShare)
+	}
+	return getDensity(unblockedShare) / getDensity(overallShare)
 }

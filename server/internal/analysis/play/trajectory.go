@@ -49,39 +49,48 @@ func (s *scene) fitSegments(chain []balltrack.ChainArc, assumedCamera *camera.Ca
 	return segments
 }
 
-// fitMotion iterates because the weight of a ray depends on its range, and the spin's acceleration on the speed.
+// fitMotion runs Gauss-Newton iterations from a ball at the range of the net.
 func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Estimate {
-	const iterationCount = 2
+	const iterationCount = 3
 	middleTime := (arc.FirstTime() + arc.LastTime()) / 2
 	rayCount := min(len(arc.Points), maxRayCount)
-	angularDeviation := 1.5 * balltrack.PositionDeviation / calibration.FocalLength *
-		math.Sqrt(float64(rayCount)/float64(len(arc.Points)))
-	const initialSpeed = 8
-	estimate, speed := newMotionPrior(middleTime, initialSpeed), float64(initialSpeed)
-	for range iterationCount {
-		refined := newMotionPrior(middleTime, speed)
+	angularDeviation := 1.5 * balltrack.PositionDeviation / calibration.FocalLength
+	var estimate ballistic.Estimate
+	speed := 10.0
+	for iteration := range iterationCount {
+		refined := newMotionPrior(middleTime, arc.LastTime()-arc.FirstTime(), speed)
 		for rayIndex := range rayCount {
 			time := arc.Points[rayIndex*(len(arc.Points)-1)/(rayCount-1)].Time()
 			ray := calibration.GetRay(arc.GetPosition(time))
-			variance := angularDeviation * angularDeviation * r3.Norm2(r3.Sub(estimate.GetPosition(time), calibration.Position))
-			across := r3.Unit(r3.Cross(ray, calibration.Orientation.Down))
-			for _, axis := range [...]r3.Vec{across, r3.Cross(ray, across)} {
-				refined.ObservePosition(time, axis, r3.Dot(axis, calibration.Position), variance)
+			sightLine := r3.Scale(r3.Norm(calibration.Position), ray)
+			if offset := r3.Sub(estimate.GetPosition(time), calibration.Position); iteration > 0 && r3.Dot(offset, ray) > 1 {
+				sightLine = offset
+			}
+			distance := r3.Dot(sightLine, ray)
+			observed := r3.Add(calibration.Position, r3.Scale(distance, ray))
+			across := r3.Unit(r3.Cross(sightLine, calibration.Orientation.Down))
+			for _, axis := range [...]r3.Vec{across, r3.Unit(r3.Cross(sightLine, across))} {
+				refined.ObservePosition(time, axis, r3.Dot(axis, observed), math.Pow(angularDeviation*distance, 2))
 			}
 		}
-		estimate, speed = refined, r3.Norm(refined.GetVelocity(middleTime))
+		estimate = refined
+		_, velocityDeviation := estimate.GetDeviations(middleTime)
+		speed = r3.Norm(estimate.GetVelocity(middleTime)) + 1.5*r3.Norm(velocityDeviation)
+		speed = min(speed, 12/math.Pow(arc.LastTime()-arc.FirstTime(), 2))
 	}
 	return estimate
 }
 
-// newMotionPrior returns a weak prior around the court. Spin and float add an acceleration that grows with speed.
-func newMotionPrior(time, speed float64) ballistic.Estimate {
-	lift := 0.35 + min(0.01*speed*speed, 5)
+// newMotionPrior returns a weak prior around the court. Spin adds an acceleration that grows with speed, mostly downward.
+func newMotionPrior(time, duration, speed float64) ballistic.Estimate {
+	spin := min(0.01*speed*speed, 5)
+	horizontalSpeed := min(6/duration, 12)
+	lift := 0.3 + spin
 	return ballistic.NewEstimate(time,
-		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -gravity}},
+		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -gravity - 0.5*spin}},
 		ballistic.Motion{
 			Position:     r3.Vec{X: 8, Y: 10, Z: 3},
-			Velocity:     r3.Vec{X: 10, Y: 16, Z: 10},
+			Velocity:     r3.Vec{X: horizontalSpeed, Y: horizontalSpeed, Z: 10},
 			Acceleration: r3.Vec{X: lift, Y: lift, Z: lift},
 		})
 }

@@ -5,6 +5,30 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
+// getStopProbability returns the probability that sample lies on the floor or in the net.
+func getStopProbability(sample *contactSample, court camera.Court) float64 {
+	const obstacleProbability = 0.01
+	position := &sample.position
+	inNet := newSymmetricInterval(court.HalfWidth).getProbability(position.x) * netDepth.getProbability(position.y) *
+		getNetHeight(court).getProbability(position.z)
+	return interval{-0.3, 0.35}.getProbability(position.z) + inNet/2 + obstacleProbability
+}
+
+// findLanding returns the contact at which an untouched ball most probably stopped.
+func findLanding(contacts []*Contact) (landing *Contact, bestProbability float64) {
+	for _, contact := range contacts {
+		var probability float64
+		for index := range contact.samples {
+			sample := &contact.samples[index]
+			probability += contact.occlusionProbability * sample.weight * getStopProbability(sample, contact.incoming.calibration.Court)
+		}
+		if landing == nil || probability > bestProbability {
+			landing, bestProbability = contact, probability
+		}
+	}
+	return landing, bestProbability
+}
+
 // getWinProbability returns the probability that the team in half wins a rally that ends with deadBall. It is 0 for any
 // other kind of event.
 func (s *scene) getWinProbability(deadBall event, half camera.Half) float64 {
@@ -25,8 +49,7 @@ func (s *scene) getWinProbability(deadBall event, half camera.Half) float64 {
 // getLastTouchWinProbability returns the probability that the team that touched the ball last wins.
 func getLastTouchWinProbability(deadBall event) float64 {
 	state, landing := deadBall.state, deadBall.contact
-	lastHalf := state.getLastHalf()
-	if state.ballHalf == lastHalf {
+	if state.ballHalf == state.getLastHalf() {
 		return 0.03
 	}
 	// inPrior is the share of untouched balls that land in, and outWinProbability that of balls out after an unseen touch.
@@ -39,9 +62,9 @@ func getLastTouchWinProbability(deadBall event) float64 {
 	}
 	inProbability := inPrior
 	if landing.incoming != nil {
-		court := landing.incoming.calibration.Court
-		measured := newSymmetricInterval(court.HalfWidth+ballRadius).getProbability(landing.position.x) *
-			newSymmetricInterval(court.HalfLength+ballRadius).getProbability(landing.position.y)
+		court, position := landing.incoming.calibration.Court, locateLanding(landing)
+		measured := newSymmetricInterval(court.HalfWidth+ballRadius).getProbability(position.x) *
+			interval{netDepth.high, court.HalfLength + ballRadius}.getProbability(position.y.scale(float64(state.ballHalf)))
 		inProbability = inPrior * measured / (inPrior*measured + (1-inPrior)*(1-measured))
 	}
 	return 0.95*inProbability + outWinProbability*(1-inProbability)

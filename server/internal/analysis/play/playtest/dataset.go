@@ -16,12 +16,8 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-const (
-	// reviewedBallConfidence stands in for the confidence that a reviewed track omits.
-	reviewedBallConfidence = 0.9
-	// lastNearPlayerID is the highest player id of the near team.
-	lastNearPlayerID = 6
-)
+// reviewedConfidence stands in for the confidence that a reviewed track omits.
+const reviewedConfidence = 0.9
 
 // LabelledTrack is a ball track with labelled touches (Ball, Events) or labelled rallies (Detections, Rallies).
 type LabelledTrack struct {
@@ -92,17 +88,19 @@ func (track *LabelledTrack) BuildInput() play.Input {
 		observations.Balls = append(observations.Balls, ball)
 	}
 	for _, row := range track.Ball {
-		addBall(row[0], row[1], row[2], reviewedBallConfidence)
+		addBall(row[0], row[1], row[2], reviewedConfidence)
 	}
 	for _, row := range track.Detections {
 		addBall(row[0], row[1], row[2], row[3])
 	}
+	for _, frame := range track.Players {
+		observations.PlayerFrames = append(observations.PlayerFrames, frame.buildObservation(frameSize))
+	}
 	input := play.Input{Discipline: volleyball.Indoor, Observations: observations}
 	if track.Camera != nil {
-		calibration := track.Camera.buildCalibration(float64(track.Width))
-		input.Timeline = camera.NewFixedTimeline(calibration)
-		input.Tracks = buildPlayerTracks(track.Players, frameSize, calibration)
+		input.Timeline = camera.NewFixedTimeline(track.Camera.buildCalibration(float64(track.Width)))
 	}
+	input.Tracks = tracking.BuildTracks(observations, input.Timeline)
 	return input
 }
 
@@ -129,25 +127,12 @@ func (source *openCVCamera) buildCalibration(frameWidth float64) *camera.Calibra
 	}
 }
 
-func buildPlayerTracks(frames []playerFrame, frameSize observation.FrameSize, calibration *camera.Calibration) []*tracking.Track {
-	var tracks []*tracking.Track
-	tracksByPlayerID := map[float64]*tracking.Track{}
-	for _, frame := range frames {
-		for _, row := range frame.boxes {
-			track := tracksByPlayerID[row[0]]
-			if track == nil {
-				track = &tracking.Track{ID: len(tracks), Half: camera.FarHalf}
-				if row[0] <= lastNearPlayerID {
-					track.Half = camera.NearHalf
-				}
-				tracks, tracksByPlayerID[row[0]] = append(tracks, track), track
-			}
-			topLeft, bottomRight := frameSize.FromFractions(row[1], row[2]), frameSize.FromFractions(row[3], row[4])
-			box := observation.Box{Left: topLeft.X, Top: topLeft.Y, Right: bottomRight.X, Bottom: bottomRight.Y}
-			sample := tracking.Sample{TimeMs: frame.timeMs, Box: box}
-			sample.Position, sample.HasPosition = calibration.BackProject(box.BottomCenter(), 0)
-			track.Samples = append(track.Samples, sample)
-		}
+func (frame *playerFrame) buildObservation(frameSize observation.FrameSize) observation.PlayerFrame {
+	result := observation.PlayerFrame{TimeMs: frame.timeMs}
+	for _, row := range frame.boxes {
+		topLeft, bottomRight := frameSize.FromFractions(row[1], row[2]), frameSize.FromFractions(row[3], row[4])
+		box := observation.Box{Left: topLeft.X, Top: topLeft.Y, Right: bottomRight.X, Bottom: bottomRight.Y}
+		result.Detections = append(result.Detections, observation.PlayerDetection{Box: box, Confidence: reviewedConfidence})
 	}
-	return tracks
+	return result
 }
