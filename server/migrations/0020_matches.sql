@@ -27,8 +27,6 @@ CREATE TABLE matches (
   is_video_truncated boolean NOT NULL DEFAULT false,
   has_missing_parts boolean NOT NULL DEFAULT false,
 
-  -- The jersey numbers that the analysis used, so that renumbering a player changes no history.
-  roster jsonb,
   notices jsonb,
   is_side_provisional boolean NOT NULL DEFAULT false,
   sets jsonb,

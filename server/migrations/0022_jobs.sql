@@ -40,6 +40,17 @@ CREATE TABLE analysis_ranges (
 CREATE INDEX ON analysis_ranges (match_id);
 CALL enable_row_security('analysis_ranges');
 
+-- The input from which a match's rallies were last interpreted.
+CREATE TABLE match_analyses (
+  match_id uuid PRIMARY KEY,
+  team_id uuid NOT NULL,
+  -- The jersey numbers at the time, so that renumbering a player changes no history.
+  roster jsonb,
+  evidence json,
+  FOREIGN KEY (team_id, match_id) REFERENCES matches (team_id, id) ON DELETE CASCADE
+);
+CALL enable_row_security('match_analyses');
+
 -- The API's role cannot write jobs. It requests them only through the SECURITY DEFINER functions below.
 
 -- +goose StatementBegin
@@ -79,7 +90,7 @@ BEGIN
   PERFORM require_access(target.team_id IN (SELECT get_member_team_ids()), target.team_id IN (SELECT get_staff_team_ids()));
   IF target.status = 'ready' AND target.video_asset_id IS NOT NULL THEN
     DELETE FROM analysis_ranges WHERE match_id = target.id;
-    UPDATE matches SET roster = NULL WHERE id = target.id;
+    UPDATE match_analyses SET roster = NULL WHERE match_id = target.id;
   ELSIF target.status <> 'failed' THEN
     RETURN target.status = 'processing';
   END IF;

@@ -4,7 +4,9 @@ import "github.com/spf13/cobra"
 
 func newSubcommands() []*cobra.Command {
 	return []*cobra.Command{
+		newAnalyzeCommand(),
 		newMigrateCommand(),
 		newServeCommand(),
+		newWorkerCommand(),
 	}
 }

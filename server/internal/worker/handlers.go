@@ -1,0 +1,71 @@
+package worker
+
+import (
+	"context"
+	"runtime"
+	"time"
+
+	"gorm.io/gorm"
+
+	"rallyline/server/internal/job"
+	"rallyline/server/internal/processing"
+)
+
+type queue string
+
+const (
+	liveQueue         queue = "live"
+	uploadQueue       queue = "upload"
+	liveAnalysisQueue queue = "live-analysis"
+	analysisQueue     queue = "analysis"
+	resultQueue       queue = "result"
+)
+
+// pool is a set of goroutines that serves only its own queues, so that a backlog elsewhere cannot delay them.
+type pool struct {
+	// queues are served in strict order of priority, highest first.
+	queues      []queue
+	concurrency int
+}
+
+func listPools() []pool {
+	coreCount := runtime.GOMAXPROCS(0)
+	return []pool{
+		{queues: []queue{liveQueue}, concurrency: 2 * coreCount},
+		// ffmpeg uses several cores for one video.
+		{queues: []queue{uploadQueue}, concurrency: max(2, coreCount/2)},
+		{queues: []queue{liveAnalysisQueue, analysisQueue}, concurrency: coreCount},
+		{queues: []queue{resultQueue}, concurrency: max(2, coreCount/2)},
+	}
+}
+
+// handler says how one kind of job runs.
+type handler struct {
+	queue   queue
+	timeout time.Duration
+	run     func(ctx context.Context, attempt processing.Attempt) error
+	// recordFailure runs in the transaction that ends the job after its last failed attempt. A job without it is
+	// retried until it succeeds.
+	recordFailure func(tx *gorm.DB, failed job.Job, cause error) error
+}
+
+func newHandlers(processor *processing.Processor) map[job.Kind]handler {
+	return map[job.Kind]handler{
+		job.PackageRecording: {
+			queue: liveQueue, timeout: 6 * time.Hour, run: processor.PackageRecording, recordFailure: processing.RecordFailure,
+		},
+		job.PrepareUpload: {
+			queue: uploadQueue, timeout: 12 * time.Hour, run: processor.PrepareUpload, recordFailure: processing.RecordFailure,
+		},
+		job.ObserveCameraFile: {
+			queue: liveAnalysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.DiscardCameraFileRange,
+		},
+		job.ObserveVideoRange: {
+			queue: analysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.RecordFailure,
+		},
+		job.InterpretMatch: {
+			queue: resultQueue, timeout: 30 * time.Minute, run: processor.InterpretMatch, recordFailure: processing.RecordFailure,
+		},
+		job.RemoveUnusedFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveUnusedFiles},
+	}
+}
