@@ -1,10 +1,6 @@
 package observation
 
-import (
-	"math"
-
-	"gonum.org/v1/gonum/spatial/r2"
-)
+import "gonum.org/v1/gonum/spatial/r2"
 
 // FrameSize is the display size of the video in pixels.
 type FrameSize struct {
@@ -87,15 +83,4 @@ func (box Box) Interpolate(other Box, ratio float64) Box {
 		Right:  box.Right + ratio*(other.Right-box.Right),
 		Bottom: box.Bottom + ratio*(other.Bottom-box.Bottom),
 	}
-}
-
-// Color is a CIELAB color: L from 0 to 100, A and B from about -100 to 100.
-type Color struct {
-	L, A, B int8
-}
-
-// Distance returns the CIE76 color difference. Two views of one shirt usually differ by less than 20.
-func (color Color) Distance(other Color) float64 {
-	l, a, b := float64(color.L)-float64(other.L), float64(color.A)-float64(other.A), float64(color.B)-float64(other.B)
-	return math.Sqrt(l*l + a*a + b*b)
 }

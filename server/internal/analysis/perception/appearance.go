@@ -1,7 +1,6 @@
 package perception
 
 import (
-	"math"
 	"slices"
 
 	"rallyline/server/internal/analysis/observation"
@@ -40,34 +39,10 @@ func measureMedianColor(picture *colorImage, region observation.Box) observation
 	}
 	gain, blackLevel := picture.getLumaScale()
 	luma := (int32(getMedian(lumas[:])) - blackLevel) * gain
-	return convertToLab(convertToRGB(luma, getMedian(blueChromas[:]), getMedian(redChromas[:])))
+	return observation.NewColor(convertToRGB(luma, getMedian(blueChromas[:]), getMedian(redChromas[:])))
 }
 
 func getMedian(values []byte) byte {
 	slices.Sort(values)
 	return values[len(values)/2]
-}
-
-// convertToLab converts an sRGB color to CIELAB under the D65 white point.
-func convertToLab(red, green, blue byte) observation.Color {
-	r, g, b := linearizeChannel(red), linearizeChannel(green), linearizeChannel(blue)
-	x := compressTristimulus((0.4124*r + 0.3576*g + 0.1805*b) / 0.9505)
-	y := compressTristimulus(0.2126*r + 0.7152*g + 0.0722*b)
-	z := compressTristimulus((0.0193*r + 0.1192*g + 0.9505*b) / 1.089)
-	return observation.Color{L: int8(math.Round(116*y - 16)), A: int8(math.Round(500 * (x - y))), B: int8(math.Round(200 * (y - z)))}
-}
-
-func linearizeChannel(value byte) float64 {
-	encoded := float64(value) / 255
-	if encoded <= 0.04045 {
-		return encoded / 12.92
-	}
-	return math.Pow((encoded+0.055)/1.055, 2.4)
-}
-
-func compressTristimulus(ratio float64) float64 {
-	if ratio > 0.008856 {
-		return math.Cbrt(ratio)
-	}
-	return 7.787*ratio + 16.0/116
 }
