@@ -31,20 +31,23 @@ export function formatDuration(totalSeconds) {
     : `${minutes}:${seconds}`;
 }
 
-/** Formats `byteCount` as "0.4 MB", "820 MB" or "2.1 GB". */
-export function formatBytes(byteCount) {
+function getSizeFormat(byteCount) {
   const megabytes = byteCount / BYTES_PER_MEGABYTE;
-  if (megabytes >= 1000) {
-    return `${(byteCount / BYTES_PER_GIGABYTE).toFixed(1)} GB`;
-  }
-  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+  return megabytes >= 1000
+    ? {unit: 'GB', divisor: BYTES_PER_GIGABYTE, decimalCount: 1}
+    : {unit: 'MB', divisor: BYTES_PER_MEGABYTE, decimalCount: megabytes < 10 ? 1 : 0};
 }
 
-/** Formats two sizes as "0.8 of 2.1 GB", or "120 MB of 2.1 GB" when their units differ. */
+/** Formats `byteCount` as "0.4 MB", "820 MB" or "2.1 GB". */
+export function formatBytes(byteCount) {
+  const {unit, divisor, decimalCount} = getSizeFormat(byteCount);
+  return `${(byteCount / divisor).toFixed(decimalCount)} ${unit}`;
+}
+
+/** Formats two sizes in the unit of the total: "0.8 of 2.1 GB". */
 export function formatSentBytes(sentBytes, totalBytes) {
-  const total = formatBytes(totalBytes);
-  const unitSuffix = total.slice(total.indexOf(' '));
-  return `${formatBytes(sentBytes).replace(unitSuffix, '')} of ${total}`;
+  const {divisor, decimalCount} = getSizeFormat(totalBytes);
+  return `${(sentBytes / divisor).toFixed(decimalCount)} of ${formatBytes(totalBytes)}`;
 }
 
 /** Formats a score or a win–loss record as "25–22". */

@@ -14,7 +14,7 @@ const clubKeys = {
 
 // Joining or leaving a club changes which teams and matches the user can open.
 const ACCESS_DEPENDENT_KEYS = [clubKeys.list, teamKeys.all, matchKeys.lists];
-const CLUB_TEAM_KEYS = [clubKeys.all, teamKeys.list, matchKeys.lists, ['stats', 'club']];
+const CLUB_TEAM_KEYS = [clubKeys.all, teamKeys.list, matchKeys.lists, ['stats']];
 
 /** @returns {Promise<Club[]>} */
 async function fetchClubs() {

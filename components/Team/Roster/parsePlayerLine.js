@@ -24,12 +24,12 @@ const IGNORED_DETAILS = [
   /(\+\d{1,3} ?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}/g, // phone number
   /\b\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}\b/g, // date
   /\b[4-7] ?['’′] ?(\d{1,2}(''|["”″])*)?|\b[4-7]-\d{1,2}\b|\b\d{3} ?cm\b/g, // height
-  /\b(class of )?(19|20)\d\d\b/gi, // year
+  /\b(class of )?(19|20)\d\d([/–-]\d{2,4})?\b/gi, // year or season
   /\b\d{1,2}th( grade)?\b|\bgrade \d{1,2}\b/gi, // grade
   /[\u2190-\u2bff\ufe0f\u200d]|[\ud83c-\ud83e][\udc00-\udfff]/g, // emoji and symbols
 ];
 const SCHOOL_CLASS = /^(fr|so|jr|sr|freshman|sophomore|junior|senior|c|captain)\.?$/i;
-const MARKED_NUMBER = /(?:#|№|\b(?:no|nr|number|jersey)\b[.:]?) ?(\d+)\b/i;
+const MARKED_NUMBER = /(?:#|№|\b(?:no|nr|number|jersey)\b[.:]?) ?\d+\b/gi;
 const BARE_NUMBER = /\b\d+\b\.?/g;
 // In running text, these are more likely a last initial or a surname than a position.
 const NAME_LIKE_ALIAS = /^([A-Z]\.|Oh|Power)$/;
@@ -105,8 +105,8 @@ function splitPhrases(line) {
  */
 export function parsePlayerLine(rawLine) {
   const line = IGNORED_DETAILS.reduce((text, pattern) => text.replace(pattern, ''), rawLine);
-  const markedNumber = line.match(MARKED_NUMBER)?.[1];
-  const jerseys = (markedNumber ? [markedNumber] : (line.match(BARE_NUMBER) ?? [])).map(Number);
+  const numberTexts = line.match(MARKED_NUMBER) ?? line.match(BARE_NUMBER) ?? [];
+  const jerseys = numberTexts.map(text => Number(text.replace(/\D/g, '')));
 
   const phrases = splitPhrases(line);
   const positionPhrases = phrases.filter(
