@@ -5,6 +5,7 @@ import {LinkSentScreen} from '../components/Auth/LinkSentScreen';
 import {SignInLinkScreen} from '../components/Auth/SignInLinkScreen';
 import {SignInScreen} from '../components/Auth/SignInScreen';
 import {SignUpScreen} from '../components/Auth/SignUpScreen';
+import {MatchDayHost} from '../components/Capture/MatchDayHost';
 import {colors} from '../constants/theme';
 import {useAuthenticationStore} from '../stores/authentication';
 import {linking} from './linking';
@@ -53,6 +54,7 @@ export function RootNavigator() {
           <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {userId && <MatchDayHost key={userId} />}
     </NavigationContainer>
   );
 }

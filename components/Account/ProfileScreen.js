@@ -77,6 +77,11 @@ function ProfileMenu() {
         value={uploadCount > 0 && `${uploadCount} to send`}
         onPress={() => navigation.navigate('Uploads')}
       />
+      <ListRow
+        icon="qrcode-scan"
+        title="Scan a scorer QR"
+        onPress={() => navigation.navigate('ScanScorerCode')}
+      />
     </ListCard>
   );
 }

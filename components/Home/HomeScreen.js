@@ -3,22 +3,49 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {PERMISSIONS} from '../../constants/permissions';
 import {spacing} from '../../constants/theme';
 import {useUpcomingMatches} from '../../services/api/matches';
+import {useStreams} from '../../services/api/streams';
+import {IconButton} from '../Common/IconButton';
+import {PermissionGate} from '../Common/PermissionGate';
 import {ScrollContent} from '../Common/ScrollContent';
+import {LiveBanners} from '../Live/LiveBanners';
+import {UpcomingStreams} from '../Schedule/UpcomingStreams';
 import {ActiveTeamScreen} from '../Team/ActiveTeamScreen';
 import {UpcomingGames} from '../Team/Matches/UpcomingGames';
 import {MembershipNotice} from '../Team/Members/MembershipNotice';
+import {useActiveTeam} from '../Team/useActiveTeam';
 import {EmptyRosterNotice} from './EmptyRosterNotice';
 import {HomeSkeleton} from './HomeSkeleton';
 import {LinkedAthletes} from './LinkedAthletes';
 import {RecentMatches} from './RecentMatches';
 import {TeamList} from './TeamList';
 
-export function HomeScreen() {
+export function HomeScreen({navigation}) {
+  const team = useActiveTeam();
   return (
-    <ActiveTeamScreen skeleton={<HomeSkeleton />}>
-      {team => <HomeContent key={team.id} team={team} />}
+    <ActiveTeamScreen
+      skeleton={<HomeSkeleton />}
+      leading={
+        <PermissionGate team={team} permission={PERMISSIONS.keepScore}>
+          <IconButton
+            icon="qrcode-scan"
+            label="Keep score"
+            onPress={() => navigation.navigate('ScanScorerCode')}
+          />
+        </PermissionGate>
+      }
+      trailing={
+        <PermissionGate team={team} permission={PERMISSIONS.scheduleStreams}>
+          <IconButton
+            icon="calendar-plus"
+            label="Schedule a stream"
+            onPress={() => navigation.navigate('ScheduleStream', {teamId: team.id})}
+          />
+        </PermissionGate>
+      }>
+      {() => <HomeContent key={team.id} team={team} />}
     </ActiveTeamScreen>
   );
 }
@@ -28,16 +55,20 @@ function HomeContent({team}) {
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
   const {data: games = []} = useUpcomingMatches(team.id, {subscribed: useIsFocused()});
+  const {data: streams = []} = useStreams();
+  const unstreamedGames = games.filter(game => !streams.some(({matchId}) => matchId === game.id));
   return (
     <ScrollContent
       ref={scrollRef}
       onRefresh={() => queryClient.refetchQueries({type: 'active'})}
       contentStyle={styles.content}>
+      <LiveBanners />
       <EmptyRosterNotice team={team} />
       <MembershipNotice team={team} />
       {team.athleteLinks.length > 0 && <LinkedAthletes team={team} />}
+      <UpcomingStreams team={team} />
       <RecentMatches team={team} />
-      {games.length > 0 && <UpcomingGames team={team} games={games} />}
+      {unstreamedGames.length > 0 && <UpcomingGames team={team} games={unstreamedGames} />}
       <TeamList activeTeam={team} />
     </ScrollContent>
   );

@@ -1,6 +1,7 @@
 import {usePlayers} from '../../services/api/players';
 import {ListCard} from '../Common/ListCard';
 import {getLinkedPlayers} from '../Team/Members/athleteLinks';
+import {PlayerHeadline} from '../Team/Roster/PlayerHeadline';
 import {PlayerRow} from '../Team/Roster/PlayerRow';
 
 /** The roster entries that the user is or follows. */
@@ -16,6 +17,7 @@ export function LinkedAthletes({team}) {
         <PlayerRow
           key={player.id}
           player={player}
+          value={<PlayerHeadline player={player} />}
           subtitle={player.isConfirmed ? undefined : 'Waiting for the coach to confirm'}
         />
       ))}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, scaleSize, spacing} from '../../constants/theme';
@@ -10,21 +9,20 @@ import {StatusBadge} from '../Common/StatusBadge';
 import {Text} from '../Common/Text';
 import {describeMatchStatus} from '../Library/describeMatchStatus';
 import {MatchThumbnail} from '../Library/MatchThumbnail';
+import {useOpenMatch} from '../Library/useOpenMatch';
 
 export const CARD_WIDTH = scaleSize(290);
 export const CARD_FOOTER_HEIGHT = 64;
 
 export function MatchCard({match, width = CARD_WIDTH}) {
-  const navigation = useNavigation();
+  const openMatch = useOpenMatch(match);
   const {status, progress} = describeMatchStatus(match, useMatchUpload(match.id));
   const hasResult = status === 'ready' && match.setsHome + match.setsAway > 0;
   const subtitle = hasResult
     ? match.sets.map(set => formatScore(set.pointsHome, set.pointsAway)).join('  ')
     : formatDay(match.date);
   return (
-    <Card
-      onPress={() => navigation.navigate('Match', {matchId: match.id})}
-      style={[styles.card, {width}]}>
+    <Card onPress={openMatch} style={[styles.card, {width}]}>
       <MatchThumbnail
         match={match}
         status={status}

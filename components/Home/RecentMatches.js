@@ -13,11 +13,13 @@ import {CARD_WIDTH, MatchCard} from './MatchCard';
 import {MatchCardsSkeleton} from './MatchCardsSkeleton';
 
 const MATCH_COUNT = 6;
+// Live and scheduled matches have sections of their own on Home.
+const STATUSES = ['uploading', 'processing', 'ready', 'failed'];
 
 export function RecentMatches({team}) {
   const navigation = useNavigation();
   const uploads = useUploads();
-  const filters = {teamId: team.id, upcoming: false, limit: MATCH_COUNT};
+  const filters = {teamId: team.id, status: STATUSES, limit: MATCH_COUNT};
   const query = useMatches(filters, {subscribed: useIsFocused()});
   return (
     <Section
@@ -31,7 +33,10 @@ export function RecentMatches({team}) {
         hasOfflineBanner={false}
         isCompact>
         {matches => (
-          <MatchCarousel team={team} matches={addLocalMatches(matches, uploads, filters)} />
+          <MatchCarousel
+            team={team}
+            matches={addLocalMatches(matches, uploads, {teamId: team.id})}
+          />
         )}
       </QueryView>
     </Section>

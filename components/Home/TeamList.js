@@ -14,6 +14,7 @@ import {TeamCrest} from '../Common/TeamCrest';
 import {Text} from '../Common/Text';
 import {describeTeam} from '../Team/describeTeam';
 import {formatInviteCode} from '../Team/inviteCode';
+import {useRecordText} from '../Team/Matches/useRecordText';
 import {useOpenTeam} from '../Team/useOpenTeam';
 
 /** The user's own teams and their clubs. A club's other teams are listed on its dashboard. */
@@ -61,6 +62,7 @@ export function TeamList({activeTeam}) {
 
 function TeamRow({team, isActive, isSeasonShown}) {
   const openTeam = useOpenTeam();
+  const recordText = useRecordText(team.id);
   const subtitle = team.inviteCode ? (
     <>
       {isSeasonShown ? team.season : DISCIPLINE_LABELS[team.discipline]} · Invite code{' '}
@@ -76,6 +78,7 @@ function TeamRow({team, isActive, isSeasonShown}) {
       leading={<TeamCrest name={team.name} side={isActive ? 'home' : 'neutral'} size={40} />}
       title={team.name}
       subtitle={subtitle}
+      value={recordText && <Text variant="title">{recordText}</Text>}
       onPress={() => openTeam(team.id)}
     />
   );

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -17,20 +16,19 @@ import {showErrorToast} from '../Common/Toast';
 import {Touchable} from '../Common/Touchable';
 import {describeMatchStatus} from './describeMatchStatus';
 import {MatchThumbnail} from './MatchThumbnail';
+import {useOpenMatch} from './useOpenMatch';
 
 export const THUMBNAIL_WIDTH = scaleSize(128);
 export const THUMBNAIL_ASPECT_RATIO = 1.6;
 
 export const MatchRow = memo(function MatchRow({match}) {
-  const navigation = useNavigation();
+  const openMatch = useOpenMatch(match);
   const upload = useMatchUpload(match.id);
   const {status, progress, detail} = describeMatchStatus(match, upload);
   const isReady = status === 'ready';
   return (
     <View>
-      <Touchable
-        onPress={() => navigation.navigate('Match', {matchId: match.id})}
-        style={styles.row}>
+      <Touchable onPress={openMatch} style={styles.row}>
         <MatchThumbnail
           match={match}
           status={status}

@@ -12,6 +12,7 @@ import {useRefreshControl} from '../../Common/useRefreshControl';
 import {getPagingProps} from '../../Library/getPagingProps';
 import {NoMatchesState} from '../../Library/NoMatchesState';
 import {ResultRow} from './ResultRow';
+import {SeasonRecord} from './SeasonRecord';
 import {UpcomingGames} from './UpcomingGames';
 
 export function MatchesTab({team}) {
@@ -34,6 +35,7 @@ export function MatchesTab({team}) {
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
             <View style={styles.header}>
+              <SeasonRecord teamId={team.id} matches={matches} />
               <UpcomingGames team={team} games={games} />
               {matches.length > 0 && <SectionHeader title="Results" />}
             </View>

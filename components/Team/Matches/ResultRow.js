@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {formatCount, formatDay} from '../../Common/formatting';
@@ -6,9 +5,10 @@ import {ListRow} from '../../Common/ListRow';
 import {ResultBadge} from '../../Common/ResultBadge';
 import {StatusBadge} from '../../Common/StatusBadge';
 import {Thumbnail} from '../../Common/Thumbnail';
+import {useOpenMatch} from '../../Library/useOpenMatch';
 
 export function ResultRow({match}) {
-  const navigation = useNavigation();
+  const openMatch = useOpenMatch(match);
   const isReady = match.status === 'ready';
   const details = [
     formatDay(match.date),
@@ -27,7 +27,7 @@ export function ResultRow({match}) {
         )
       }
       hasChevron={false}
-      onPress={() => navigation.navigate('Match', {matchId: match.id})}
+      onPress={openMatch}
     />
   );
 }

@@ -19,6 +19,7 @@ import {TextLink} from '../../Common/TextLink';
 import {useSheet} from '../../Common/useSheet';
 import {InviteCodeCard} from '../Members/InviteCodeCard';
 import {MembershipNotice} from '../Members/MembershipNotice';
+import {PlayerHeadline} from './PlayerHeadline';
 import {PlayerMenu} from './PlayerMenu';
 import {PlayerRow} from './PlayerRow';
 import {PlayerSheet} from './PlayerSheet';
@@ -86,7 +87,11 @@ export function RosterTab({team}) {
         {players.map((player, index) => (
           <Fragment key={player.id}>
             {index > 0 && <Divider />}
-            <PlayerRow player={player} trailing={canEdit && renderMenuButton(player)} />
+            <PlayerRow
+              player={player}
+              value={<PlayerHeadline player={player} />}
+              trailing={canEdit && renderMenuButton(player)}
+            />
           </Fragment>
         ))}
       </View>
