@@ -24,7 +24,8 @@ export function createInMemoryServer() {
   }
 
   function getMatch(match) {
-    return {status: 200, body: {...match, status: getMatchStatus(match.id)}};
+    const sessionId = findSession(match.id)?.id ?? null;
+    return {status: 200, body: {...match, sessionId, status: getMatchStatus(match.id)}};
   }
 
   function getSession({id, matchId, kind, state, chunks}) {

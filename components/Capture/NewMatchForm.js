@@ -1,6 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {randomUUID} from 'expo-crypto';
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import {PERMISSIONS} from '../../constants/permissions';
@@ -13,6 +11,7 @@ import {DiscardGuard} from '../Common/DiscardGuard';
 import {PermissionGate} from '../Common/PermissionGate';
 import {ScrollContent} from '../Common/ScrollContent';
 import {showErrorToast} from '../Common/Toast';
+import {useClientId} from '../Common/useClientId';
 import {MatchFields} from '../Library/MatchFields';
 import {toMatchBody, useMatchForm} from '../Library/matchForm';
 import {VideoSources} from './VideoSources';
@@ -22,8 +21,7 @@ export function NewMatchForm({team}) {
   const isOnline = useIsOnline();
   const form = useMatchForm(team);
   const creation = useApiMutation(match => apiClient.post('/matches', match), [matchKeys.lists]);
-  // One id for every attempt, so that a retry after a timeout creates no second match.
-  const [id] = useState(() => randomUUID());
+  const id = useClientId();
 
   const withMatch = action =>
     form.handleSubmit(values => action({...toMatchBody(values), teamId: team.id}));

@@ -8,7 +8,7 @@ import {useUploadQueue} from '../../services/upload/useUploads';
 import {FieldError} from '../Common/FieldError';
 import {OfflineBanner} from '../Common/OfflineBanner';
 import {OptionSheet} from '../Common/OptionSheet';
-import {SectionHeader} from '../Common/SectionHeader';
+import {Section} from '../Common/Section';
 import {showErrorToast} from '../Common/Toast';
 import {GoLiveCard} from './GoLiveCard';
 import {SourceTile} from './SourceTile';
@@ -33,8 +33,7 @@ export function VideoSources({teamName, withMatch}) {
   const isBusy = upload.isPreparing || cameraOpening.isPending;
 
   return (
-    <View style={styles.sources}>
-      <SectionHeader title="Add the video" />
+    <Section title="Add the video">
       <OfflineBanner message="Video stays on this phone and uploads when you reconnect." />
       <FieldError message={upload.errorMessage} />
       <View style={styles.row}>
@@ -70,11 +69,10 @@ export function VideoSources({teamName, withMatch}) {
         onChange={upload.orderSheet.openFor}
         onConfirm={upload.confirmOrder}
       />
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  sources: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: spacing.sm},
 });

@@ -38,7 +38,14 @@ export function useRecorder(upload, {isBlocked}) {
 
   useEffect(() => transport.onHealth(setHealth), [transport]);
 
-  useEffect(() => (canRecord ? recorder.interrupt : undefined), [recorder, canRecord]);
+  useEffect(() => {
+    if (!canRecord) {
+      recorder.interrupt();
+    }
+  }, [recorder, canRecord]);
+
+  // Signing out unmounts the screen without a Stop.
+  useEffect(() => () => recorder.interrupt(), [recorder]);
 
   // An interrupted camera session does not recover by itself, so its view is mounted again.
   useEffect(() => {

@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {radii, spacing} from '../../constants/theme';
+import {radii} from '../../constants/theme';
 import {useScore} from '../../services/api/score';
 import {computeScoreboard} from '../../services/score/computeScoreboard';
 import {setSpoilersHidden, useViewerStore} from '../../stores/viewer';
@@ -10,7 +9,7 @@ import {ListCard} from '../Common/ListCard';
 import {ListRow} from '../Common/ListRow';
 import {Notice} from '../Common/Notice';
 import {ScrollContent} from '../Common/ScrollContent';
-import {SectionHeader} from '../Common/SectionHeader';
+import {Section} from '../Common/Section';
 import {Skeleton} from '../Common/Skeleton';
 import {Switch} from '../Common/Switch';
 import {LivePlayer} from './LivePlayer';
@@ -90,14 +89,12 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
           {scoreboard ? (
             <>
               <LiveScoreboard match={match} scoreboard={scoreboard} />
-              <View style={styles.section}>
-                <SectionHeader title="Last 5 points" />
+              <Section title="Last 5 points">
                 <RecentPoints match={match} scoreboard={scoreboard} />
-              </View>
-              <View style={styles.section}>
-                <SectionHeader title={`Set ${scoreboard.setNo}, point by point`} />
+              </Section>
+              <Section title={`Set ${scoreboard.setNo}, point by point`}>
                 <PointByPoint match={match} scoreboard={scoreboard} />
-              </View>
+              </Section>
             </>
           ) : (
             <Skeleton height={184} radius={radii.card} />
@@ -121,7 +118,3 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
-});

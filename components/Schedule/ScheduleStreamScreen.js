@@ -26,7 +26,7 @@ export function ScheduleStreamScreen({navigation, route}) {
   const {teamId, matchId, draft} = route.params;
   const matchesQuery = useMatches(
     {teamId, status: 'scheduled', limit: MAX_MATCH_COUNT},
-    {enabled: !draft},
+    {enabled: !draft, staleTime: 0},
   );
 
   function renderMatches(matches) {

@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
 
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
-import {spacing} from '../../constants/theme';
 import {useStreams} from '../../services/api/streams';
 import {ListCard} from '../Common/ListCard';
-import {SectionHeader} from '../Common/SectionHeader';
+import {Section} from '../Common/Section';
 import {StreamRow} from './StreamRow';
 
 /** The scheduled streams of all the user's teams. "Schedule" adds one for `team`. */
@@ -17,21 +15,15 @@ export function UpcomingStreams({team}) {
     return null;
   }
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title="Upcoming streams"
-        actionLabel="Schedule"
-        onAction={hasPermission(team, PERMISSIONS.scheduleStreams) ? openSchedule : undefined}
-      />
+    <Section
+      title="Upcoming streams"
+      actionLabel="Schedule"
+      onAction={hasPermission(team, PERMISSIONS.scheduleStreams) ? openSchedule : undefined}>
       <ListCard>
         {streams.map(stream => (
           <StreamRow key={stream.matchId} stream={stream} />
         ))}
       </ListCard>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
-});

@@ -1,59 +1,75 @@
 import {Camera, CameraView} from 'expo-camera';
 import {File} from 'expo-file-system';
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import {RECORDING_VIDEO_BITRATE} from '../../constants/videoLimits';
 
 // On iOS, a recording that starts right after onCameraReady can hang without an error.
+const READY_DELAY_MS = 500;
 const PROGRESS_TIMEOUT_MS = 8000;
 
+/** Returns a `promise` that rejects unless `restart` is called every PROGRESS_TIMEOUT_MS. */
+function startWatchdog() {
+  let timeout;
+  let restart;
+  const promise = new Promise((_, reject) => {
+    restart = () => {
+      clearTimeout(timeout);
+      const message = `no recording progress within ${PROGRESS_TIMEOUT_MS} ms`;
+      timeout = setTimeout(() => reject(new Error(message)), PROGRESS_TIMEOUT_MS);
+    };
+  });
+  restart();
+  return {promise, restart, stop: () => clearTimeout(timeout)};
+}
+
 /** Records one file with `view`. `progressListener` is the ref that receives its progress events. */
-function recordFile(view, progressListener, {maxDurationSec, onProgress}) {
+async function recordFile(view, progressListener, {maxDurationSec, onProgress}) {
+  const watchdog = startWatchdog();
   let capturedAt = null;
   let recordedMs = 0;
-  let timeout;
-  return new Promise((resolve, reject) => {
-    function restartTimeout() {
-      clearTimeout(timeout);
-      timeout = setTimeout(() => {
-        view.stopRecording();
-        reject(new Error(`no recording progress within ${PROGRESS_TIMEOUT_MS} ms`));
-      }, PROGRESS_TIMEOUT_MS);
+  progressListener.current = ({duration, fileSize}) => {
+    const durationMs = Math.round(1000 * duration);
+    capturedAt ??= Date.now() - durationMs;
+    // iOS reports progress from a timer, so a stalled recording repeats the same duration.
+    if (durationMs > recordedMs) {
+      recordedMs = durationMs;
+      watchdog.restart();
     }
-    progressListener.current = ({duration, fileSize}) => {
-      const durationMs = Math.round(1000 * duration);
-      capturedAt ??= Date.now() - durationMs;
-      // iOS keeps reporting the same duration while a call holds the camera.
-      if (durationMs > recordedMs) {
-        recordedMs = durationMs;
-        restartTimeout();
-      }
-      onProgress({durationMs, sizeBytes: fileSize});
-    };
-    restartTimeout();
+    onProgress({durationMs, sizeBytes: fileSize});
+  };
+  try {
     // iOS ignores videoBitrate unless a codec is named.
-    view.recordAsync({maxDuration: maxDurationSec, codec: 'avc1'}).then(resolve, reject);
-  })
-    .finally(() => {
-      clearTimeout(timeout);
-      progressListener.current = null;
-    })
-    .then(({uri}) => {
-      capturedAt ??= Date.now();
-      const durationMs = Math.min(Date.now() - capturedAt, 1000 * maxDurationSec);
-      return {uri, capturedAt, durationMs, sizeBytes: new File(uri).size};
-    });
+    const recording = view.recordAsync({maxDuration: maxDurationSec, codec: 'avc1'});
+    const {uri} = await Promise.race([recording, watchdog.promise]);
+    capturedAt ??= Date.now();
+    const durationMs = Math.min(Date.now() - capturedAt, 1000 * maxDurationSec);
+    return {uri, capturedAt, durationMs, sizeBytes: new File(uri).size};
+  } catch (error) {
+    view.stopRecording();
+    throw error;
+  } finally {
+    watchdog.stop();
+    progressListener.current = null;
+  }
 }
 
 /** The video camera's preview. It calls `onReady({record, stop})` once it can record. */
 function RecorderView({isMuted, onReady, onError, style}) {
   const view = useRef(null);
   const progressListener = useRef(null);
-  const reportReady = () =>
+  const [isOpen, setIsOpen] = useState(false);
+  const reportReady = useEffectEvent(() =>
     onReady({
       record: options => recordFile(view.current, progressListener, options),
       stop: () => view.current?.stopRecording(),
-    });
+    }),
+  );
+  useEffect(() => {
+    const timeout = isOpen ? setTimeout(() => reportReady(), READY_DELAY_MS) : undefined;
+    return () => clearTimeout(timeout);
+  }, [isOpen]);
+
   return (
     <CameraView
       ref={view}
@@ -62,7 +78,7 @@ function RecorderView({isMuted, onReady, onError, style}) {
       videoBitrate={RECORDING_VIDEO_BITRATE}
       videoStabilizationMode="off"
       mute={isMuted}
-      onCameraReady={reportReady}
+      onCameraReady={() => setIsOpen(true)}
       onMountError={onError}
       onRecordingProgress={progress => progressListener.current?.(progress)}
       style={style}

@@ -1,4 +1,4 @@
-import {formatBytes} from '../../components/Common/formatting';
+import {formatSentBytes} from '../../components/Common/formatting';
 import {getSentBytes, getTotalBytes, getTotalDurationMs} from './chunkPlan';
 import {getHoldReason} from './uploadScheduler';
 
@@ -29,13 +29,6 @@ function describeStatus(upload, state) {
     return {status: 'paused', statusText: 'This recording is not finished'};
   }
   return {status: 'queued', statusText: 'Waiting for its turn'};
-}
-
-/** Formats two sizes as "0.8 of 2.1 GB", or "120 MB of 2.1 GB" when their units differ. */
-function formatSentBytes(sentBytes, totalBytes) {
-  const total = formatBytes(totalBytes);
-  const unitSuffix = total.slice(total.indexOf(' '));
-  return `${formatBytes(sentBytes).replace(unitSuffix, '')} of ${total}`;
 }
 
 /** Returns what screens show of `upload`, given the upload store's `state`. */

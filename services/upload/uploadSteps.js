@@ -57,6 +57,14 @@ async function ignoreRefusal(request) {
   }
 }
 
+/** Deletes a match, unless another phone has since given it a session other than `sessionId`. */
+async function deleteOwnMatch(matchId, sessionId) {
+  const match = await apiClient.get(`/matches/${matchId}`);
+  if (match.sessionId === null || match.sessionId === sessionId) {
+    await apiClient.delete(`/matches/${matchId}`);
+  }
+}
+
 /**
  * Creates the steps that `getNextStep` names. Each is idempotent, so a step whose result was not
  * stored before a force-close is repeated. `onMatchChange` follows a change to a match's status.
@@ -148,7 +156,7 @@ export function createUploadSteps({store, uploadFiles, onMatchChange}) {
       await uploadFiles.removeAllFiles(id);
       await ignoreRefusal(sessions.deleteSession(id));
       if (isNewMatch) {
-        await ignoreRefusal(apiClient.delete(`/matches/${match.id}`));
+        await ignoreRefusal(deleteOwnMatch(match.id, id));
       }
       await store.removeUpload(id);
       onMatchChange();

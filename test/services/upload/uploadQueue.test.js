@@ -243,6 +243,16 @@ describe('controls', () => {
     expect(phone.getMatchStatus(match.id)).toBe('scheduled');
   });
 
+  test("cancel keeps a new match that has received another phone's video", async () => {
+    const queue = await phone.launchApp();
+    const {id, match} = await queue.openUpload({kind: 'record', ...NEW_MATCH});
+    await advanceTime();
+    await phone.pickVideos(['other phone'], {...NEW_MATCH, match});
+    await queue.cancelUpload(id);
+    await advanceTime();
+    expect(phone.getMatchStatus(match.id)).toBe('processing');
+  });
+
   test('a paused upload stays paused after a restart', async () => {
     const queue = await phone.launchApp({isOnline: false});
     const upload = await phone.pickVideos(['file']);

@@ -1,0 +1,89 @@
+import {
+  installScriptedCamera,
+  openCamera,
+  rotatePhone,
+  startCamera,
+} from '../../test/e2e/support/camera.mjs';
+import {openApp} from '../../test/e2e/support/fixtures.mjs';
+import {addTeammate, scorePoints} from '../../test/e2e/support/streams.mjs';
+import {test} from './fixtures.mjs';
+
+const pressButton = (page, name) => page.getByRole('button', {name}).last().click();
+
+let camera;
+
+test.beforeEach(async ({page, coach, team, saveScreenshot: _}) => {
+  camera = await installScriptedCamera(page);
+  await openApp(page, coach);
+  await page.getByText(team.name).first().waitFor();
+});
+
+test('upload', async ({page, context, saveScreenshot}) => {
+  await pressButton(page, 'New match');
+  await page.getByLabel('Opponent').fill('Eastlake');
+  await saveScreenshot('new-match');
+  await context.setOffline(true);
+  await saveScreenshot('new-match-offline');
+
+  await pressButton(page, 'Upload video');
+  await saveScreenshot('new-match-picker');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Files');
+  const files = ['Set 1.mov', 'Set 2.mov', 'Set 3.mov'].map(name => ({
+    name,
+    mimeType: 'video/quicktime',
+    buffer: Buffer.alloc(400000),
+  }));
+  await (await fileChooser).setFiles(files);
+  await page.getByText('Check the order').waitFor();
+  await saveScreenshot('new-match-order');
+
+  await pressButton(page, /^Upload .* MB/);
+  await page.getByText('Waiting for a connection').waitFor();
+  await pressButton(page, /^Back$/);
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await pressButton(page, 'Uploads');
+  await saveScreenshot('uploads');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Cancel upload');
+  await context.setOffline(false);
+  await saveScreenshot('uploads-empty');
+});
+
+test('record', async ({page, saveScreenshot}) => {
+  await page.evaluate(() => (globalThis.batteryLevel = 0.14));
+  await openCamera(page, 'Record');
+  await page.getByText('Turn your phone sideways').waitFor();
+  await saveScreenshot('record-rotation-hint');
+  await rotatePhone(page);
+  await saveScreenshot('record-framing');
+  await pressButton(page, 'Record');
+  await camera.writeOpenFile(10);
+  await pressButton(page, 'Stop');
+  await saveScreenshot('record-stop');
+
+  await rotatePhone(page);
+  await page.goto('/');
+  await page.getByText('Pick up where you left off?').waitFor();
+  await saveScreenshot('record-resume');
+  await page.evaluate(() => (globalThis.deniedPermissions = ['camera']));
+  await pressButton(page, 'Resume');
+  await saveScreenshot('record-camera-denied');
+});
+
+test('go live', async ({page, context, coach, team, saveScreenshot}) => {
+  await startCamera(page, 'Go Live');
+  await camera.recordFiles(2);
+  await pressButton(page, 'Show scorer QR');
+  await page.getByRole('img', {name: 'Scorer QR code'}).waitFor();
+  const [match] = (await coach.get('/matches')).items;
+  const {scorerToken} = await coach.get(`/sessions/${match.sessionId}`);
+  await (await addTeammate(team, 'Jamie')).post('/scorer/join', {token: scorerToken});
+  await scorePoints(coach, match, `${'ha'.repeat(16)}hh`);
+  await page.getByLabel('Score in the video: 18 to 16').waitFor();
+  await saveScreenshot('go-live-scorer-qr');
+  await pressButton(page, 'Done');
+  await saveScreenshot('go-live');
+  await context.setOffline(true);
+  await saveScreenshot('go-live-offline');
+});

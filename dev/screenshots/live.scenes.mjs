@@ -1,0 +1,96 @@
+import {addDays, startOfHour} from 'date-fns';
+
+import {createMatch} from '../../test/e2e/support/api.mjs';
+import {encodeCameraFile, rotatePhone} from '../../test/e2e/support/camera.mjs';
+import {openApp} from '../../test/e2e/support/fixtures.mjs';
+import {addTeammate, scorePoints, startStream} from '../../test/e2e/support/streams.mjs';
+import {test} from './fixtures.mjs';
+
+// 25–20, 23–25, then 18–16.
+const THREE_SETS = `${'ha'.repeat(20)}hhhhh${'ha'.repeat(23)}aa${'hhahaaah'.repeat(4)}hh`;
+
+const pressButton = (page, name) => page.getByRole('button', {name}).last().click();
+
+test('scorer', async ({page, context, coach, team, saveScreenshot}) => {
+  const {match, session} = await startStream(coach, team);
+  const scanCode = async text => {
+    await page.getByLabel('Text of the QR code').fill(text);
+    await page.keyboard.press('Enter');
+  };
+  await openApp(page, await addTeammate(team));
+  await pressButton(page, 'Keep score');
+  await scanCode('https://example.com');
+  await saveScreenshot('scorer-scan-invalid');
+  await scanCode(`rallyline://scorer/${'x'.repeat(32)}`);
+  await page.getByText('This code doesn’t work').waitFor();
+  await saveScreenshot('scorer-unknown-code');
+  await pressButton(page, 'Scan another code');
+  await scanCode(`rallyline://scorer/${session.scorerToken}`);
+  await page.getByText('Give serve').waitFor();
+  await saveScreenshot('scorer-start');
+
+  await scorePoints(coach, match, THREE_SETS);
+  await page.getByLabel('Point to Harbor 17U, 18–16').waitFor();
+  await context.setOffline(true);
+  await pressButton(page, '+1 Away');
+  await saveScreenshot('scorer-offline');
+  await scorePoints(coach, match, 'hhhhhhh');
+  await context.setOffline(false);
+  await page.getByText('Someone else changed the score').waitFor();
+  await saveScreenshot('scorer-conflict');
+  await pressButton(page, 'Keep their score');
+  await saveScreenshot('scorer-set-won');
+});
+
+test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
+  const {match, session} = await startStream(coach, team, {location: 'Harbor Gym'});
+  await scorePoints(coach, match, THREE_SETS);
+  await openApp(page, await addTeammate(team));
+  await page.getByText('18–16').waitFor();
+  await saveScreenshot('live-banner');
+  await pressButton(page, /^Watch/);
+  await saveScreenshot('live-starting');
+
+  for (const index of [0, 1, 2, 3]) {
+    const path = `/sessions/${session.id}/chunks/${index}?fileIndex=${index}&isFileEnd=true`;
+    await coach.put(path, encodeCameraFile(index, 10));
+  }
+  await page.getByRole('button', {name: 'Pause'}).waitFor();
+  await pressButton(page, 'Pause');
+  await saveScreenshot('live-viewer');
+  await pressButton(page, 'Fullscreen');
+  await rotatePhone(page);
+  await saveScreenshot('live-fullscreen');
+  await pressButton(page, 'Exit fullscreen');
+  await rotatePhone(page);
+  await context.setOffline(true);
+  await page.getByText('Reconnecting').waitFor();
+  await saveScreenshot('live-reconnecting');
+  await coach.patch(`/sessions/${session.id}`, {state: 'ended'});
+  await context.setOffline(false);
+  await page.getByText('The stream has ended').waitFor();
+  await saveScreenshot('live-ended');
+});
+
+test('schedule', async ({page, coach, team, saveScreenshot}) => {
+  await page.addInitScript(() => (globalThis.deniedPermissions = ['notifications']));
+  await openApp(page, coach);
+  await pressButton(page, 'Schedule a stream');
+  await page.getByText('No match to stream yet').waitFor();
+  await saveScreenshot('schedule-empty');
+
+  const date = startOfHour(addDays(new Date(), 4));
+  await createMatch(coach, team, {opponent: 'Summit', location: 'Harbor Gym', date});
+  await page.goto('/');
+  await pressButton(page, 'Schedule a stream');
+  await page.getByText('Start time').waitFor();
+  await saveScreenshot('schedule');
+  await pressButton(page, 'Schedule and notify team');
+  await page.getByText('Upcoming streams').waitFor();
+  await saveScreenshot('schedule-home');
+  await page
+    .getByRole('button', {name: /vs Summit/})
+    .first()
+    .click();
+  await saveScreenshot('live-not-started');
+});

@@ -1,0 +1,29 @@
+// Arranges streams and their scores through the real API.
+import {createMatch, signUp} from './api.mjs';
+
+export async function addTeammate(team, displayName = 'Jamie Park') {
+  const teammate = await signUp(displayName);
+  await teammate.post('/teams/join', {inviteCode: team.inviteCode, role: 'player'});
+  return teammate;
+}
+
+/** Creates a match against Eastlake that is live but has no video yet. */
+export async function startStream(coach, team, matchOverrides) {
+  const match = await createMatch(coach, team, {opponent: 'Eastlake', ...matchOverrides});
+  const body = {kind: 'live', state: 'capturing'};
+  return {match, session: await coach.post(`/matches/${match.id}/sessions`, body)};
+}
+
+/** Scores one point for each letter of `winners`: h for home, a for away. */
+export async function scorePoints(account, match, winners, tsMs = 0) {
+  let {lastSeq: seq} = await account.get(`/matches/${match.id}/score`);
+  for (const winner of winners) {
+    const type = winner === 'h' ? 'point_home' : 'point_away';
+    await account.post(`/matches/${match.id}/score-events`, {
+      seq: ++seq,
+      tsMs,
+      type,
+      server: 'home',
+    });
+  }
+}
