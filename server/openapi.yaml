@@ -1694,24 +1694,19 @@ components:
     ScoreSheet:
       type: object
       x-go-type: stats.ScoreSheet
-      required: [sets, rallyCount, flaggedCount, home, away]
+      required: [home, away]
       properties:
-        sets:
-          type: array
-          description: Every set of the match, whichever one the sheet covers.
-          items: {$ref: '#/components/schemas/SetResult'}
-        rallyCount: {type: integer}
-        flaggedCount: {type: integer}
         home: {$ref: '#/components/schemas/TeamSheet'}
         away: {$ref: '#/components/schemas/TeamSheet'}
     TeamSheet:
       type: object
       description: The counts of `players` sum to `totals`.
-      required: [name, totals, players]
+      required: [name, totals, players, flaggedCount]
       properties:
         name: {type: string}
         totals: {$ref: '#/components/schemas/BoxScore'}
         players: {type: array, items: {$ref: '#/components/schemas/PlayerBoxScore'}}
+        flaggedCount: {type: integer}
     PlayerBoxScore:
       allOf:
         - $ref: '#/components/schemas/Participant'

@@ -87,16 +87,17 @@ func loadMatchTotals(selectedMatches *gorm.DB) (map[uuid.UUID][]stats.MatchTotal
 		ID, TeamID         uuid.UUID
 		Opponent           string
 		Date               time.Time
+		BestOf             int
 		SetsHome, SetsAway int
 		Home, Away         stats.Counts `gorm:"serializer:json"`
 		FlaggedCount       int
 	}
-	err := selectedMatches.Select("matches.id, matches.team_id, opponent, date, sets_home, sets_away, home, away, match_totals.flagged_count").
+	err := selectedMatches.Select("matches.id, matches.team_id, opponent, date, best_of, sets_home, sets_away, home, away, match_totals.flagged_count").
 		Order("date, matches.id").Find(&rows).Error
 	matchesByTeamID := map[uuid.UUID][]stats.MatchTotals{}
 	for _, row := range rows {
 		matchesByTeamID[row.TeamID] = append(matchesByTeamID[row.TeamID], stats.MatchTotals{
-			MatchID: row.ID, Opponent: row.Opponent, Date: row.Date, SetsHome: row.SetsHome, SetsAway: row.SetsAway,
+			MatchID: row.ID, Opponent: row.Opponent, Date: row.Date, BestOf: row.BestOf, SetsHome: row.SetsHome, SetsAway: row.SetsAway,
 			Home: row.Home, Away: row.Away, FlaggedCount: row.FlaggedCount,
 		})
 	}

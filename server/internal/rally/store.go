@@ -99,7 +99,7 @@ func replaceSeasonCounts(tx *gorm.DB, result Result) error {
 		MatchID:      result.MatchID,
 		Home:         tally.Select(stats.Dimensions{TeamSide: volleyball.Home}).SumCounts(),
 		Away:         tally.Select(stats.Dimensions{TeamSide: volleyball.Away}).SumCounts(),
-		FlaggedCount: stats.CountFlaggedActions(result.Rallies),
+		FlaggedCount: stats.CountFlaggedActions(result.Rallies, volleyball.Home),
 	}).Error
 }
 

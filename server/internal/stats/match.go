@@ -49,12 +49,12 @@ func (m *Match) selectRallies(setNo int) []volleyball.Rally {
 	return slices.DeleteFunc(slices.Clone(m.Rallies), func(rally volleyball.Rally) bool { return rally.SetNo != setNo })
 }
 
-// CountFlaggedActions returns the number of touches in rallies that await review.
-func CountFlaggedActions(rallies []volleyball.Rally) int {
+// CountFlaggedActions returns the number of side's touches in rallies that await review.
+func CountFlaggedActions(rallies []volleyball.Rally, side volleyball.TeamSide) int {
 	flaggedCount := 0
 	for _, rally := range rallies {
 		for index := range rally.Actions {
-			if rally.Actions[index].IsFlagged() {
+			if action := &rally.Actions[index]; action.TeamSide == side && action.IsFlagged() {
 				flaggedCount++
 			}
 		}

@@ -8,19 +8,16 @@ import (
 
 // ScoreSheet holds both teams' box scores for a match or one of its sets.
 type ScoreSheet struct {
-	// Sets lists every set of the match, whichever one the sheet covers.
-	Sets         []volleyball.SetScore `json:"sets"`
-	RallyCount   int                   `json:"rallyCount"`
-	FlaggedCount int                   `json:"flaggedCount"`
-	Home         TeamSheet             `json:"home"`
-	Away         TeamSheet             `json:"away"`
+	Home TeamSheet `json:"home"`
+	Away TeamSheet `json:"away"`
 }
 
 // TeamSheet is one team's part of a score sheet. The counts of Players sum to Totals.
 type TeamSheet struct {
-	Name    string      `json:"name"`
-	Totals  BoxScore    `json:"totals"`
-	Players []PlayerRow `json:"players"`
+	Name         string      `json:"name"`
+	Totals       BoxScore    `json:"totals"`
+	Players      []PlayerRow `json:"players"`
+	FlaggedCount int         `json:"flaggedCount"`
 }
 
 // PlayerRow is a participant's box score.
@@ -34,13 +31,13 @@ func ComputeScoreSheet(match *Match, setNo int) ScoreSheet {
 	rallies := match.selectRallies(setNo)
 	tally := SumCredits(ListCredits(rallies))
 	participants := indexParticipants(match)
-	return ScoreSheet{
-		Sets:         append([]volleyball.SetScore{}, match.Sets...),
-		RallyCount:   len(rallies),
-		FlaggedCount: CountFlaggedActions(rallies),
-		Home:         computeTeamSheet(tally, volleyball.Home, participants),
-		Away:         computeTeamSheet(tally, volleyball.Away, participants),
+	sheet := ScoreSheet{
+		Home: computeTeamSheet(tally, volleyball.Home, participants),
+		Away: computeTeamSheet(tally, volleyball.Away, participants),
 	}
+	sheet.Home.FlaggedCount = CountFlaggedActions(rallies, volleyball.Home)
+	sheet.Away.FlaggedCount = CountFlaggedActions(rallies, volleyball.Away)
+	return sheet
 }
 
 // computeTeamSheet gives a row to everyone on side who has a credit, and to the rest of our current roster.

@@ -31,12 +31,14 @@ type MatchTotals struct {
 	MatchID            uuid.UUID
 	Opponent           string
 	Date               time.Time
+	BestOf             int
 	SetsHome, SetsAway int
 	Home, Away         Counts
-	FlaggedCount       int
+	// FlaggedCount is the number of our touches that await review.
+	FlaggedCount int
 }
 
-// Record counts the matches in which a team won more sets than its opponent, and those in which it won fewer.
+// Record counts wins and losses. A match whose video ends before a team has won it is neither.
 type Record struct {
 	Wins    int      `json:"wins"`
 	Losses  int      `json:"losses"`
@@ -58,6 +60,9 @@ func ComputeOverview(matches []MatchTotals) Overview {
 	for _, match := range matches {
 		counts.Add(match.Home)
 		overview.FlaggedCount += match.FlaggedCount
+		if !(volleyball.Format{BestOf: match.BestOf}).IsMatchComplete(match.SetsHome, match.SetsAway) {
+			continue
+		}
 		if match.SetsHome > match.SetsAway {
 			overview.Record.Wins++
 		} else if match.SetsHome < match.SetsAway {

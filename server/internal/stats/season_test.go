@@ -54,8 +54,8 @@ func TestFewerServiceErrorsThanOpponentsIsAStrength(t *testing.T) {
 	assert.Equal(t, []string{"Serve control", "10%"}, []string{strength.Title, strength.Figure})
 }
 
-func TestTiedSetsAreNeitherAWinNorALoss(t *testing.T) {
-	overview := stats.ComputeOverview([]stats.MatchTotals{{SetsHome: 2}, {SetsHome: 1, SetsAway: 1}, {SetsAway: 2}})
+func TestUnfinishedMatchIsNeitherAWinNorALoss(t *testing.T) {
+	overview := stats.ComputeOverview([]stats.MatchTotals{{BestOf: 3, SetsHome: 2}, {BestOf: 3, SetsHome: 1}, {BestOf: 3, SetsAway: 2}})
 	assert.Equal(t, stats.Record{Wins: 1, Losses: 1, WinRate: new(0.5)}, overview.Record)
 }
 

@@ -54,7 +54,7 @@ func ComputeSummary(match *Match) Summary {
 	summary := Summary{
 		Sets:          summarizeSets(match),
 		RallyCount:    len(match.Rallies),
-		FlaggedCount:  CountFlaggedActions(match.Rallies),
+		FlaggedCount:  CountFlaggedActions(match.Rallies, volleyball.Home) + CountFlaggedActions(match.Rallies, volleyball.Away),
 		TopPerformers: findTopPerformers(homeTally, indexParticipants(match)),
 		Home:          summarizeTeam(match.TeamName, homeTally),
 		Away:          summarizeTeam(match.Opponent, tally.Select(Dimensions{TeamSide: volleyball.Away})),

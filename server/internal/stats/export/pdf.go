@@ -53,7 +53,7 @@ func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
 	page.writeHeading(match, setNo)
 	page.writeTeam(sheet.Home, homeColor)
 	page.writeTeam(sheet.Away, awayColor)
-	page.writeKey(sheet.FlaggedCount)
+	page.writeKey(sheet.Home.FlaggedCount + sheet.Away.FlaggedCount)
 	return page.Output(output)
 }
 

@@ -1,0 +1,28 @@
+import {formatEfficiency, formatPercent} from '../Stats/statFormats';
+
+// An efficiency at or above this gets the brightest color, whatever the other zones have.
+const EXCELLENT_EFFICIENCY = 0.4;
+
+const SHARE = {
+  formatValue: zone => formatPercent(zone.share),
+  getIntensity: (zone, zones) => zone.share / (Math.max(...zones.map(({share}) => share)) || 1),
+};
+
+/** What a zone shows. `getIntensity(zone, zones)` is its heat among `zones`, from 0 to 1. */
+export const ZONE_MEASURES = {
+  sets: {...SHARE, stat: 'setAttempts', noun: 'set', titlePrefix: 'Sets to'},
+  serves: {
+    ...SHARE,
+    stat: 'serveAttempts',
+    noun: 'serve',
+    titlePrefix: 'Serves to',
+    isOnFarHalf: true,
+  },
+  efficiency: {
+    stat: 'attackAttempts',
+    noun: 'attempt',
+    titlePrefix: 'Attacks from',
+    formatValue: zone => formatEfficiency(zone.efficiency),
+    getIntensity: zone => zone.efficiency / EXCELLENT_EFFICIENCY,
+  },
+};
