@@ -8,6 +8,7 @@ import (
 	"net"
 	netmail "net/mail"
 	"net/url"
+	"regexp"
 	"strconv"
 	"time"
 
@@ -21,6 +22,8 @@ const smtpTimeout = 10 * time.Second
 // ErrUnavailable means that the SMTP server was unreachable or refused a message.
 var ErrUnavailable = apperror.New(apperror.Unavailable, "mail_unavailable",
 	"We couldn't send the email. Check the address and try again.")
+
+var addressPattern = regexp.MustCompile(`\S+@\S+`)
 
 // Sender delivers messages to one SMTP server.
 type Sender struct {
@@ -75,7 +78,8 @@ func (s *Sender) Send(ctx context.Context, messages ...Message) error {
 		}
 	}
 	if err := s.client.DialAndSendWithContext(ctx, encoded...); err != nil {
-		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+		// The error is logged, and an address often spells an athlete's name.
+		return fmt.Errorf("%w: %s", ErrUnavailable, addressPattern.ReplaceAllString(err.Error(), "[address]"))
 	}
 	return nil
 }
