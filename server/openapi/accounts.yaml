@@ -179,6 +179,7 @@ components:
       maxLength: 254
       pattern: "^[\\w!#$%&'*+/=?^`{|}~-]+(\\.[\\w!#$%&'*+/=?^`{|}~-]+)*@[A-Za-z0-9-]+(\\.[A-Za-z0-9-]+)+$"
       x-error-message: Enter an email address like name@example.com
+      example: morgan@example.com
     NewPassword:
       type: string
       format: password

@@ -45,6 +45,9 @@ type Event struct {
 	CreatedBy uuid.UUID
 }
 
+// TableName names the table for GORM.
+func (Event) TableName() string { return "score_events" }
+
 // AppendEvent stores a tap once and returns the score, with the events from that tap on. It is for
 // members who may film and for scorers who have joined. It fails with ErrSeqConflict,
 // ErrDuplicatePoint or scoring_ended.
