@@ -5,8 +5,8 @@ import {apiClient} from './client';
 import {matchKeys} from './matches';
 import {useApiMutation} from './useApiMutation';
 
-// Under the matches' key, so that any change to a match refreshes its stream.
-const STREAMS_KEY = [...matchKeys.all, 'streams'];
+// Under the match lists' key, so that any change to a match refreshes its stream.
+const STREAMS_KEY = [...matchKeys.lists, 'streams'];
 
 /** @returns {Promise<Stream[]>} */
 export async function fetchStreams() {
