@@ -1,10 +1,9 @@
 // Arranges streams and their scores through the real API.
-import {createMatch, signUp} from './api.mjs';
+import {createMatch} from './api.mjs';
+import {addMember} from './membership.mjs';
 
-export async function addTeammate(team, displayName = 'Jamie Park') {
-  const teammate = await signUp(displayName);
-  await teammate.post('/teams/join', {inviteCode: team.inviteCode, role: 'player'});
-  return teammate;
+export function addTeammate(team, displayName = 'Jamie Park') {
+  return addMember(team, 'player', displayName);
 }
 
 /** Creates a match against Eastlake that is live but has no video yet. */
