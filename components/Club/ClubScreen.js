@@ -1,12 +1,13 @@
 import {StyleSheet} from 'react-native';
 
+import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
+import {ClubFigures} from '../Analytics/ClubFigures';
+import {ClubTeamTable} from '../Analytics/ClubTeamTable';
 import {BackButton} from '../Common/BackButton';
 import {Card} from '../Common/Card';
 import {CrestHeader} from '../Common/CrestHeader';
 import {formatCount} from '../Common/formatting';
 import {IconButton} from '../Common/IconButton';
-import {ListCard} from '../Common/ListCard';
-import {ListRow} from '../Common/ListRow';
 import {NavigationBar} from '../Common/NavigationBar';
 import {hasUsableData, QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
@@ -42,7 +43,8 @@ export function ClubScreen({navigation, route}) {
     <Screen header={header}>
       <QueryView query={query} subject="This club">
         {({club, clubTeams}) => (
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent onRefresh={refetchActiveQueries}>
+            {clubTeams.length > 0 && <ClubFigures clubId={clubId} />}
             <TeamsSection club={club} clubTeams={clubTeams} />
             <StaffSection club={club} clubTeams={clubTeams} />
           </ScrollContent>
@@ -58,11 +60,7 @@ function TeamsSection({club, clubTeams}) {
   return (
     <Section title="Teams" actionLabel="Add team" onAction={addSheet.open}>
       {clubTeams.length > 0 ? (
-        <ListCard>
-          {clubTeams.map(team => (
-            <ListRow key={team.id} title={team.name} onPress={() => openTeam(team.id)} />
-          ))}
-        </ListCard>
+        <ClubTeamTable clubId={club.id} onSelectTeam={openTeam} />
       ) : (
         <Card style={styles.emptyCard}>
           <StateView

@@ -1,11 +1,11 @@
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {PERMISSIONS} from '../../constants/permissions';
 import {spacing} from '../../constants/theme';
 import {useUpcomingMatches} from '../../services/api/matches';
+import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {useStreams} from '../../services/api/streams';
 import {IconButton} from '../Common/IconButton';
 import {PermissionGate} from '../Common/PermissionGate';
@@ -51,17 +51,13 @@ export function HomeScreen({navigation}) {
 }
 
 function HomeContent({team}) {
-  const queryClient = useQueryClient();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
   const {data: games = []} = useUpcomingMatches(team.id, {subscribed: useIsFocused()});
   const {data: streams = []} = useStreams();
   const unstreamedGames = games.filter(game => !streams.some(({matchId}) => matchId === game.id));
   return (
-    <ScrollContent
-      ref={scrollRef}
-      onRefresh={() => queryClient.refetchQueries({type: 'active'})}
-      contentStyle={styles.content}>
+    <ScrollContent ref={scrollRef} onRefresh={refetchActiveQueries} contentStyle={styles.content}>
       <LiveBanners />
       <EmptyRosterNotice team={team} />
       <MembershipNotice team={team} />

@@ -1,4 +1,5 @@
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
+import {TeamAnalytics} from '../Analytics/TeamAnalytics';
 import {IconButton} from '../Common/IconButton';
 import {PermissionGate} from '../Common/PermissionGate';
 import {TopTabs} from '../Common/TopTabs';
@@ -10,6 +11,12 @@ import {useActiveTeam} from './useActiveTeam';
 const TABS = [
   {key: 'roster', title: 'Roster', Component: RosterTab},
   {key: 'matches', title: 'Matches', Component: MatchesTab},
+  {
+    key: 'analytics',
+    title: 'Analytics',
+    Component: TeamAnalytics,
+    permission: PERMISSIONS.viewAnalytics,
+  },
 ];
 
 /** The active team. The route parameter `tab` holds the key of the open top tab. */
