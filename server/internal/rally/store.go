@@ -102,26 +102,3 @@ func replaceSeasonCounts(tx *gorm.DB, result Result) error {
 		FlaggedCount: stats.CountFlaggedActions(result.Rallies, volleyball.Home),
 	}).Error
 }
-
-// LoadRallies returns the match's rallies with their actions, in time order.
-func LoadRallies(tx *gorm.DB, matchID uuid.UUID) ([]volleyball.Rally, error) {
-	var storedRallies []rallyColumns
-	if err := tx.Model(&rallyRow{}).Where("match_id = ?", matchID).Order("index").Find(&storedRallies).Error; err != nil {
-		return nil, fmt.Errorf("load rallies: %w", err)
-	}
-	var storedActions []actionColumns
-	if err := tx.Model(&actionRow{}).Where("match_id = ?", matchID).Order("index").Find(&storedActions).Error; err != nil {
-		return nil, fmt.Errorf("load actions: %w", err)
-	}
-
-	actionsByRallyID := map[uuid.UUID][]volleyball.Action{}
-	for _, action := range storedActions {
-		actionsByRallyID[action.RallyID] = append(actionsByRallyID[action.RallyID], volleyball.Action(action))
-	}
-	rallies := make([]volleyball.Rally, len(storedRallies))
-	for index, rally := range storedRallies {
-		rally.Actions = actionsByRallyID[rally.ID]
-		rallies[index] = volleyball.Rally(rally)
-	}
-	return rallies, nil
-}

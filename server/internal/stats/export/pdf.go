@@ -1,29 +1,30 @@
 package export
 
 import (
-	"bytes"
 	"fmt"
 	"io"
 	"strings"
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
-	"golang.org/x/image/font/gofont/gobold"
-	"golang.org/x/image/font/gofont/goregular"
 
+	"rallyline/server/internal/brand"
 	"rallyline/server/internal/stats"
 	"rallyline/server/internal/volleyball"
 )
 
 // Lengths are in millimetres, on a landscape A4 page.
 const (
-	fontFamily  = "Go"
+	fontFamily  = "Barlow"
 	pageMargin  = 14.0
 	rowHeight   = 6.0
 	jerseyWidth = 9.0
 	nameWidth   = 56.0
 	columnWidth = 12.0
 )
+
+// fontAssets is keyed by fpdf's font style.
+var fontAssets = map[string]string{"": "Barlow_500Medium.ttf", "B": "Barlow_600SemiBold.ttf"}
 
 type color struct{ red, green, blue int }
 
@@ -41,9 +42,13 @@ type document struct{ *fpdf.Fpdf }
 // match.Date in that value's own time zone.
 func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
 	page := document{fpdf.New("landscape", "mm", "A4", "")}
-	// fpdf writes into the font's bytes while it builds a subset.
-	page.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(goregular.TTF))
-	page.AddUTF8FontFromBytes(fontFamily, "B", bytes.Clone(gobold.TTF))
+	for style, assetName := range fontAssets {
+		font, err := brand.ReadAsset(assetName)
+		if err != nil {
+			return err
+		}
+		page.AddUTF8FontFromBytes(fontFamily, style, font)
+	}
 	page.SetCreator("Rallyline", true)
 	page.SetMargins(pageMargin, pageMargin, pageMargin)
 	page.SetAutoPageBreak(true, pageMargin)
