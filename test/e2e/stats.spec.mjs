@@ -14,6 +14,7 @@ const TEN_ATTEMPTS = [...Array(5).fill(KILL), ...Array(4).fill(ATTACK_IN_PLAY), 
 const test = base.extend({
   /** `{coach, team, match}` in which Casey Moreau has 10 attempts, 5 kills and 1 error. */
   scripted: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const coach = await signUp();
       const team = await createTeam(coach);

@@ -1,0 +1,138 @@
+import {readFileSync} from 'node:fs';
+
+import {createTeam, logIn} from '../../test/e2e/support/api.mjs';
+import {getButton, getHeading, getOption, openTab} from '../../test/e2e/support/controls.mjs';
+import {expect, openApp} from '../../test/e2e/support/fixtures.mjs';
+import {addPlayer} from '../../test/e2e/support/membership.mjs';
+import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
+import {test} from './fixtures.mjs';
+
+const logins = JSON.parse(readFileSync(new URL('../logins.json', import.meta.url)));
+
+async function openDemoMatch(page, discipline) {
+  const admin = await logIn(logins.admin);
+  const {items} = await admin.get('/matches?status=ready');
+  const match = items.find(item => item.discipline === discipline && item.videoUrl);
+  await openApp(page, admin, `/match/${match.id}`);
+}
+
+const scrollToTop = locator =>
+  locator.evaluate(element => element.scrollIntoView({inline: 'nearest'}));
+
+/** Clicks `control` and waits for the map that it requests. */
+async function loadHeatmap(page, control) {
+  await Promise.all([page.waitForResponse(/\/heatmap\?/), control.click()]);
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+}
+
+test('summary and score sheet', async ({page, saveScreenshot}) => {
+  await openDemoMatch(page, 'indoor');
+  await openTab(page, 'Summary');
+  await getHeading(page, 'Momentum').waitFor();
+  await saveScreenshot('summary');
+
+  await scrollToTop(getHeading(page, 'Top performers'));
+  await saveScreenshot('summary-scrolled');
+
+  await openTab(page, 'Score sheet');
+  await getButton(page, 'Export score sheet').waitFor();
+  await saveScreenshot('score-sheet');
+
+  for (const [buttonName, screenshotName] of [
+    ['Export score sheet', 'score-sheet-export'],
+    ['Box score of Riley Okafor', 'score-sheet-box-score'],
+    ['What the columns mean', 'score-sheet-key'],
+  ]) {
+    await getButton(page, buttonName).click();
+    await saveScreenshot(screenshotName);
+    await page.keyboard.press('Escape');
+  }
+
+  await page.getByLabel('Harbor 17U, pass rating').scrollIntoViewIfNeeded();
+  await saveScreenshot('score-sheet-scrolled');
+});
+
+test('heatmaps', async ({page, saveScreenshot}) => {
+  await openDemoMatch(page, 'indoor');
+  await loadHeatmap(page, page.getByRole('tab', {name: 'Heatmaps'}));
+  await saveScreenshot('heatmap-sets');
+  for (const name of ['Routes', 'Serves', 'Efficiency', 'Setter']) {
+    await loadHeatmap(page, getButton(page, name));
+    await saveScreenshot(`heatmap-${name.toLowerCase()}`);
+  }
+
+  await loadHeatmap(page, getOption(page, 'Match vs season'));
+  await saveScreenshot('heatmap-setter-season');
+  for (const name of ['Efficiency', 'Serves', 'Sets', 'Routes']) {
+    await loadHeatmap(page, getButton(page, name));
+    await saveScreenshot(`heatmap-${name.toLowerCase()}-season`);
+  }
+
+  await getButton(page, 'Player: All players').click();
+  await saveScreenshot('heatmap-player-filter');
+});
+
+test('beach heatmaps', async ({page, saveScreenshot}) => {
+  await openDemoMatch(page, 'beach');
+  await loadHeatmap(page, page.getByRole('tab', {name: 'Heatmaps'}));
+  await saveScreenshot('heatmap-beach');
+});
+
+test('team analytics and club figures', async ({page, saveScreenshot}) => {
+  await openApp(page, await logIn(logins.admin));
+  await openTab(page, 'Profile');
+  await page.getByRole('button', {name: 'Club dashboard'}).click();
+  await page.getByLabel('Club record').waitFor();
+  await saveScreenshot('club-figures');
+
+  await page.getByRole('button', {name: /^Harbor 17U, Indoor/}).click();
+  await openTab(page, 'Analytics');
+  await getHeading(page, 'Side-out by rotation').waitFor();
+  await saveScreenshot('analytics');
+
+  await scrollToTop(getHeading(page, 'Side-out by rotation'));
+  await saveScreenshot('analytics-scrolled');
+});
+
+test('analytics before the first match', async ({page, coach, team, saveScreenshot}) => {
+  await openApp(page, coach);
+  await openTab(page, 'Team');
+  await openTab(page, 'Analytics');
+  await getHeading(page, 'No analytics yet').waitFor();
+  await saveScreenshot('analytics-empty');
+});
+
+test('a short match with long names, in each state', async ({page, coach, saveScreenshot}) => {
+  const team = await createTeam(coach, {name: 'Harbor Volleyball Academy 17U National'});
+  await addPlayer(coach, team, {name: 'Alexandria Montgomery-Featherstonehaugh'});
+  const rallies = ['away serve point', 'away#4 serve; home#18 pass; home#7 attack point flagged'];
+  const opponent = 'Saint Mary’s of the Northern Lakes Elite';
+  const match = await createScriptedMatch(coach, team, rallies, {opponent});
+  await openApp(page, coach, `/match/${match.id}`);
+
+  const {promise: pendingRoute, resolve: holdRoute} = Promise.withResolvers();
+  await page.route('**/summary', holdRoute, {times: 1});
+  await openTab(page, 'Summary');
+  await saveScreenshot('summary-loading');
+
+  await (await pendingRoute).continue();
+  await getHeading(page, 'Momentum').waitFor();
+  await saveScreenshot('summary-short');
+
+  await page.route('**/score-sheet', route => route.abort());
+  await openTab(page, 'Score sheet');
+  await getButton(page, 'Retry').waitFor();
+  await saveScreenshot('score-sheet-error');
+
+  await page.unroute('**/score-sheet');
+  await getButton(page, 'Retry').click();
+  await getButton(page, 'Export score sheet').waitFor();
+  await saveScreenshot('score-sheet-short');
+
+  await loadHeatmap(page, page.getByRole('tab', {name: 'Heatmaps'}));
+  await saveScreenshot('heatmap-empty');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Routes').click();
+  await saveScreenshot('heatmap-offline');
+});
