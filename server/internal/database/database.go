@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
@@ -28,8 +29,8 @@ const (
 
 // DB is a pool of connections that share one Role.
 type DB struct {
-	orm   *gorm.DB
-	close func() error
+	orm  *gorm.DB
+	pool *sql.DB
 }
 
 // Open connects to the migrated database at url with at most poolSize connections.
@@ -58,11 +59,11 @@ func Open(ctx context.Context, url string, role Role, poolSize int) (*DB, error)
 		pool.Close()
 		return nil, fmt.Errorf("open GORM: %w", err)
 	}
-	return &DB{orm: orm, close: pool.Close}, nil
+	return &DB{orm: orm, pool: pool}, nil
 }
 
 // Close closes every connection.
-func (db *DB) Close() error { return db.close() }
+func (db *DB) Close() error { return db.pool.Close() }
 
 // Transact runs operation in one transaction as the user in ctx, and commits unless it fails.
 // A missing row is returned as apperror.ErrNotFound, and a policy's refusal as apperror.ErrForbidden.
@@ -93,4 +94,23 @@ func QueryWithoutUser[Result any](ctx context.Context, db *DB, statement string,
 	var result Result
 	err := db.orm.WithContext(ctx).Raw(statement, values...).Scan(&result).Error
 	return result, translateError(err)
+}
+
+// ScanRow runs one statement as the user in ctx, like Transact, and scans its row into destinations.
+// It takes one round trip instead of four, which matters only to routes that many clients poll.
+// The statement's placeholders are PostgreSQL's: $1, $2 and so on.
+func (db *DB) ScanRow(ctx context.Context, statement string, values []any, destinations ...any) error {
+	connection, err := db.pool.Conn(ctx)
+	if err != nil {
+		return err
+	}
+	defer connection.Close()
+
+	// A batch runs as one implicit transaction.
+	var batch pgx.Batch
+	batch.Queue(setUserStatement, GetUserID(ctx).String())
+	batch.Queue(statement, values...).QueryRow(func(row pgx.Row) error { return row.Scan(destinations...) })
+	return translateError(connection.Raw(func(driverConnection any) error {
+		return driverConnection.(*stdlib.Conn).Conn().SendBatch(ctx, &batch).Close()
+	}))
 }

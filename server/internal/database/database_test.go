@@ -39,6 +39,17 @@ func TestDatabase(t *testing.T) {
 		assert.False(t, actual.Valid)
 	})
 
+	t.Run("ScanRow sets the user for its statement only", func(t *testing.T) {
+		expected := uuid.New()
+		var actual uuid.UUID
+		require.NoError(t, db.ScanRow(database.WithUserID(t.Context(), expected), "SELECT get_user_id()", nil, &actual))
+		assert.Equal(t, expected, actual)
+
+		hasNoUser, err := database.QueryWithoutUser[bool](t.Context(), db, "SELECT get_user_id() IS NULL")
+		require.NoError(t, err)
+		assert.True(t, hasNoUser)
+	})
+
 	t.Run("migrating again applies nothing", func(t *testing.T) {
 		appliedCount, err := database.Migrate(t.Context(), url)
 		require.NoError(t, err)

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"database/sql"
 	"errors"
 	"fmt"
 
@@ -20,7 +21,7 @@ var errorsBySQLState = map[string]*apperror.Error{
 
 // translateError adds the application error that err stands for, if any, to its chain.
 func translateError(err error) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, sql.ErrNoRows) {
 		return fmt.Errorf("%w: %w", apperror.ErrNotFound, err)
 	}
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {

@@ -7,6 +7,8 @@ import (
 	"gorm.io/gorm"
 )
 
+const setUserStatement = "SELECT set_config('app.user_id', $1, true)"
+
 type userIDKey struct{}
 
 // WithUserID returns a context whose transactions run as userID.
@@ -22,5 +24,5 @@ func GetUserID(ctx context.Context) uuid.UUID {
 
 // SetUser makes policies treat the rest of tx as userID's.
 func SetUser(tx *gorm.DB, userID uuid.UUID) error {
-	return tx.Exec("SELECT set_config('app.user_id', ?, true)", userID.String()).Error
+	return tx.Exec(setUserStatement, userID.String()).Error
 }

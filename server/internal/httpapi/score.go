@@ -26,7 +26,7 @@ func (s *Server) CreateScoreEvent(
 	ctx context.Context, request api.CreateScoreEventRequestObject,
 ) (api.CreateScoreEventResponseObject, error) {
 	body := request.Body
-	current, err := s.Scores.AppendEvent(ctx, score.Event{
+	err := s.Scores.AppendEvent(ctx, score.Event{
 		ID: getOrGenerateID(body.ID), MatchID: request.ID, OccurredAt: body.OccurredAt,
 		ScoreEvent: volleyball.ScoreEvent{
 			Seq: body.Seq, TsMs: body.TSMs, Type: volleyball.ScoreEventType(body.Type), Server: volleyball.TeamSide(body.Server),
@@ -36,6 +36,10 @@ func (s *Server) CreateScoreEvent(
 		current, err := s.Scores.Get(ctx, request.ID, 0)
 		return api.CreateScoreEvent409JSONResponse{Code: conflict.Code, Message: conflict.Message, Score: s.toAPIScore(current)}, err
 	}
+	if err != nil {
+		return nil, err
+	}
+	current, err := s.Scores.Get(ctx, request.ID, body.Seq-1)
 	return api.CreateScoreEvent201JSONResponse(s.toAPIScore(current)), err
 }
 
@@ -52,7 +56,7 @@ func (s *Server) toAPIScore(current score.Score) api.Score {
 		IsSetComplete:    current.IsSetComplete,
 		IsMatchComplete:  current.IsMatchComplete,
 		Format:           convertMatchFormat(current.Format),
-		MatchStatus:      api.MatchStatus(current.Status),
+		MatchStatus:      api.MatchStatus(current.MatchStatus),
 		LastSeq:          current.LastSeq,
 		Events:           convertEach(current.Events, toAPIScoreEvent),
 		ScorerName:       current.ScorerName,

@@ -6,6 +6,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -80,8 +81,12 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	case err := <-stopped:
 		return err
 	case <-ctx.Done():
-		return s.app.ShutdownWithTimeout(shutdownTimeout)
 	}
+	// A video download can outlast the timeout. Its player resumes it, so that is no failure.
+	if err := s.app.ShutdownWithTimeout(shutdownTimeout); !errors.Is(err, context.DeadlineExceeded) {
+		return err
+	}
+	return nil
 }
 
 // getSocketTimeouts gives each operation its own deadlines for reading the body and writing the response.

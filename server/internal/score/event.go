@@ -24,13 +24,11 @@ const (
 	lateDeliveryWindow = 7 * 24 * time.Hour
 )
 
-// The conflicts between two scorers.
 var (
-	ErrSeqConflict    = apperror.New(apperror.Conflict, "seq_conflict", "The score was changed on another phone")
-	ErrDuplicatePoint = apperror.New(apperror.Conflict, "duplicate_point", "Another scorer already counted that point")
+	errSeqConflict    = apperror.New(apperror.Conflict, "seq_conflict", "The score was changed on another phone")
+	errDuplicatePoint = apperror.New(apperror.Conflict, "duplicate_point", "Another scorer already counted that point")
+	errScoringEnded   = apperror.New(apperror.Gone, "scoring_ended", "This match is over, so its score can't be changed here")
 )
-
-var errScoringEnded = apperror.New(apperror.Gone, "scoring_ended", "This match is over, so its score can't be changed here")
 
 // Event is a row of score_events.
 type Event struct {
@@ -48,30 +46,24 @@ type Event struct {
 // TableName names the table for GORM.
 func (Event) TableName() string { return "score_events" }
 
-// AppendEvent stores a tap once and returns the score, with the events from that tap on. It is for
-// members who may film and for scorers who have joined. It fails with ErrSeqConflict,
-// ErrDuplicatePoint or scoring_ended.
-func (s *Service) AppendEvent(ctx context.Context, event Event) (Score, error) {
-	event.CreatedBy = database.GetUserID(ctx)
-	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Score, error) {
+// AppendEvent stores a tap, unless its ID is already stored. It is for members who may film and for
+// scorers who have joined. It fails with seq_conflict, duplicate_point or scoring_ended.
+func (s *Service) AppendEvent(ctx context.Context, event Event) error {
+	return s.DB.Transact(ctx, func(tx *gorm.DB) error {
 		scoredMatch, err := match.Find(tx, event.MatchID)
 		if err != nil {
-			return Score{}, err
+			return err
 		}
 		if err := match.Lock(tx, event.MatchID); err != nil {
-			return Score{}, err
+			return err
 		}
 		var storedCount int64
-		if err := tx.Model(&Event{}).Where("id = ? AND match_id = ?", event.ID, event.MatchID).Count(&storedCount).Error; err != nil {
-			return Score{}, err
+		err = tx.Model(&Event{}).Where("id = ? AND match_id = ?", event.ID, event.MatchID).Count(&storedCount).Error
+		if err != nil || storedCount > 0 {
+			return err
 		}
-		if storedCount == 0 {
-			event.TeamID = scoredMatch.TeamID
-			if err := s.insertEvent(tx, event); err != nil {
-				return Score{}, err
-			}
-		}
-		return findScore(tx, event.MatchID, event.Seq-1)
+		event.TeamID, event.CreatedBy = scoredMatch.TeamID, database.GetUserID(ctx)
+		return s.insertEvent(tx, event)
 	})
 }
 
@@ -93,9 +85,9 @@ func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 	}
 	switch {
 	case event.Seq <= previous.Seq:
-		return ErrSeqConflict
+		return errSeqConflict
 	case isDuplicatePoint(event, previous):
-		return ErrDuplicatePoint
+		return errDuplicatePoint
 	default:
 		return tx.Create(&event).Error
 	}

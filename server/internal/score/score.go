@@ -10,7 +10,6 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
-	"rallyline/server/internal/apperror"
 	"rallyline/server/internal/database"
 	"rallyline/server/internal/match"
 	"rallyline/server/internal/volleyball"
@@ -25,24 +24,47 @@ type Service struct {
 // Score is what a scorer or a viewer needs to show a match's scoreboard.
 type Score struct {
 	volleyball.Scoreboard
-	MatchState
-	// Events holds the events that the caller asked for, with corrected video times.
-	Events []Event
-}
-
-// MatchState is the part of a Score that does not follow from the rules.
-type MatchState struct {
-	Format volleyball.Format `gorm:"embedded"`
-	Status match.Status
+	Format      volleyball.Format
+	MatchStatus match.Status
 	// LastSeq is 0 before the first event.
 	LastSeq          int
 	ScorerName       *string
 	CaptureStartedAt *time.Time
+	// Events holds the events that the caller asked for, with corrected video times.
+	Events []Event
 }
 
-// Get returns the score of a match, with the events after afterSeq.
+const scoreQuery = `
+	SELECT best_of, set_target, deciding_set_target, point_cap, status, coalesce(last_seq, 0), coalesce(history, ''),
+		(SELECT display_name FROM scorers WHERE session_id = sessions.id ORDER BY joined_at DESC LIMIT 1),
+		(SELECT min(captured_at) FROM camera_files WHERE session_id = sessions.id)
+	FROM matches LEFT JOIN sessions ON sessions.match_id = matches.id,
+		LATERAL (
+			SELECT max(seq) AS last_seq, string_agg(type || ':' || server, ' ' ORDER BY seq) AS history
+			FROM score_events WHERE match_id = matches.id
+		) AS events
+	WHERE matches.id = $1`
+
+// Get returns the score of a match, with the events after afterSeq. Every viewer calls it every two
+// seconds, so it takes one round trip unless there is a new event.
 func (s *Service) Get(ctx context.Context, matchID uuid.UUID, afterSeq int) (Score, error) {
-	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Score, error) { return findScore(tx, matchID, afterSeq) })
+	var score Score
+	var history string
+	format := &score.Format
+	err := s.DB.ScanRow(ctx, scoreQuery, []any{matchID},
+		&format.BestOf, &format.SetTarget, &format.DecidingSetTarget, &format.PointCap, &score.MatchStatus, &score.LastSeq, &history,
+		&score.ScorerName, &score.CaptureStartedAt)
+	if err != nil {
+		return Score{}, err
+	}
+	score.Scoreboard = volleyball.ComputeScoreboard(score.Format, parseHistory(history))
+	if score.LastSeq > afterSeq {
+		score.Events, err = database.Query(ctx, s.DB, func(tx *gorm.DB) ([]Event, error) {
+			// An event stored since scoreQuery waits for the next poll, so that Events and Scoreboard agree.
+			return findEventsAfter(tx.Where("seq <= ?", score.LastSeq), matchID, afterSeq)
+		})
+	}
+	return score, err
 }
 
 // ListEvents returns every event of a match in seq order, with corrected video times.
@@ -53,38 +75,6 @@ func ListEvents(tx *gorm.DB, matchID uuid.UUID) ([]volleyball.ScoreEvent, error)
 		result[index] = event.ScoreEvent
 	}
 	return result, err
-}
-
-// findScore needs one statement when there is no new event, which is the usual answer to a poll.
-func findScore(tx *gorm.DB, matchID uuid.UUID, afterSeq int) (Score, error) {
-	var row struct {
-		MatchState
-		History string
-	}
-	result := tx.Raw(`SELECT best_of, set_target, deciding_set_target, point_cap, status, last_seq, history,
-			(SELECT display_name FROM scorers WHERE session_id = sessions.id ORDER BY joined_at DESC LIMIT 1) AS scorer_name,
-			(SELECT min(captured_at) FROM camera_files WHERE session_id = sessions.id) AS capture_started_at
-		FROM matches LEFT JOIN sessions ON sessions.match_id = matches.id,
-			LATERAL (
-				SELECT max(seq) AS last_seq, string_agg(type || ':' || server, ' ' ORDER BY seq) AS history
-				FROM score_events WHERE match_id = matches.id
-			) AS events
-		WHERE matches.id = ?`, matchID).Scan(&row)
-	if result.Error != nil {
-		return Score{}, result.Error
-	}
-	if result.RowsAffected == 0 {
-		return Score{}, apperror.ErrNotFound
-	}
-
-	score := Score{MatchState: row.MatchState, Scoreboard: volleyball.ComputeScoreboard(row.Format, parseHistory(row.History))}
-	if score.LastSeq <= afterSeq {
-		return score, nil
-	}
-	var err error
-	// An event committed since the first statement waits for the next poll, so that both parts agree.
-	score.Events, err = findEventsAfter(tx.Where("seq <= ?", score.LastSeq), matchID, afterSeq)
-	return score, err
 }
 
 // parseHistory decodes a space-separated list of "type:server", which is all that the rules need.

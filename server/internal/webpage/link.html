@@ -49,7 +49,7 @@
 {{end}}
 {{if .AppURL}}
 <a class="button" href="{{.AppURL}}">{{.ButtonLabel}}</a>
-<p class="hint">This opens the Rallyline app, so use the phone that has it.</p>
+<p class="hint">Use the phone that has the Rallyline app.</p>
 <div class="stores">
   {{with .App.AppStoreURL}}<a class="button secondary" href="{{.}}">Get it for iPhone</a>{{end}}
   {{with .App.PlayStoreURL}}<a class="button secondary" href="{{.}}">Get it for Android</a>{{end}}
