@@ -1,11 +1,19 @@
 import {memo} from 'react';
 
+import {HeatmapsTab} from '../Heatmaps/HeatmapsTab';
+import {ScoreSheetTab} from '../ScoreSheet/ScoreSheetTab';
+import {SummaryTab} from '../Summary/SummaryTab';
 import {RalliesTab} from './RalliesTab';
 
 export const RALLIES_TAB_KEY = 'rallies';
 
 // memo keeps a change of the playing rally from re-rendering every open tab.
-const TABS = [{key: RALLIES_TAB_KEY, title: 'Rallies', Component: memo(RalliesTab)}];
+const TABS = [
+  {key: RALLIES_TAB_KEY, title: 'Rallies', Component: memo(RalliesTab)},
+  {key: 'summary', title: 'Summary', Component: memo(SummaryTab)},
+  {key: 'scoreSheet', title: 'Score sheet', Component: memo(ScoreSheetTab)},
+  {key: 'heatmaps', title: 'Heatmaps', Component: memo(HeatmapsTab)},
+];
 
 /** Returns the tabs of the Match page. MatchAnalysis supplies the props of each `Component`. */
 export function useMatchTabs() {

@@ -23,7 +23,14 @@ export async function openApp(page, account, path = '/') {
   await page.goto(path);
 }
 
+// dev/index.js reads window.apiUrl.
+async function connectToApi(context) {
+  await context.addInitScript(apiUrl => Object.assign(window, {apiUrl}), process.env.STACK_API_URL);
+  return context;
+}
+
 export const test = base.extend({
+  context: async ({context}, provide) => provide(await connectToApi(context)),
   baseURL: ({}, provide) => provide(process.env.STACK_PREVIEW_URL),
 
   /** A new account. */
@@ -59,7 +66,7 @@ export const test = base.extend({
   createPhone: async ({browser}, provide) => {
     const contexts = [];
     await provide(async options => {
-      contexts.push(await browser.newContext(options));
+      contexts.push(await connectToApi(await browser.newContext(options)));
       return contexts.at(-1).newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
