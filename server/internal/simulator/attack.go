@@ -116,6 +116,7 @@ func (s *simulation) playBlock(blockers []*Athlete, attacker *Athlete) *lineup {
 	for _, blocker := range blockers {
 		block.Blockers = append(block.Blockers, blocker.getIdentity())
 	}
+	s.touchers[block.TMs] = blockers
 	attack := s.getRecentAction(1)
 
 	const stuffed, deflectedOut, covered = 0, 1, 2

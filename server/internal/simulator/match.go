@@ -76,12 +76,15 @@ type Match struct {
 	Athletes []*Athlete
 	// Balls holds the match ball, then the balls of the warm-up.
 	Balls []*Ball
+
+	// touchers maps the time of each touch to its athlete, followed by the others in a block.
+	touchers map[int][]*Athlete
 }
 
 // simulation is the state of a match in progress.
 type simulation struct {
 	*Match
-	random     *rand.Rand
+	sampler
 	idSource   *rand.ChaCha8
 	court      camera.Court
 	home, away *lineup
@@ -97,8 +100,8 @@ func PlayMatch(config Config) *Match {
 	binary.LittleEndian.PutUint64(idSeed[:], config.Seed)
 	copy(idSeed[8:], config.Home.Players[0].ID[:])
 	s := &simulation{
-		Match:    &Match{Config: config, Balls: []*Ball{{}}},
-		random:   rand.New(rand.NewPCG(config.Seed, 1)),
+		Match:    &Match{Config: config, Balls: []*Ball{{}}, touchers: map[int][]*Athlete{}},
+		sampler:  newSampler(config.Seed, playStream),
 		idSource: rand.NewChaCha8(idSeed),
 		court:    config.Calibration.Court,
 	}
@@ -171,28 +174,6 @@ func (s *simulation) tossCoin() *lineup {
 		return s.home
 	}
 	return s.away
-}
-
-// isDrawn returns true with the given probability.
-func (s *simulation) isDrawn(probability float64) bool { return s.random.Float64() < probability }
-
-func (s *simulation) drawBetween(low, high float64) float64 {
-	return low + (high-low)*s.random.Float64()
-}
-
-// drawIndex returns an index of weights with a probability proportional to its weight.
-func (s *simulation) drawIndex(weights ...float64) int {
-	var total float64
-	for _, weight := range weights {
-		total += weight
-	}
-	remainder := total * s.random.Float64()
-	for index, weight := range weights {
-		if remainder -= weight; remainder < 0 {
-			return index
-		}
-	}
-	return len(weights) - 1
 }
 
 func (s *simulation) drawID() uuid.UUID { return uuid.Must(uuid.NewRandomFromReader(s.idSource)) }

@@ -3,6 +3,7 @@ package simulator
 import (
 	"gonum.org/v1/gonum/spatial/r3"
 
+	"rallyline/server/internal/analysis/evidence"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -49,9 +50,9 @@ func (s *simulation) getRotation(team *lineup) *int {
 // recordAction appends the touch that athlete makes now. The result is valid until the next call.
 func (s *simulation) recordAction(athlete *Athlete, actionType volleyball.ActionType) *volleyball.Action {
 	timeMs := toMilliseconds(s.now)
-	point := s.toTeamView(athlete.team, s.ball.position)
+	point := evidence.ToTeamView(s.ball.position, athlete.team.half, s.court)
 	box := athlete.projectBox(athlete.GetState(timeMs), &s.Config.Calibration.Camera)
-	frameHeight := FrameSize.Extent().Y
+	s.touchers[timeMs] = []*Athlete{athlete}
 	s.rally.Actions = append(s.rally.Actions, volleyball.Action{
 		ID:         s.drawID(),
 		RallyID:    s.rally.ID,
@@ -64,9 +65,7 @@ func (s *simulation) recordAction(athlete *Athlete, actionType volleyball.Action
 		CourtY:     &point.Y,
 		Rotation:   s.getRotation(athlete.team),
 		Confidence: 1,
-		PlayerBox: &volleyball.ImageBox{
-			X: box.Left, Y: box.Top / frameHeight, Width: box.Width(), Height: box.Height() / frameHeight,
-		},
+		PlayerBox:  new(evidence.ToImageBox(box, FrameSize)),
 	})
 	return s.getRecentAction(0)
 }
@@ -87,11 +86,6 @@ func (a *Athlete) getIdentity() volleyball.Identity {
 	return identity
 }
 
-func (s *simulation) toTeamView(team *lineup, position r3.Vec) volleyball.Point {
-	point := team.toSpot(position)
-	return volleyball.Point{X: 0.5 + point.right/(2*s.court.HalfWidth), Y: 0.5 - point.depth/(2*s.court.HalfLength)}
-}
-
 // hitTo sends the ball from the last touch to target, over the net if that lies between them.
 func (s *simulation) hitTo(target r3.Vec, minDuration float64) {
 	action, contactHeight := s.getRecentAction(0), s.ball.position.Z
@@ -99,7 +93,7 @@ func (s *simulation) hitTo(target r3.Vec, minDuration float64) {
 	speed := s.ball.fly(s.now, duration, target)
 	s.advance(duration)
 
-	point := s.toTeamView(s.home, target)
+	point := evidence.ToTeamView(target, s.home.half, s.court)
 	if action.TeamSide == volleyball.Away {
 		point = point.Mirror()
 	}

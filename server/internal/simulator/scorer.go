@@ -1,23 +1,19 @@
 package simulator
 
-import (
-	"math/rand/v2"
-
-	"rallyline/server/internal/volleyball"
-)
+import "rallyline/server/internal/volleyball"
 
 // GenerateScoreEvents returns the taps of a scorer who reacts within seconds, is sometimes late, and sometimes taps the
 // wrong team and undoes it.
 func (m *Match) GenerateScoreEvents() []volleyball.ScoreEvent {
 	const mistakeRate, lateRate = 0.03, 0.04
-	random := rand.New(rand.NewPCG(m.Config.Seed, 2))
+	sampler := newSampler(m.Config.Seed, scorerStream)
 	pointTypes := map[volleyball.TeamSide]volleyball.ScoreEventType{
 		volleyball.Home: volleyball.EventPointHome, volleyball.Away: volleyball.EventPointAway,
 	}
 	var events []volleyball.ScoreEvent
 	var timeMs int
 	addEvent := func(eventType volleyball.ScoreEventType, server volleyball.TeamSide) {
-		timeMs += 700 + random.IntN(2500)
+		timeMs += 700 + sampler.random.IntN(2500)
 		events = append(events, volleyball.ScoreEvent{Seq: len(events) + 1, TsMs: timeMs, Type: eventType, Server: server})
 	}
 	for index, rally := range m.Rallies {
@@ -25,10 +21,10 @@ func (m *Match) GenerateScoreEvents() []volleyball.ScoreEvent {
 			addEvent(volleyball.EventSetEnd, *rally.Server)
 		}
 		timeMs = max(timeMs, rally.EndMs)
-		if random.Float64() < lateRate {
-			timeMs += random.IntN(20_000)
+		if sampler.isDrawn(lateRate) {
+			timeMs += sampler.random.IntN(20_000)
 		}
-		if random.Float64() < mistakeRate {
+		if sampler.isDrawn(mistakeRate) {
 			addEvent(pointTypes[rally.Winner.Opponent()], *rally.Server)
 			addEvent(volleyball.EventUndo, *rally.Server)
 		}

@@ -35,7 +35,7 @@ func (r *Result) findOrAddRally(span Span) int {
 	}
 	index := sort.Search(len(r.Rallies), func(index int) bool { return r.Rallies[index].StartMs > span.StartMs })
 	added := evidence.Rally{
-		StartMs: span.StartMs, EndMs: span.EndMs, IsEndVisible: true, Confidence: 1, NearServeProbability: 0.5, NearWinProbability: 0.5,
+		StartMs: span.StartMs, EndMs: span.EndMs, Confidence: 1, NearServeProbability: 0.5, NearWinProbability: 0.5,
 	}
 	if index > 0 {
 		added.OmittedMs = r.Rallies[index-1].OmittedMs
@@ -93,7 +93,7 @@ func mergeRallies(first, second evidence.Rally) evidence.Rally {
 		retypeTouch(&second.Touches[0], volleyball.ActionPass)
 	}
 	merged := first
-	merged.EndMs, merged.IsEndVisible, merged.HasGap = second.EndMs, second.IsEndVisible, first.HasGap || second.HasGap
+	merged.EndMs, merged.HasGap = second.EndMs, first.HasGap || second.HasGap
 	merged.NearWinProbability, merged.Constraint.WinnerHalf = second.NearWinProbability, second.Constraint.WinnerHalf
 	merged.Touches = slices.Concat(first.Touches, second.Touches)
 	for index := range first.Touches {
@@ -128,8 +128,7 @@ func (r *Result) splitRally(split *SplitRally) {
 	first.Constraint.IsRally = true
 	second := first
 	second.StartMs, second.NearServeProbability, second.Constraint.IsSetStart = split.TimeMs, 0.5, nil
-	first.EndMs, first.IsEndVisible = split.TimeMs, true
-	first.NearWinProbability, first.Constraint.WinnerHalf = 0.5, camera.UnknownHalf
+	first.EndMs, first.NearWinProbability, first.Constraint.WinnerHalf = split.TimeMs, 0.5, camera.UnknownHalf
 
 	touchCount := sort.Search(len(first.Touches), func(index int) bool {
 		return first.Touches[index].TimeMs >= split.TimeMs-touchToleranceMs

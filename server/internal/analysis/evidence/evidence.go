@@ -15,7 +15,6 @@ import (
 type Match struct {
 	Discipline volleyball.Discipline `json:"discipline"`
 	View       camera.View           `json:"view"`
-	DurationMs int                   `json:"durationMs"`
 	// Court is nil when no court is trustworthy.
 	Court          *Court `json:"court"`
 	IsPortrait     bool   `json:"isPortrait"`
@@ -45,7 +44,6 @@ type Rally struct {
 	EndMs   int `json:"endMs"`
 	// OmittedMs is the total real time that the video omits before StartMs.
 	OmittedMs            int     `json:"omittedMs,omitempty"`
-	IsEndVisible         bool    `json:"isEndVisible"`
 	HasGap               bool    `json:"hasGap,omitempty"`
 	Confidence           float64 `json:"confidence"`
 	NearServeProbability float64 `json:"nearServeProbability"`

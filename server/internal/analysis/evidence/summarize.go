@@ -20,7 +20,6 @@ func Summarize(input play.Input, rallies []play.Rally) *Match {
 	match := &Match{
 		Discipline: input.Discipline,
 		View:       input.Timeline.View,
-		DurationMs: input.Observations.EndMs,
 		IsPortrait: frameSize.Height > frameSize.Width,
 	}
 	for _, rally := range rallies {
@@ -60,7 +59,6 @@ func summarizeRally(input play.Input, source play.Rally, calibration *camera.Cal
 	rally := Rally{
 		StartMs:              source.StartMs,
 		EndMs:                source.EndMs,
-		IsEndVisible:         source.IsEndVisible,
 		HasGap:               source.HasGap,
 		Confidence:           source.Confidence,
 		NearServeProbability: source.NearServeProbability,

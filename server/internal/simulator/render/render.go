@@ -2,51 +2,43 @@
 package render
 
 import (
-	"bytes"
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"image"
 	"io"
-	"os/exec"
 	"slices"
-	"strconv"
 
 	"gonum.org/v1/gonum/spatial/r2"
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/analysis/observation"
+	"rallyline/server/internal/media"
 	"rallyline/server/internal/simulator"
 )
 
 // WriteVideo draws match at 30 frames per second and writes it to outputPath as H.264 in MP4. width is in pixels and
 // must be a multiple of 32; the frame is 16:9.
 func WriteVideo(ctx context.Context, match *simulator.Match, width int, outputPath string) error {
+	return WriteClip(ctx, match, 0, match.DurationMs, width, outputPath)
+}
+
+// WriteClip is WriteVideo for the time from startMs up to endMs.
+func WriteClip(ctx context.Context, match *simulator.Match, startMs, endMs, width int, outputPath string) error {
 	if width <= 0 || width%32 != 0 {
 		return fmt.Errorf("width %d is not a positive multiple of 32", width)
 	}
 	scene := newScene(match, width)
-	command := exec.CommandContext(ctx, "ffmpeg", "-v", "error", "-y",
-		"-f", "rawvideo", "-pixel_format", "yuv420p", "-video_size", fmt.Sprintf("%dx%d", width, scene.canvas.height),
-		"-framerate", strconv.Itoa(observation.FrameRate), "-i", "pipe:0",
-		"-c:v", "libx264", "-preset", "ultrafast", "-crf", "24", "-g", "60", "-threads", "1",
-		"-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709",
-		"-movflags", "+faststart", "-f", "mp4", "file:"+outputPath)
-	var errorOutput bytes.Buffer
-	command.Stderr = &errorOutput
-	input, err := command.StdinPipe()
-	if err != nil {
-		return fmt.Errorf("open ffmpeg's input: %w", err)
-	}
-	if err := command.Start(); err != nil {
-		return fmt.Errorf("start ffmpeg: %w", err)
-	}
-	if err := errors.Join(scene.writeFrames(input), input.Close(), command.Wait()); err != nil {
-		return fmt.Errorf("encode %s: %w: %s", outputPath, err, bytes.TrimSpace(errorOutput.Bytes()))
-	}
-	return nil
+	return media.EncodeFrames(ctx, width, scene.canvas.height, observation.FrameRate, outputPath, func(output io.Writer) error {
+		for frameIndex := range (endMs - startMs) * observation.FrameRate / 1000 {
+			scene.drawFrame(startMs + observation.GetFrameTimeMs(frameIndex))
+			if _, err := output.Write(scene.canvas.pixels); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
 }
 
 // projection maps court coordinates to the pixels of a frame.
@@ -85,16 +77,6 @@ func newScene(match *simulator.Match, width int) *scene {
 		net:         newLayer(drawNet(view)),
 		numberMasks: map[numberMaskKey]*image.Alpha{},
 	}
-}
-
-func (s *scene) writeFrames(output io.Writer) error {
-	for frameIndex := range s.match.DurationMs * observation.FrameRate / 1000 {
-		s.drawFrame(observation.GetFrameTimeMs(frameIndex))
-		if _, err := output.Write(s.canvas.pixels); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 func (s *scene) drawFrame(timeMs int) {
