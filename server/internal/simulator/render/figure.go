@@ -11,6 +11,7 @@ import (
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/simulator"
+	"rallyline/server/internal/volleyball"
 )
 
 const limbShading = 0.3
@@ -85,7 +86,7 @@ func (f *figure) drawLeg(side float64) {
 	f.drawLimb(knee, ankle, 0.036, 0.02, skin)
 	f.drawLimb(hip, knee, 0.052, 0.034, skin)
 	f.drawLimb(hip, r3.Add(hip, r3.Scale(0.35, r3.Sub(knee, hip))), 0.056, 0.05, toPaint(f.athlete.Kit.Shorts))
-	if f.athlete.HasNumber {
+	if f.match.Config.Discipline == volleyball.Indoor {
 		f.drawLimb(knee, r3.Sub(knee, r3.Vec{Z: 0.02}), 0.036, 0.036, kneePadPaint)
 	} else {
 		foot = skin
