@@ -150,7 +150,7 @@ func listTouchQuestions(rally *volleyball.Rally) []Question {
 	var questions []Question
 	for index := range rally.Actions {
 		action := &rally.Actions[index]
-		isOurs, isEnding := action.TeamSide == volleyball.Home, !action.HasOutcome(volleyball.OutcomeContinue)
+		isOurs, isEnding := action.TeamSide == volleyball.Home, action.IsPointOrError()
 		doubt, weight := 1-action.Confidence, 1.0
 		if isOurs && action.Identity == (volleyball.Identity{}) {
 			doubt = 1

@@ -94,6 +94,15 @@ func NewTeam(discipline volleyball.Discipline, side volleyball.TeamSide, seed ui
 	return team
 }
 
+// ListRoster returns the team as a coach would enter it.
+func (t Team) ListRoster() []volleyball.RosterPlayer {
+	roster := make([]volleyball.RosterPlayer, len(t.Players))
+	for index, player := range t.Players {
+		roster[index] = volleyball.RosterPlayer{ID: player.ID, Jersey: player.Jersey, Position: player.Position}
+	}
+	return roster
+}
+
 func getTypicalHeight(position volleyball.Position) float64 {
 	switch position {
 	case volleyball.PositionMiddleBlocker:

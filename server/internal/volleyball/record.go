@@ -108,6 +108,23 @@ func (a *Action) IsFlagged() bool { return a.Confidence < ReviewConfidence && !a
 // HasOutcome reports whether the action's outcome is known and equals outcome.
 func (a *Action) HasOutcome(outcome Outcome) bool { return a.Outcome != nil && *a.Outcome == outcome }
 
+// IsPointOrError reports whether the box score counts the action as a point or an error. A failed dig is neither.
+func (a *Action) IsPointOrError() bool {
+	return a.HasOutcome(OutcomePoint) || a.HasOutcome(OutcomeError) && a.Type != ActionDig
+}
+
+// FindAction returns the action with id and its rally, or two nils.
+func FindAction(rallies []Rally, id uuid.UUID) (*Rally, *Action) {
+	for rallyIndex := range rallies {
+		for index := range rallies[rallyIndex].Actions {
+			if action := &rallies[rallyIndex].Actions[index]; action.ID == id {
+				return &rallies[rallyIndex], action
+			}
+		}
+	}
+	return nil, nil
+}
+
 // SetScore is the score of one set. Winner is nil while the set is unfinished.
 type SetScore struct {
 	SetNo      int       `json:"setNo"`
