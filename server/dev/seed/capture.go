@@ -17,10 +17,6 @@ import (
 // These matches have real sessions and chunks, so the worker treats them like any other: it analyses the finished upload,
 // fails the unreadable one, and finishes the stream once its phone has been silent for long enough.
 
-func (m matchSeeder) scheduleStream(ctx context.Context) error {
-	return nil
-}
-
 func (m matchSeeder) createSession(ctx context.Context, kind capture.Kind, state capture.State) (uuid.UUID, error) {
 	session, err := m.api.Capture.Create(ctx, capture.NewSession{ID: uuid.New(), MatchID: m.match.ID, Kind: kind, State: state})
 	return session.ID, err

@@ -78,7 +78,7 @@ var demoTeams = []demoTeam{
 			{opponent: "Eastwood", location: "Eastwood Gym", daysAgo: 7, seed: 11},
 			{opponent: "Oak Ridge", location: "Convention Center, court 2", daysAgo: 3, seed: 12, status: match.Uploading},
 			{opponent: "Bayview", location: "Convention Center, court 6", daysAgo: 2, seed: 47, status: match.Processing},
-			{opponent: "Northgate", location: "Convention Center, court 4", daysAgo: 1, seed: 13, isFilmed: true},
+			{opponent: "Northgate", location: "Convention Center, court 4", daysAgo: 1, seed: 1313, isFilmed: true},
 			{opponent: "Pine Valley", location: "Harbor Gym", seed: 14, status: match.Live},
 			{opponent: "Summit Elite", location: "Summit Fieldhouse", daysAgo: -3, status: match.Scheduled},
 		},
@@ -94,7 +94,7 @@ var demoTeams = []demoTeam{
 			{opponent: "Ito / Walsh", location: "Pier Courts", daysAgo: 33, seed: 22},
 			{opponent: "Duarte / King", location: "North Beach", daysAgo: 19, seed: 23},
 			{opponent: "Ito / Walsh", location: "North Beach", daysAgo: 12, seed: 24},
-			{opponent: "Silva / Brandt", location: "Pier Courts", daysAgo: 4, seed: 25, isFilmed: true},
+			{opponent: "Silva / Brandt", location: "Pier Courts", daysAgo: 4, seed: 825, isFilmed: true},
 		},
 	},
 	{

@@ -94,7 +94,8 @@ func getMatchDate(now time.Time, daysAgo int) time.Time {
 func (m matchSeeder) reachStatus(ctx context.Context, demo demoMatch) error {
 	switch demo.status {
 	case match.Scheduled:
-		return m.scheduleStream(ctx)
+		_, err := m.api.Streams.Schedule(ctx, m.match.ID, m.match.Date)
+		return err
 	case match.Live:
 		return m.startStream(ctx)
 	case match.Uploading:

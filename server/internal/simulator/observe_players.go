@@ -36,7 +36,6 @@ type playerView struct {
 }
 
 func (s sampler) drawView(athlete *Athlete, box observation.Box, timeMs int) playerView {
-	toLab := func(rgb color.RGBA) observation.Color { return observation.NewColor(rgb.R, rgb.G, rgb.B) }
 	exact := observation.Appearance{Head: toLab(athlete.Hair), Shirt: toLab(athlete.Kit.Shirt), Shorts: toLab(athlete.Kit.Shorts)}
 	view := playerView{endMs: timeMs + viewDurationMs/2 + s.random.IntN(viewDurationMs), appearance: s.perturbAppearance(exact, 0.7)}
 
@@ -52,6 +51,8 @@ func (s sampler) drawView(athlete *Athlete, box observation.Box, timeMs int) pla
 	}
 	return view
 }
+
+func toLab(rgb color.RGBA) observation.Color { return observation.NewColor(rgb.R, rgb.G, rgb.B) }
 
 func (s sampler) perturbAppearance(appearance observation.Appearance, scale float64) observation.Appearance {
 	for regionIndex, region := range [...]*observation.Color{&appearance.Head, &appearance.Shirt, &appearance.Shorts} {
