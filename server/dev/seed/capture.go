@@ -11,7 +11,6 @@ import (
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/score"
 	"rallyline/server/internal/simulator"
-	"rallyline/server/internal/simulator/render"
 )
 
 // These matches have real sessions and chunks, so the worker treats them like any other: it analyses the finished upload,
@@ -24,7 +23,7 @@ func (m matchSeeder) createSession(ctx context.Context, kind capture.Kind, state
 
 // sendClip renders the time from startMs up to endMs and sends it as one whole file.
 func (m matchSeeder) sendClip(ctx context.Context, simulated *simulator.Match, startMs, endMs int, chunk capture.Chunk) error {
-	if err := render.WriteClip(ctx, simulated, startMs, endMs, videoWidth, m.videoPath); err != nil {
+	if err := m.renderVideo(ctx, simulated, startMs, endMs); err != nil {
 		return err
 	}
 	data, err := os.ReadFile(m.videoPath)
@@ -39,19 +38,19 @@ func (m matchSeeder) sendFile(ctx context.Context, chunk capture.Chunk, data []b
 	return m.api.Capture.PutChunk(ctx, chunk, bytes.NewReader(data))
 }
 
-// startUpload sends a video of the first three rallies, and leaves the session open.
-func (m matchSeeder) startUpload(ctx context.Context) (uuid.UUID, error) {
+// startUpload sends a video of the first rallyCount rallies, and leaves the session open.
+func (m matchSeeder) startUpload(ctx context.Context, rallyCount int) (uuid.UUID, error) {
 	sessionID, err := m.createSession(ctx, capture.Upload, capture.Idle)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	m.config.RallyLimit = 3
+	m.config.RallyLimit = rallyCount
 	simulated := simulator.PlayMatch(m.config)
 	return sessionID, m.sendClip(ctx, simulated, 0, simulated.DurationMs, capture.Chunk{SessionID: sessionID})
 }
 
 func (m matchSeeder) finishUpload(ctx context.Context) error {
-	sessionID, err := m.startUpload(ctx)
+	sessionID, err := m.startUpload(ctx, 3)
 	if err != nil {
 		return err
 	}

@@ -16,11 +16,8 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-const (
-	videoWidth = 768
-	// spareJersey is on no roster. In a filmed indoor match one player wears it, which leaves a jersey to assign.
-	spareJersey, sparePlayerIndex = 23, 5
-)
+// spareJersey is on no roster. In a filmed indoor match one player wears it, which leaves a jersey to assign.
+const spareJersey, sparePlayerIndex = 23, 5
 
 // newSimulatedTeam returns the team with the skills that it has at seasonProgress, from 0 to 1.
 func (t demoTeam) newSimulatedTeam(seasonProgress float64) simulator.Team {
@@ -99,7 +96,7 @@ func (m matchSeeder) reachStatus(ctx context.Context, demo demoMatch) error {
 	case match.Live:
 		return m.startStream(ctx)
 	case match.Uploading:
-		_, err := m.startUpload(ctx)
+		_, err := m.startUpload(ctx, 1)
 		return err
 	case match.Processing:
 		return m.finishUpload(ctx)
@@ -114,7 +111,7 @@ func (m matchSeeder) reachStatus(ctx context.Context, demo demoMatch) error {
 func (m matchSeeder) storeResult(ctx context.Context, isFilmed bool) error {
 	simulated := simulator.PlayMatch(m.config)
 	if isFilmed {
-		if err := render.WriteVideo(ctx, simulated, videoWidth, m.videoPath); err != nil {
+		if err := m.renderVideo(ctx, simulated, 0, simulated.DurationMs); err != nil {
 			return err
 		}
 		processor := processing.Processor{DB: m.worker.DB, Clock: m.worker.Clock, Storage: m.worker.Storage}
@@ -128,4 +125,8 @@ func (m matchSeeder) storeResult(ctx context.Context, isFilmed bool) error {
 		}
 		return processing.InterpretEvidence(tx, m.match.ID, simulated.GenerateEvidence())
 	})
+}
+
+func (m matchSeeder) renderVideo(ctx context.Context, simulated *simulator.Match, startMs, endMs int) error {
+	return render.WriteVideo(ctx, simulated, render.Video{StartMs: startMs, EndMs: endMs, Width: 768, FrameRate: 24}, m.videoPath)
 }

@@ -51,7 +51,8 @@ func run() error {
 	config := simulator.NewConfig(volleyball.Discipline(*discipline), *seed)
 	config.RallyLimit, config.IsCondensed = *rallyLimit, true
 	match := simulator.PlayMatch(config)
-	if err := render.WriteVideo(context.Background(), match, *width, flag.Arg(0)); err != nil {
+	video := render.Video{EndMs: match.DurationMs, Width: *width, FrameRate: 30}
+	if err := render.WriteVideo(context.Background(), match, video, flag.Arg(0)); err != nil {
 		return err
 	}
 

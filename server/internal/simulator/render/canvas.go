@@ -8,18 +8,22 @@ import (
 	"gonum.org/v1/gonum/spatial/r2"
 )
 
-// blackLuma is the luma of black in limited-range video.
-const blackLuma = 16
+const (
+	// blackLuma is the luma of black in limited-range video.
+	blackLuma = 16
+	// opaque is the alpha of full coverage.
+	opaque = 256
+)
 
 // paint is a color in limited-range BT.709.
-type paint struct{ luma, blueChroma, redChroma float64 }
+type paint struct{ luma, blueChroma, redChroma int32 }
 
 func toPaint(rgb color.RGBA) paint {
 	red, green, blue := float64(rgb.R), float64(rgb.G), float64(rgb.B)
 	return paint{
-		luma:       blackLuma + 0.1826*red + 0.6142*green + 0.0620*blue,
-		blueChroma: 128 - 0.1006*red - 0.3386*green + 0.4392*blue,
-		redChroma:  128 + 0.4392*red - 0.3989*green - 0.0403*blue,
+		luma:       int32(blackLuma + 0.1826*red + 0.6142*green + 0.0620*blue),
+		blueChroma: int32(128 - 0.1006*red - 0.3386*green + 0.4392*blue),
+		redChroma:  int32(128 + 0.4392*red - 0.3989*green - 0.0403*blue),
 	}
 }
 
@@ -37,23 +41,23 @@ func newCanvas(picture *image.RGBA) *canvas {
 	return created
 }
 
-func (c *canvas) blendPixel(x, y int, paint paint, opacity float64) {
-	blend := func(index int, value float64) {
-		current := float64(c.pixels[index])
-		c.pixels[index] = byte(current + opacity*(value-current) + 0.5)
-	}
-	blend(y*c.width+x, paint.luma)
+func blendSample(sample *byte, value, alpha int32) {
+	*sample += byte((value - int32(*sample)) * alpha / opaque)
+}
+
+func (c *canvas) blendPixel(x, y int, paint paint, alpha int32) {
+	blendSample(&c.pixels[y*c.width+x], paint.luma, alpha)
 	if (x|y)&1 == 0 {
 		lumaSize := c.width * c.height
 		index := lumaSize + y/2*c.width/2 + x/2
-		blend(index, paint.blueChroma)
-		blend(index+lumaSize/4, paint.redChroma)
+		blendSample(&c.pixels[index], paint.blueChroma, alpha)
+		blendSample(&c.pixels[index+lumaSize/4], paint.redChroma, alpha)
 	}
 }
 
 // clipBounds returns the pixels of the canvas that lie between two corners.
 func (c *canvas) clipBounds(left, top, right, bottom float64) image.Rectangle {
-	return image.Rect(int(left), int(top), int(right)+2, int(bottom)+2).Intersect(image.Rect(0, 0, c.width, c.height))
+	return image.Rect(int(left), int(top), int(right)+1, int(bottom)+1).Intersect(image.Rect(0, 0, c.width, c.height))
 }
 
 // disc is a circle in pixels.
@@ -68,7 +72,8 @@ func (c *canvas) drawCapsule(from, to disc, fill paint, shading float64) {
 	bounds := c.clipBounds(min(from.center.X, to.center.X)-radius, min(from.center.Y, to.center.Y)-radius,
 		max(from.center.X, to.center.X)+radius, max(from.center.Y, to.center.Y)+radius)
 	axis := r2.Sub(to.center, from.center)
-	inverseLength2 := 1 / max(r2.Norm2(axis), 1e-9)
+	inverseLength2, lumaRange := 1/max(r2.Norm2(axis), 1e-9), shading*float64(fill.luma-blackLuma)
+	shadowDirection := r2.Scale(1/(radius+0.5), r2.Vec{X: 0.6, Y: 0.4})
 	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
 		for x := bounds.Min.X; x < bounds.Max.X; x++ {
 			offset := r2.Vec{X: float64(x) + 0.5 - from.center.X, Y: float64(y) + 0.5 - from.center.Y}
@@ -76,9 +81,12 @@ func (c *canvas) drawCapsule(from, to disc, fill paint, shading float64) {
 			offset = r2.Sub(offset, r2.Scale(ratio, axis))
 			reach := from.radius + ratio*(to.radius-from.radius) + 0.5
 			if distance2 := r2.Norm2(offset); distance2 < reach*reach {
-				shaded := fill
-				shaded.luma -= (fill.luma - blackLuma) * shading * clampUnit(0.35+(0.6*offset.X+0.4*offset.Y)/reach)
-				c.blendPixel(x, y, shaded, clampUnit(reach-math.Sqrt(distance2)))
+				shaded, alpha := fill, int32(opaque)
+				shaded.luma -= int32(lumaRange * clampUnit(0.35+r2.Dot(offset, shadowDirection)))
+				if distance2 > (reach-1)*(reach-1) {
+					alpha = int32(opaque * (reach - math.Sqrt(distance2)))
+				}
+				c.blendPixel(x, y, shaded, alpha)
 			}
 		}
 	}
@@ -90,7 +98,7 @@ func (c *canvas) drawShadow(center, radii r2.Vec, opacity float64) {
 	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
 		for x := bounds.Min.X; x < bounds.Max.X; x++ {
 			if falloff := 1 - r2.Norm2(r2.Vec{X: (float64(x) - center.X) / radii.X, Y: (float64(y) - center.Y) / radii.Y}); falloff > 0 {
-				c.blendPixel(x, y, paint{blackLuma, 128, 128}, opacity*falloff)
+				blendSample(&c.pixels[y*c.width+x], blackLuma, int32(opaque*opacity*falloff))
 			}
 		}
 	}
@@ -103,7 +111,7 @@ func (c *canvas) drawMask(mask *image.Alpha, center r2.Vec, fill paint) {
 	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
 		for x := bounds.Min.X; x < bounds.Max.X; x++ {
 			if alpha := mask.AlphaAt(x-origin.X, y-origin.Y).A; alpha > 0 {
-				c.blendPixel(x, y, fill, float64(alpha)/255)
+				c.blendPixel(x, y, fill, int32(alpha))
 			}
 		}
 	}
@@ -113,9 +121,9 @@ func (c *canvas) drawMask(mask *image.Alpha, center r2.Vec, fill paint) {
 type layer []layerPixel
 
 type layerPixel struct {
-	x, y    int
-	paint   paint
-	opacity float64
+	x, y  int
+	paint paint
+	alpha int32
 }
 
 func newLayer(picture *image.RGBA) layer {
@@ -123,7 +131,7 @@ func newLayer(picture *image.RGBA) layer {
 	for y := range picture.Rect.Dy() {
 		for x := range picture.Rect.Dx() {
 			if pixel := color.NRGBAModel.Convert(picture.RGBAAt(x, y)).(color.NRGBA); pixel.A > 0 {
-				pixels = append(pixels, layerPixel{x: x, y: y, paint: toPaint(color.RGBA(pixel)), opacity: float64(pixel.A) / 255})
+				pixels = append(pixels, layerPixel{x: x, y: y, paint: toPaint(color.RGBA(pixel)), alpha: int32(pixel.A) + 1})
 			}
 		}
 	}
@@ -132,7 +140,7 @@ func newLayer(picture *image.RGBA) layer {
 
 func (c *canvas) drawLayer(pixels layer) {
 	for _, pixel := range pixels {
-		c.blendPixel(pixel.x, pixel.y, pixel.paint, pixel.opacity)
+		c.blendPixel(pixel.x, pixel.y, pixel.paint, pixel.alpha)
 	}
 }
 

@@ -114,7 +114,7 @@ func (f *figure) drawTorso() {
 	for _, side := range []float64{-1, 1} {
 		f.drawLimb(r3.Add(top, r3.Vec{X: 0.062 * side}), r3.Add(waist, r3.Vec{X: 0.05 * side}), 0.052, 0.045, shirt)
 	}
-	shirt.luma -= 0.35 * limbShading * (shirt.luma - blackLuma)
+	shirt.luma -= int32(0.35 * limbShading * float64(shirt.luma-blackLuma))
 	f.canvas.drawCapsule(f.toJoint(top, 0.06), f.toJoint(waist, 0.05), shirt, 0)
 
 	if f.athlete.HasNumber {

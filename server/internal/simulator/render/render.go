@@ -13,26 +13,27 @@ import (
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/analysis/camera"
-	"rallyline/server/internal/analysis/observation"
 	"rallyline/server/internal/media"
 	"rallyline/server/internal/simulator"
 )
 
-// WriteVideo draws match at 30 frames per second and writes it to outputPath as H.264 in MP4. width is in pixels and
-// must be a multiple of 32; the frame is 16:9.
-func WriteVideo(ctx context.Context, match *simulator.Match, width int, outputPath string) error {
-	return WriteClip(ctx, match, 0, match.DurationMs, width, outputPath)
+// Video describes a 16:9 video of the time from StartMs up to EndMs of a match.
+type Video struct {
+	StartMs, EndMs int
+	// Width is in pixels and must be a multiple of 32.
+	Width     int
+	FrameRate int
 }
 
-// WriteClip is WriteVideo for the time from startMs up to endMs.
-func WriteClip(ctx context.Context, match *simulator.Match, startMs, endMs, width int, outputPath string) error {
-	if width <= 0 || width%32 != 0 {
-		return fmt.Errorf("width %d is not a positive multiple of 32", width)
+// WriteVideo draws match and writes it to outputPath as H.264 in MP4.
+func WriteVideo(ctx context.Context, match *simulator.Match, video Video, outputPath string) error {
+	if video.Width <= 0 || video.Width%32 != 0 {
+		return fmt.Errorf("width %d is not a positive multiple of 32", video.Width)
 	}
-	scene := newScene(match, width)
-	return media.EncodeFrames(ctx, width, scene.canvas.height, observation.FrameRate, outputPath, func(output io.Writer) error {
-		for frameIndex := range (endMs - startMs) * observation.FrameRate / 1000 {
-			scene.drawFrame(startMs + observation.GetFrameTimeMs(frameIndex))
+	scene := newScene(match, video.Width)
+	return media.EncodeFrames(ctx, video.Width, scene.canvas.height, video.FrameRate, outputPath, func(output io.Writer) error {
+		for frameIndex := range (video.EndMs - video.StartMs) * video.FrameRate / 1000 {
+			scene.drawFrame(video.StartMs + frameIndex*1000/video.FrameRate)
 			if _, err := output.Write(scene.canvas.pixels); err != nil {
 				return err
 			}

@@ -17,9 +17,9 @@ func playOneRally(discipline volleyball.Discipline) *simulator.Match {
 	return simulator.PlayMatch(config)
 }
 
-func TestWriteClipWritesAVideoOfTheGivenSizeAndDuration(t *testing.T) {
+func TestWriteVideoWritesAVideoOfTheGivenSizeAndDuration(t *testing.T) {
 	path := filepath.Join(t.TempDir(), "clip.mp4")
-	require.NoError(t, WriteClip(t.Context(), playOneRally(volleyball.Beach), 1000, 3000, 320, path))
+	require.NoError(t, WriteVideo(t.Context(), playOneRally(volleyball.Beach), Video{StartMs: 1000, EndMs: 3000, Width: 320, FrameRate: 30}, path))
 
 	info, err := media.Probe(t.Context(), path)
 	require.NoError(t, err)
