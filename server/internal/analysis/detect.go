@@ -23,12 +23,42 @@ type Detection struct {
 // Detect finds the court, the players, the ball and the candidate rallies in observations. Of corrections it reads only
 // the court, so no other correction needs a new detection.
 func Detect(observations *observation.Range, discipline volleyball.Discipline, corrections []correction.Correction) *Detection {
-	dimensions := camera.NewIndoorCourt()
-	if discipline == volleyball.Beach {
-		dimensions = camera.NewBeachCourt()
-	}
-	input := play.Input{Discipline: discipline, Observations: observations, Timeline: court.Calibrate(observations, dimensions)}
+	input := play.Input{Discipline: discipline, Observations: observations, Timeline: findTimeline(observations, discipline, corrections)}
 	input.Tracks = tracking.BuildTracks(observations, input.Timeline)
 	found := play.FindRallies(input)
 	return &Detection{Timeline: input.Timeline, Tracks: input.Tracks, Ball: found.Ball, Evidence: evidence.Summarize(input, found.Rallies)}
+}
+
+// ValidateCourt returns court.ErrImpossibleOutline unless a camera could see outline in the video of match. Detect ignores
+// an outline that fails.
+func ValidateCourt(match *evidence.Match, outline evidence.CourtOutline) error {
+	_, err := fitOutline(outline, match.FrameSize, match.Discipline)
+	return err
+}
+
+func findTimeline(observations *observation.Range, discipline volleyball.Discipline, corrections []correction.Correction) camera.Timeline {
+	if outline := correction.FindCourt(corrections); outline != nil {
+		if calibration, err := fitOutline(*outline, observations.FrameSize, discipline); err == nil {
+			return camera.NewFixedTimeline(calibration)
+		}
+	}
+	return court.Calibrate(observations, getDimensions(discipline))
+}
+
+func fitOutline(outline evidence.CourtOutline, frameSize observation.FrameSize, discipline volleyball.Discipline) (*camera.Calibration, error) {
+	var marked court.Outline
+	for index, point := range outline.Corners {
+		marked.Corners[index] = frameSize.FromFractions(point[0], point[1])
+	}
+	for index, point := range outline.NetTop {
+		marked.NetTop[index] = frameSize.FromFractions(point[0], point[1])
+	}
+	return court.FitOutline(marked, frameSize, getDimensions(discipline))
+}
+
+func getDimensions(discipline volleyball.Discipline) camera.Court {
+	if discipline == volleyball.Beach {
+		return camera.NewBeachCourt()
+	}
+	return camera.NewIndoorCourt()
 }

@@ -18,6 +18,8 @@ const maxActionShiftMs = 300
 type idHolder struct {
 	id             *uuid.UUID
 	startMs, endMs int
+	// actionType tells an attack from the block just after it.
+	actionType volleyball.ActionType
 }
 
 // assignIDs gives each rally and action the id of its counterpart in previous, or else one derived from its time, so that
@@ -40,7 +42,9 @@ func listIDHolders(rallies []volleyball.Rally) (rallyHolders, actionHolders []id
 		rallyHolders = append(rallyHolders, idHolder{id: &rally.ID, startMs: rally.StartMs, endMs: rally.EndMs})
 		for index := range rally.Actions {
 			action := &rally.Actions[index]
-			actionHolders = append(actionHolders, idHolder{id: &action.ID, startMs: action.TMs, endMs: action.TMs + maxActionShiftMs})
+			actionHolders = append(actionHolders, idHolder{
+				id: &action.ID, startMs: action.TMs, endMs: action.TMs + maxActionShiftMs, actionType: action.Type,
+			})
 		}
 	}
 	return rallyHolders, actionHolders
@@ -57,10 +61,14 @@ func transferIDs(current, previous []idHolder, namespace uuid.UUID) {
 			pairs = append(pairs, pair{current: holder, previous: previous[index]})
 		}
 	}
-	getShiftMs := func(p pair) int {
-		return max(p.current.startMs-p.previous.startMs, p.previous.startMs-p.current.startMs)
+	getDistance := func(p pair) int {
+		shiftMs := max(p.current.startMs-p.previous.startMs, p.previous.startMs-p.current.startMs)
+		if p.current.actionType != p.previous.actionType {
+			return shiftMs + maxActionShiftMs
+		}
+		return shiftMs
 	}
-	slices.SortStableFunc(pairs, func(first, second pair) int { return cmp.Compare(getShiftMs(first), getShiftMs(second)) })
+	slices.SortStableFunc(pairs, func(first, second pair) int { return cmp.Compare(getDistance(first), getDistance(second)) })
 
 	isUsed := map[uuid.UUID]bool{}
 	claimID := func(holder idHolder, id uuid.UUID) {

@@ -33,7 +33,7 @@ func (i *interpretation) listNotices(result Result) []Notice {
 	addNotice(NoticeNoCourt, hasRallies && i.Evidence.Court == nil)
 	addNotice(NoticeProvisionalHome, result.IsHomeProvisional)
 	addNotice(NoticeUncertainScore, slices.ContainsFunc(i.decoded.Sets, func(set score.Set) bool { return set.IsInferred }))
-	addNotice(NoticePortraitVideo, i.Evidence.IsPortrait)
+	addNotice(NoticePortraitVideo, i.Evidence.FrameSize.Height > i.Evidence.FrameSize.Width)
 	addNotice(NoticeMovingCamera, hasRallies && i.Evidence.IsCameraMoving)
 	return notices
 }

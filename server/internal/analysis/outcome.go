@@ -24,7 +24,7 @@ func assignOutcomes(rally *volleyball.Rally, touches []evidence.Touch) {
 		rally.Actions[lastIndex].Outcome = nil
 	} else {
 		// A coach's point or error ends the rally, whatever was detected after it.
-		if statedIndex := slices.IndexFunc(touches, isStatedEnding); statedIndex >= 0 {
+		if statedIndex := slices.IndexFunc(touches, evidence.Touch.IsStatedEnding); statedIndex >= 0 {
 			lastIndex = findLastTouch(rally.Actions, statedIndex, *rally.Winner)
 		}
 		markEnding(rally.Actions[:lastIndex+1], *rally.Winner)
@@ -35,10 +35,6 @@ func assignOutcomes(rally *volleyball.Rally, touches []evidence.Touch) {
 			action.IsBlocked = action.IsBlocked && action.HasOutcome(volleyball.OutcomeError)
 		}
 	}
-}
-
-func isStatedEnding(touch evidence.Touch) bool {
-	return touch.Constraint.Outcome != nil && *touch.Constraint.Outcome != volleyball.OutcomeContinue
 }
 
 // findLastTouch returns the index of the last touch that belongs to the ending at endingIndex: a failed attempt to play a
@@ -79,7 +75,7 @@ func markEnding(actions []volleyball.Action, winner volleyball.TeamSide) {
 
 	scorer := &actions[scorerIndex]
 	scorer.Outcome = new(volleyball.OutcomePoint)
-	if !isOffensive(scorer) && !scorer.IsFreeBall {
+	if !isOffensive(scorer) && !scorer.IsFreeBall && !scorer.IsConfirmed {
 		scorer.Confidence = min(scorer.Confidence, unexplainedConfidence)
 	}
 	if scorer.Type == volleyball.ActionBlock && scorerIndex > 0 {

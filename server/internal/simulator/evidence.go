@@ -19,6 +19,7 @@ func (m *Match) GenerateEvidence() *evidence.Match {
 	generated := &evidence.Match{
 		Discipline: m.Config.Discipline,
 		View:       m.Config.Calibration.View,
+		FrameSize:  FrameSize,
 		Court:      evidence.NewCourt(&m.Config.Calibration, FrameSize, 0),
 	}
 	for index := range m.Rallies {

@@ -52,8 +52,8 @@ func (r *Result) editRally(edit *EditRally) {
 	rally := &r.Rallies[index]
 	rally.Constraint.IsRally = true
 	rally.Constraint.IsSetStart = cmp.Or(edit.IsSetStart, rally.Constraint.IsSetStart)
-	if edit.WinnerEnd != nil {
-		setWinner(rally, evidence.ToHalf(*edit.WinnerEnd))
+	if edit.WinnerEnd != nil && evidence.ToHalf(*edit.WinnerEnd) != rally.Constraint.WinnerHalf {
+		replaceEnding(rally, evidence.ToHalf(*edit.WinnerEnd))
 	}
 }
 
@@ -92,13 +92,11 @@ func mergeRallies(first, second evidence.Rally) evidence.Rally {
 	if len(first.Touches) > 0 && len(second.Touches) > 0 && second.Touches[0].Type == volleyball.ActionServe {
 		retypeTouch(&second.Touches[0], volleyball.ActionPass)
 	}
+	replaceEnding(&first, second.Constraint.WinnerHalf)
 	merged := first
 	merged.EndMs, merged.HasGap = second.EndMs, first.HasGap || second.HasGap
-	merged.NearWinProbability, merged.Constraint.WinnerHalf = second.NearWinProbability, second.Constraint.WinnerHalf
+	merged.NearWinProbability = second.NearWinProbability
 	merged.Touches = slices.Concat(first.Touches, second.Touches)
-	for index := range first.Touches {
-		merged.Touches[index].Constraint.Outcome = nil
-	}
 	merged.Tracks = slices.Clone(first.Tracks)
 	for _, track := range second.Tracks {
 		if index := slices.IndexFunc(merged.Tracks, func(other evidence.Track) bool { return other.ID == track.ID }); index >= 0 {
@@ -128,12 +126,13 @@ func (r *Result) splitRally(split *SplitRally) {
 	first.Constraint.IsRally = true
 	second := first
 	second.StartMs, second.NearServeProbability, second.Constraint.IsSetStart = split.TimeMs, 0.5, nil
-	first.EndMs, first.NearWinProbability, first.Constraint.WinnerHalf = split.TimeMs, 0.5, camera.UnknownHalf
+	first.EndMs, first.NearWinProbability = split.TimeMs, 0.5
 
 	touchCount := sort.Search(len(first.Touches), func(index int) bool {
 		return first.Touches[index].TimeMs >= split.TimeMs-touchToleranceMs
 	})
 	first.Touches, second.Touches = slices.Clip(first.Touches[:touchCount]), first.Touches[touchCount:]
+	replaceEnding(&first, camera.UnknownHalf)
 	if touchCount > 0 {
 		first.EndMs = min(first.EndMs, first.Touches[touchCount-1].TimeMs+lastFlightMs)
 	}

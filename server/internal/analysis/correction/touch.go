@@ -55,10 +55,7 @@ func (r *Result) editTouch(edit *EditTouch) {
 		rally.NearServeProbability = getNearProbability(touch.Half)
 	}
 	if edit.Outcome != nil {
-		touch.Constraint.Outcome = edit.Outcome
-	}
-	if winnerHalf := getImpliedWinner(touch); winnerHalf != camera.UnknownHalf {
-		setWinner(rally, winnerHalf)
+		setOutcome(rally, touch, *edit.Outcome)
 	}
 }
 
@@ -70,25 +67,21 @@ func setType(touch *evidence.Touch, actionType volleyball.ActionType) {
 	}
 }
 
-// getImpliedWinner returns the half that won according to the stated outcome of touch, if that decides the rally.
-func getImpliedWinner(touch *evidence.Touch) camera.Half {
-	switch outcome := touch.Constraint.Outcome; {
-	case outcome == nil || *outcome == volleyball.OutcomeContinue:
-		return camera.UnknownHalf
-	case *outcome == volleyball.OutcomePoint:
-		return touch.Half
-	default:
-		return touch.Half.Opposite()
+func setOutcome(rally *evidence.Rally, touch *evidence.Touch, outcome volleyball.Outcome) {
+	switch outcome {
+	case volleyball.OutcomePoint:
+		replaceEnding(rally, touch.Half)
+	case volleyball.OutcomeError:
+		replaceEnding(rally, touch.Half.Opposite())
 	}
+	touch.Constraint.Outcome = &outcome
 }
 
-// setWinner states the winner of rally, and withdraws the stated outcomes that contradict it.
-func setWinner(rally *evidence.Rally, half camera.Half) {
-	rally.Constraint.WinnerHalf = half
-	for index := range rally.Touches {
-		if touch := &rally.Touches[index]; getImpliedWinner(touch) == half.Opposite() {
-			touch.Constraint.Outcome = nil
-		}
+// replaceEnding states the winner of rally and withdraws any stated point or error, so that a rally has at most one.
+func replaceEnding(rally *evidence.Rally, winnerHalf camera.Half) {
+	rally.Constraint.WinnerHalf = winnerHalf
+	if index := slices.IndexFunc(rally.Touches, evidence.Touch.IsStatedEnding); index >= 0 {
+		rally.Touches[index].Constraint.Outcome = nil
 	}
 }
 

@@ -15,9 +15,9 @@ import (
 type Match struct {
 	Discipline volleyball.Discipline `json:"discipline"`
 	View       camera.View           `json:"view"`
+	FrameSize  observation.FrameSize `json:"frameSize"`
 	// Court is nil when no court is trustworthy.
 	Court          *Court `json:"court"`
-	IsPortrait     bool   `json:"isPortrait"`
 	IsCameraMoving bool   `json:"isCameraMoving"`
 	// Rallies are the candidates in time order. The score decoder decides which of them are rallies.
 	Rallies []Rally `json:"rallies"`
@@ -103,6 +103,11 @@ type TouchConstraint struct {
 	IsConfirmed bool
 	Player      *volleyball.Identity
 	Outcome     *volleyball.Outcome
+}
+
+// IsStatedEnding reports whether a coach has stated that the touch is a point or an error.
+func (t Touch) IsStatedEnding() bool {
+	return t.Constraint.Outcome != nil && *t.Constraint.Outcome != volleyball.OutcomeContinue
 }
 
 // ToHalf returns the half that end names.

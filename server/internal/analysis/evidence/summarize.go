@@ -18,9 +18,10 @@ import (
 func Summarize(input play.Input, rallies []play.Rally) *Match {
 	frameSize := input.Observations.FrameSize
 	match := &Match{
-		Discipline: input.Discipline,
-		View:       input.Timeline.View,
-		IsPortrait: frameSize.Height > frameSize.Width,
+		Discipline:     input.Discipline,
+		View:           input.Timeline.View,
+		FrameSize:      frameSize,
+		IsCameraMoving: isCameraMoving(input.Observations.PlayerFrames),
 	}
 	for _, rally := range rallies {
 		calibration := input.Timeline.GetCalibration(rally.StartMs)
@@ -30,6 +31,18 @@ func Summarize(input play.Input, rallies []play.Rally) *Match {
 		match.Rallies = append(match.Rallies, summarizeRally(input, rally, calibration))
 	}
 	return match
+}
+
+// isCameraMoving tells a handheld or panning camera from a fixed one that is sometimes bumped.
+func isCameraMoving(frames []observation.PlayerFrame) bool {
+	const minShift, minMovingShare = 0.001, 0.25
+	var movingCount float64
+	for _, frame := range frames {
+		if r2.Norm(frame.BackgroundShift) > minShift {
+			movingCount++
+		}
+	}
+	return movingCount > minMovingShare*float64(len(frames))
 }
 
 // NewCourt returns the court that calibration sees at timeMs.

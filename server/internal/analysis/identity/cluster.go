@@ -14,7 +14,7 @@ import (
 // one track of the rally in which the most such players are tracked together for the longest.
 func (t *team) addPlayerClusters() {
 	clusterCount := t.Discipline.PlayerCount() - t.countRegularPlayers()
-	if clusterCount <= 0 {
+	if clusterCount <= 0 || len(t.Lineups) > 0 {
 		return
 	}
 	var seeds []*sighting

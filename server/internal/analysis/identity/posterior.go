@@ -43,9 +43,9 @@ func (t *team) estimatePresence() [][]float64 {
 	const (
 		// memoryRallyCount is the number of rallies over which a lineup usually lasts.
 		memoryRallyCount = 5
-		// minPresence and minRosterPresence are those of a player who was never seen, without and with a roster entry.
-		minPresence, minRosterPresence = 0.01, 0.03
-		minUnknownCount                = 0.1
+		// These are the probabilities for a player who was never seen.
+		minPresence, minRosterPresence, minStarterPresence = 0.01, 0.03, 0.8
+		minUnknownCount                                    = 0.1
 		// matchWeight is the weight of the whole match relative to a neighboring rally.
 		matchWeight = 0.005
 	)
@@ -77,6 +77,10 @@ func (t *team) estimatePresence() [][]float64 {
 			if t.candidates[candidate].PlayerID != nil {
 				presence[candidate] = max(presence[candidate], minRosterPresence)
 			}
+		}
+		for _, playerID := range t.Lineups[t.Rallies[rallyIndex].SetNo] {
+			starter := t.findCandidate(volleyball.Identity{PlayerID: &playerID})
+			presence[starter] = max(presence[starter], minStarterPresence)
 		}
 		presence[unknownPlayer] = max(float64(t.Discipline.PlayerCount())-floats.Sum(presence), minUnknownCount)
 		priors[rallyIndex] = presence

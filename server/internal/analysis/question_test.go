@@ -1,0 +1,68 @@
+package analysis_test
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"rallyline/server/internal/analysis"
+	"rallyline/server/internal/analysis/correction"
+	"rallyline/server/internal/volleyball"
+)
+
+func filterQuestions(result analysis.Result, kind analysis.QuestionKind) []analysis.Question {
+	return slices.DeleteFunc(slices.Clone(result.Questions), func(question analysis.Question) bool { return question.Kind != kind })
+}
+
+func TestConfidentAnalysisAsksOnlyAboutFlaggedTouches(t *testing.T) {
+	result := newWholeMatch().interpretMatch()
+	require.NotEmpty(t, result.Questions)
+	for _, question := range result.Questions {
+		require.Equal(t, analysis.QuestionTouch, question.Kind)
+		_, action := volleyball.FindAction(result.Rallies, *question.ActionID)
+		require.True(t, action.IsFlagged())
+	}
+}
+
+func TestSetupQuestionsComeFirst(t *testing.T) {
+	f := newShortMatch()
+	f.Roster, f.Evidence.Court = nil, nil
+	questions := f.interpretMatch().Questions
+	require.Equal(t, analysis.QuestionHomeEnd, questions[0].Kind)
+	require.Equal(t, analysis.QuestionCourt, questions[1].Kind)
+}
+
+func TestDoubtfulKillComesBeforeAnEarlierDoubtfulServe(t *testing.T) {
+	f := newShortMatch()
+	rally, kill := mustFindHomeKill(t, f.interpretMatch().Rallies)
+	touches := f.Evidence.Rallies[rally.Index].Touches
+	touches[0].Confidence, touches[len(touches)-1].Confidence = 0.1, 0.2
+	require.Equal(t, kill.ID, *f.interpretMatch().Questions[0].ActionID)
+}
+
+func TestSetWithMissingPointsIsAskedAboutUntilItsScoreIsStated(t *testing.T) {
+	f := newWholeMatch()
+	f.deleteCandidates(0, 20)
+	require.Equal(t, 1, *filterQuestions(f.interpretMatch(), analysis.QuestionSetScore)[0].SetNo)
+	require.Empty(t, filterQuestions(f.interpretMatch(newSetScoreCorrection(f.truth.Sets[0])), analysis.QuestionSetScore))
+}
+
+func TestFinalScoreLeadsToThePauseThatHoldsAMissedRally(t *testing.T) {
+	f := newWholeMatch()
+	f.deleteCandidates(12, 13)
+
+	question := filterQuestions(f.interpretMatch(newSetScoreCorrection(f.truth.Sets[0])), analysis.QuestionMissedRally)[0]
+
+	require.Equal(t, correction.Span{StartMs: f.truth.Rallies[11].EndMs, EndMs: f.truth.Rallies[13].StartMs}, question.Span)
+}
+
+func TestPauseMarkedAsDowntimeIsNotAskedAboutAgain(t *testing.T) {
+	f := newWholeMatch()
+	f.deleteCandidates(12, 13)
+	pause := filterQuestions(f.interpretMatch(newSetScoreCorrection(f.truth.Sets[0])), analysis.QuestionMissedRally)[0].Span
+
+	questions := f.interpretMatch(correction.Correction{MarkDowntime: &pause}).Questions
+
+	require.NotContains(t, mapEach(questions, func(question analysis.Question) correction.Span { return question.Span }), pause)
+}
