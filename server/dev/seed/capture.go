@@ -92,7 +92,7 @@ func (m matchSeeder) startStream(ctx context.Context) error {
 		if event.TsMs > fileCount*fileDurationMs {
 			break
 		}
-		_, err := m.api.Scores.AppendEvent(ctx, score.Event{ID: uuid.New(), MatchID: m.match.ID, ScoreEvent: event, OccurredAt: getTime(event.TsMs)})
+		err := m.api.Scores.AppendEvent(ctx, score.Event{ID: uuid.New(), MatchID: m.match.ID, ScoreEvent: event, OccurredAt: getTime(event.TsMs)})
 		if err != nil {
 			return err
 		}

@@ -90,8 +90,10 @@ func TestAnyCorrectionsGiveAConsistentMatchAndLeaveTheEvidenceUnchanged(t *testi
 }
 
 func BenchmarkInterpretFiveScoredSets(b *testing.B) {
-	f := newFixture(volleyball.Indoor, 0, func(config *simulator.Config) { *config = simulator.NewConfig(volleyball.Indoor, 2) })
-	require.Len(b, f.truth.Sets, 5)
+	f := newWholeMatch()
+	for seed := uint64(0); len(f.truth.Sets) < 5; seed++ {
+		f = newFixture(volleyball.Indoor, 0, func(config *simulator.Config) { config.Seed, config.Format.BestOf = seed, 5 })
+	}
 	f.ScoreEvents = f.truth.GenerateScoreEvents()
 	for b.Loop() {
 		f.interpretMatch()

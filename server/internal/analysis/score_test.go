@@ -49,7 +49,9 @@ func TestLastRallyWithoutEvidenceHasNoWinnerAndNoPoint(t *testing.T) {
 
 func TestMissedRallyOfTheSetWinnerIsInferred(t *testing.T) {
 	f := newWholeMatch()
-	index := 10 + slices.IndexFunc(f.truth.Rallies[10:], func(rally volleyball.Rally) bool { return *rally.Winner == *f.truth.Sets[0].Winner })
+	index := 10 + slices.IndexFunc(f.truth.Rallies[10:], func(rally volleyball.Rally) bool {
+		return *rally.Server == *f.truth.Sets[0].Winner && *rally.Winner == *rally.Server
+	})
 	f.deleteCandidates(index, index+1)
 
 	result := f.interpretMatch()

@@ -65,11 +65,12 @@ type Scoreboard struct {
 // unfinished set to its leader; at 0–0 it only chooses the server. An undo removes the latest remaining point together
 // with every EventSetEnd after it, and gives the serve back to the team that served that point.
 func ComputeScoreboard(format Format, events []ScoreEvent) Scoreboard {
-	ordered := slices.SortedStableFunc(slices.Values(events), func(a, b ScoreEvent) int { return cmp.Compare(a.Seq, b.Seq) })
-	board := Scoreboard{SetNo: 1, Sets: []SetScore{}, RecentPoints: []TeamSide{}}
+	ordered := slices.Clone(events)
+	slices.SortStableFunc(ordered, func(a, b ScoreEvent) int { return cmp.Compare(a.Seq, b.Seq) })
+	board := Scoreboard{SetNo: 1, Sets: []SetScore{}, RecentPoints: []TeamSide{}, Points: make([]ScoredPoint, 0, len(events))}
 	// A snapshot shares its slices with later boards. That is safe, because a board only appends beyond the snapshot's
 	// lengths and is discarded when the snapshot is restored.
-	var beforePoints []Scoreboard
+	beforePoints := make([]Scoreboard, 0, len(events))
 	for _, event := range ordered {
 		switch event.Type {
 		case EventPointHome, EventPointAway:

@@ -29,6 +29,7 @@ func (t *team) updatePosteriors() {
 			}
 			situations.multiplyLikelihood(current, sighting)
 			t.multiplyServeOrder(current, sighting)
+			t.multiplyRosterPositions(current, sighting)
 			weights[rallyIndex] = append(weights[rallyIndex], current)
 		}
 	}
@@ -98,10 +99,24 @@ func (t *team) multiplyServeOrder(weights []float64, sighting *sighting) {
 	}
 }
 
-func (t *team) countTouches(sighting *sighting, actionType volleyball.ActionType) int {
+// multiplyRosterPositions favors a setter for a sighting that sets, and rules a libero out of one that attacks or blocks.
+func (t *team) multiplyRosterPositions(weights []float64, sighting *sighting) {
+	// A roster's position is a habit, and the player may have another in this match.
+	const setterRatio, liberoRatio = 8, 0.1
+	for candidate, position := range t.positions {
+		switch {
+		case position == volleyball.PositionSetter && t.countTouches(sighting, volleyball.ActionSet) > 0:
+			weights[candidate] *= setterRatio
+		case position == volleyball.PositionLibero && t.countTouches(sighting, volleyball.ActionAttack, volleyball.ActionBlock) > 0:
+			weights[candidate] *= liberoRatio
+		}
+	}
+}
+
+func (t *team) countTouches(sighting *sighting, actionTypes ...volleyball.ActionType) int {
 	count := 0
 	for _, touchIndex := range sighting.touchIndices {
-		if t.Rallies[sighting.rallyIndex].Touches[touchIndex].Type == actionType {
+		if slices.Contains(actionTypes, t.Rallies[sighting.rallyIndex].Touches[touchIndex].Type) {
 			count++
 		}
 	}

@@ -65,9 +65,9 @@ func (t *team) findSetter() int {
 	for sighting := range t.iterateSightings() {
 		floats.AddScaled(setCounts, float64(t.countTouches(sighting, volleyball.ActionSet))*sighting.getCertainty(), sighting.posterior)
 	}
-	for _, player := range t.Roster {
-		if player.Position == volleyball.PositionSetter {
-			setCounts[t.findCandidate(volleyball.Identity{PlayerID: &player.ID})] += rosterSetCount
+	for candidate, position := range t.positions {
+		if position == volleyball.PositionSetter {
+			setCounts[candidate] += rosterSetCount
 		}
 	}
 	setCounts[unknownPlayer] = 0

@@ -1,6 +1,7 @@
 package identity
 
 import (
+	"cmp"
 	"iter"
 	"math"
 	"slices"
@@ -20,6 +21,8 @@ type team struct {
 	Input
 	// candidates holds the players that a sighting can be.
 	candidates []volleyball.Identity
+	// positions holds the roster positions of the first candidates. Those of the later ones, the unnamed groups, are unknown.
+	positions []volleyball.Position
 	// sightings and rotations are indexed by rally.
 	sightings [][]*sighting
 	rotations []*int
@@ -57,6 +60,12 @@ func newTeam(input Input) *team {
 			if rally.Touches[touchIndex].Half == rally.Half {
 				t.addTouch(rallyIndex, touchIndex)
 			}
+		}
+	}
+	t.positions = make([]volleyball.Position, len(t.candidates))
+	for _, player := range input.Roster {
+		if candidate := t.findCandidate(volleyball.Identity{PlayerID: &player.ID}); candidate != unknownPlayer {
+			t.positions[candidate] = cmp.Or(t.positions[candidate], player.Position)
 		}
 	}
 	return t
