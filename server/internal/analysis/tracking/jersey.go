@@ -45,3 +45,17 @@ func (votes JerseyVotes) GetNumber() (number int, ok bool) {
 	}
 	return number, true
 }
+
+// compareNumbers returns 1 when both votes decide on one number, -1 when they decide on two, and 0 otherwise.
+func compareNumbers(first, second JerseyVotes) int {
+	firstNumber, isFirstDecided := first.GetNumber()
+	secondNumber, isSecondDecided := second.GetNumber()
+	switch {
+	case !isFirstDecided || !isSecondDecided:
+		return 0
+	case firstNumber == secondNumber:
+		return 1
+	default:
+		return -1
+	}
+}

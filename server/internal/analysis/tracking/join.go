@@ -10,20 +10,27 @@ import (
 )
 
 const (
-	maxJoinCost        = 10
-	trackletColorScale = 7
+	// frameIntervalMs is the time between two player frames during play.
+	frameIntervalMs = 200
+	// maxOverlapMs allows for the frames in which one person has two boxes, one ending a tracklet and one starting the next.
+	maxOverlapMs = 400.0
+	maxJoinGapMs = 4000.0
+	// Joining runs in rounds with a rising cost limit, so that doubtful joins are judged on longer tracklets.
+	joinRoundCount = 3
+	maxJoinCost    = 12.0
+
+	trackletColorScale = 7.0
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
 	gapCostWeight = 1.5
 	// sameNumberBonus favors a join of tracklets that show one number.
-	sameNumberBonus = 5
+	sameNumberBonus = 5.0
 	// netCrossingCost is the cost per metre by which two tracklets lie on opposite sides of the net.
-	netCrossingCost = 3
+	netCrossingCost = 3.0
 	// shortTrackletCost, divided by a tracklet's length, makes stray boxes join last.
 	shortTrackletCost = 1.5
+	// minLocatedCount is the number of detections from which a tracklet's side of the net counts in full.
+	minLocatedCount = 6.0
 )
-
-// frameIntervalMs is the time between two player frames during play.
-const frameIntervalMs = 200
 
 // join is a possible continuation of one tracklet by another.
 type join struct {
@@ -31,61 +38,56 @@ type join struct {
 	cost                     float64
 }
 
-// chain is a sequence of joined tracklets.
-type chain struct {
-	trackletIndices []int
-	votes           JerseyVotes
-}
-
-// joinTracklets greedily applies the cheapest joins that give no person two numbers. tracklets are ordered by start time.
+// joinTracklets merges the tracklets of each person. Argument and result are ordered by start time.
 func joinTracklets(tracklets []*tracklet, scene *scene) []*tracklet {
-	// chains is current for the first and the last tracklet of each chain.
-	chains := make([]*chain, len(tracklets))
-	for index, tracklet := range tracklets {
-		chains[index] = &chain{trackletIndices: []int{index}, votes: JerseyVotes{}}
-		chains[index].votes.AddVotes(tracklet.votes)
+	for round := range joinRoundCount {
+		tracklets = applyJoins(tracklets, listJoins(tracklets, scene, maxJoinCost*float64(round+2)/(joinRoundCount+1)))
 	}
-	hasNext, hasPrevious := make([]bool, len(tracklets)), make([]bool, len(tracklets))
-	for _, join := range listJoins(tracklets, scene) {
-		earlier, later := chains[join.earlierIndex], chains[join.laterIndex]
-		if hasNext[join.earlierIndex] || hasPrevious[join.laterIndex] || compareNumbers(earlier.votes, later.votes) < 0 {
-			continue
-		}
-		hasNext[join.earlierIndex], hasPrevious[join.laterIndex] = true, true
-		earlier.trackletIndices = append(earlier.trackletIndices, later.trackletIndices...)
-		earlier.votes.AddVotes(later.votes)
-		chains[later.trackletIndices[len(later.trackletIndices)-1]] = earlier
-	}
-	var joined []*tracklet
-	for index, chain := range chains {
-		if hasPrevious[index] {
-			continue
-		}
-		var detections []detection
-		for _, trackletIndex := range chain.trackletIndices {
-			detections = append(detections, tracklets[trackletIndex].detections...)
-		}
-		joined = append(joined, newTracklet(detections))
-	}
-	return joined
+	return tracklets
 }
 
-// listJoins returns the joins under maxJoinCost, the cheapest first.
-func listJoins(tracklets []*tracklet, scene *scene) []join {
-	netOffsets := make([]float64, len(tracklets))
+// applyJoins applies, in order, the joins that put no person in two places and give no person two numbers.
+func applyJoins(tracklets []*tracklet, joins []join) []*tracklet {
+	// parents is a disjoint-set forest whose roots are the tracklets that start first.
+	parents := make([]int, len(tracklets))
+	for index := range parents {
+		parents[index] = index
+	}
+	findRoot := func(index int) int {
+		for parents[index] != index {
+			parents[index] = parents[parents[index]]
+			index = parents[index]
+		}
+		return index
+	}
+	for _, join := range joins {
+		earlierRoot, laterRoot := findRoot(join.earlierIndex), findRoot(join.laterIndex)
+		root, child := min(earlierRoot, laterRoot), max(earlierRoot, laterRoot)
+		if root != child && tracklets[root].isCompatible(tracklets[child]) {
+			tracklets[root].merge(tracklets[child])
+			parents[child], tracklets[child] = root, nil
+		}
+	}
+	return slices.DeleteFunc(tracklets, func(tracklet *tracklet) bool { return tracklet == nil })
+}
+
+// listJoins returns the joins under maxCost, the cheapest first.
+func listJoins(tracklets []*tracklet, scene *scene, maxCost float64) []join {
+	summaries := make([]summary, len(tracklets))
 	for index, tracklet := range tracklets {
-		netOffsets[index] = scene.measureMeanNetOffset(scene.locateSamples(tracklet.detections)) * min(float64(len(tracklet.detections))/6, 1)
+		summaries[index] = summary{
+			tracklet:   tracklet,
+			appearance: tracklet.measureAppearance(),
+			netOffset:  scene.measureMeanNetOffset(scene.locateSamples(tracklet.detections)) * min(float64(len(tracklet.detections))/minLocatedCount, 1),
+		}
 	}
 	var joins []join
-	for earlierIndex, earlier := range tracklets {
-		endMs := earlier.getLast().timeMs
-		laterIndex := sort.Search(len(tracklets), func(index int) bool { return tracklets[index].getFirst().timeMs > endMs })
-		for ; laterIndex < len(tracklets) && tracklets[laterIndex].getFirst().timeMs <= endMs+maxInterpolationMs; laterIndex++ {
-			cost := measureJoinCost(earlier, tracklets[laterIndex])
-			if first, second := netOffsets[earlierIndex], netOffsets[laterIndex]; first*second < 0 {
-				cost += netCrossingCost * min(math.Abs(first), math.Abs(second))
-			}
-			if cost < maxJoinCost {
+	for earlierIndex, earlier := range summaries {
+		endMs := earlier.getLast().realTimeMs
+		minStartMs := max(endMs-int(maxOverlapMs), earlier.getFirst().realTimeMs+1)
+		laterIndex := sort.Search(len(tracklets), func(index int) bool { return tracklets[index].getFirst().realTimeMs >= minStartMs })
+		for ; laterIndex < len(tracklets) && tracklets[laterIndex].getFirst().realTimeMs <= endMs+int(maxJoinGapMs); laterIndex++ {
+			if cost := measureJoinCost(earlier, summaries[laterIndex]); cost < maxCost {
 				joins = append(joins, join{earlierIndex, laterIndex, cost})
 			}
 		}
@@ -94,29 +96,22 @@ func listJoins(tracklets []*tracklet, scene *scene) []join {
 	return joins
 }
 
-func measureJoinCost(earlier, later *tracklet) float64 {
-	last, next := earlier.getLast(), later.getFirst()
-	if math.Abs(last.Box.Center().X-next.Box.Center().X) > 3*getBoxSize(last.Box) {
+func measureJoinCost(earlier, later summary) float64 {
+	// Where the tracklets overlap, the later one's boxes are skipped.
+	last := earlier.getLast()
+	continuation := later.detections[later.findIndex(last.timeMs+1):]
+	if len(continuation) == 0 || isOutOfReach(last, continuation[0]) {
 		return math.Inf(1)
 	}
-	velocity := r2.Scale(0.5, r2.Add(measureEndVelocity(earlier.detections), measureStartVelocity(later.detections)))
-	return measureMotionCost(last, next, velocity) +
-		gapCostWeight*math.Log(max(float64(next.timeMs-last.timeMs)/frameIntervalMs, 1)) +
+	next := continuation[0]
+	velocity := r2.Scale(0.5, r2.Add(measureEndVelocity(earlier.detections), measureStartVelocity(continuation)))
+	cost := measureMotionCost(last, next, velocity) +
+		gapCostWeight*math.Log(max(float64(next.realTimeMs-last.realTimeMs)/frameIntervalMs, 1)) +
 		earlier.appearance.Distance(later.appearance)/trackletColorScale +
-		shortTrackletCost/float64(len(earlier.detections)) + shortTrackletCost/float64(len(later.detections)) -
+		shortTrackletCost/float64(len(earlier.detections)) + shortTrackletCost/float64(len(continuation)) -
 		sameNumberBonus*float64(compareNumbers(earlier.votes, later.votes))
-}
-
-// compareNumbers returns 1 when both votes decide on one number, -1 when they decide on two, and 0 otherwise.
-func compareNumbers(first, second JerseyVotes) int {
-	firstNumber, isFirstDecided := first.GetNumber()
-	secondNumber, isSecondDecided := second.GetNumber()
-	switch {
-	case !isFirstDecided || !isSecondDecided:
-		return 0
-	case firstNumber == secondNumber:
-		return 1
-	default:
-		return -1
+	if earlier.netOffset*later.netOffset < 0 {
+		cost += netCrossingCost * min(math.Abs(earlier.netOffset), math.Abs(later.netOffset))
 	}
+	return cost
 }

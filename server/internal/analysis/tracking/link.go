@@ -10,7 +10,8 @@ import (
 
 // Costs are negative log likelihoods, up to a constant. Distances are in box heights.
 const (
-	maxLinkCost = 7
+	maxLinkCost       = 7
+	maxLinkIntervalMs = 1000
 	// minLinkMargin is how much cheaper than every rival a link must be. Closer calls are left to joinTracklets.
 	minLinkMargin = 1.5
 
@@ -25,13 +26,11 @@ const (
 )
 
 // linkFrames returns the runs of detections whose links between consecutive frames are unambiguous, by start time.
-func linkFrames(frames []observation.PlayerFrame, scene *scene) []*tracklet {
+func linkFrames(frames [][]detection) []*tracklet {
 	var runs [][]detection
 	var openIndices, nextOpenIndices []int
-	var candidates []detection
 	var costs costMatrix
-	for _, frame := range frames {
-		candidates = scene.appendCandidates(candidates[:0], frame)
+	for _, candidates := range frames {
 		costs.reset(len(openIndices))
 		for _, candidate := range candidates {
 			for _, runIndex := range openIndices {
@@ -95,23 +94,31 @@ func (costs *costMatrix) findUnambiguousColumn(row int) (column int, ok bool) {
 
 func measureLinkCost(run []detection, next detection) float64 {
 	last := run[len(run)-1]
-	if math.Abs(last.Box.Center().X-next.Box.Center().X) > 2*getBoxSize(last.Box) {
+	if next.realTimeMs-last.realTimeMs > maxLinkIntervalMs || isOutOfReach(last, next) {
 		return math.Inf(1)
 	}
 	return measureMotionCost(last, next, measureEndVelocity(run)) + last.Appearance.Distance(next.Appearance)/detectionColorScale -
 		math.Log(last.Confidence*next.Confidence)
 }
 
+// isOutOfReach is a cheap test that spares most pairs of detections the full cost.
+func isOutOfReach(last, next detection) bool {
+	const baseReach, reachPerSecond, maxReach = 0.6, 2.5, 3
+	reach := min(baseReach+reachPerSecond*float64(next.realTimeMs-last.realTimeMs)/1000, maxReach)
+	return math.Abs(last.getStabilizedBox().Center().X-next.getStabilizedBox().Center().X) > reach*getBoxSize(last.Box)
+}
+
 // measureMotionCost returns the cost of moving from last to next, given a velocity in image units per second.
 func measureMotionCost(last, next detection, velocity r2.Vec) float64 {
-	seconds := float64(next.timeMs-last.timeMs) / 1000
+	lastBox, nextBox := last.getStabilizedBox(), next.getStabilizedBox()
+	seconds := float64(next.realTimeMs-last.realTimeMs) / 1000
 	expected := r2.Scale(velocityTimeConstant*(1-math.Exp(-seconds/velocityTimeConstant)), velocity)
-	size := max(getBoxSize(last.Box), getBoxSize(next.Box))
-	horizontal := (next.Box.Center().X - last.Box.Center().X - expected.X) / (size * (boxDeviation + horizontalDeviationPerSecond*seconds))
+	size := max(getBoxSize(lastBox), getBoxSize(nextBox))
+	horizontal := (nextBox.Center().X - lastBox.Center().X - expected.X) / (size * (boxDeviation + horizontalDeviationPerSecond*seconds))
 	// A crouch moves only the top of a box, and hidden legs only its bottom.
-	verticalShift := min(math.Abs(next.Box.Top-last.Box.Top-expected.Y), math.Abs(next.Box.Bottom-last.Box.Bottom-expected.Y))
+	verticalShift := min(math.Abs(nextBox.Top-lastBox.Top-expected.Y), math.Abs(nextBox.Bottom-lastBox.Bottom-expected.Y))
 	vertical := verticalShift / (size * (boxDeviation + verticalDeviationPerSecond*seconds))
-	growth := math.Log(next.Box.Height()/last.Box.Height()) / logHeightDeviation
+	growth := math.Log(nextBox.Height()/lastBox.Height()) / logHeightDeviation
 	return getHeavyTailedCost(horizontal) + getHeavyTailedCost(vertical) + getHeavyTailedCost(growth)/2
 }
 
@@ -136,7 +143,7 @@ func measureVelocity(first, last detection) r2.Vec {
 	if first.timeMs == last.timeMs {
 		return r2.Vec{}
 	}
-	velocity := r2.Scale(1000/float64(last.timeMs-first.timeMs), r2.Sub(last.Box.Center(), first.Box.Center()))
+	velocity := r2.Scale(1000/float64(last.realTimeMs-first.realTimeMs), r2.Sub(last.getStabilizedBox().Center(), first.getStabilizedBox().Center()))
 	velocity.Y /= 2
 	return velocity
 }

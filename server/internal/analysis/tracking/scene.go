@@ -56,20 +56,13 @@ func newScene(observations *observation.Range, timeline camera.Timeline) *scene 
 	return result
 }
 
-// appendCandidates adds the detections of frame that could be a whole person in the court's free zone.
-func (scene *scene) appendCandidates(candidates []detection, frame observation.PlayerFrame) []detection {
-	calibration := scene.timeline.GetCalibration(frame.TimeMs)
-	for index := range frame.Detections {
-		candidate := detection{&frame.Detections[index], frame.TimeMs}
-		if calibration == nil || scene.isInFreeZone(calibration, candidate.Box) {
-			candidates = append(candidates, candidate)
-		}
-	}
-	return candidates
+// locateBox returns the floor point under a person, from one frame alone.
+func (scene *scene) locateBox(calibration *camera.Calibration, box observation.Box) r3.Vec {
+	return getFloorPoint(calibration, box, scene.measureDistance(calibration, box))
 }
 
 func (scene *scene) isInFreeZone(calibration *camera.Calibration, box observation.Box) bool {
-	position := getFloorPoint(calibration, box, scene.measureDistance(calibration, box))
+	position := scene.locateBox(calibration, box)
 	return math.Abs(position.X) <= calibration.Court.HalfWidth+sideZoneMeters &&
 		math.Abs(position.Y) <= calibration.Court.HalfLength+endZoneMeters &&
 		getBoxSize(box) >= minBoxSizeMeters*calibration.GetScale(position)

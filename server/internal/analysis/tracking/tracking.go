@@ -17,7 +17,7 @@ import (
 func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*Track {
 	scene := newScene(observations, timeline)
 	var tracks []*Track
-	for _, joined := range joinTracklets(linkFrames(observations.PlayerFrames, scene), scene) {
+	for _, joined := range joinTracklets(linkFrames(scene.listCandidates(observations)), scene) {
 		samples := scene.locateSamples(joined.detections)
 		startIndex := 0
 		for _, endIndex := range scene.findHalfChanges(samples) {
@@ -25,7 +25,7 @@ func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*T
 			if partSamples := samples[startIndex:endIndex]; part.isReliable() && scene.isPlayer(partSamples) {
 				tracks = append(tracks, &Track{
 					Samples:      partSamples,
-					Appearance:   part.appearance,
+					Appearance:   part.measureAppearance(),
 					HeightMeters: scene.measureHeight(partSamples),
 					JerseyVotes:  part.votes,
 				})

@@ -3,6 +3,7 @@ package tracking
 import (
 	"cmp"
 	"slices"
+	"sort"
 
 	"rallyline/server/internal/analysis/observation"
 )
@@ -10,20 +11,22 @@ import (
 const (
 	minDetectionCount = 3
 	// minPeakConfidence is what the best detection of a real person reaches.
-	minPeakConfidence = 0.45
+	minPeakConfidence   = 0.45
+	maxDuplicateCount   = 3.0
+	minDuplicateOverlap = 0.5
 )
 
-// detection is a stored detection and the time of its frame.
-type detection struct {
-	*observation.PlayerDetection
-	timeMs int
-}
-
-// tracklet is a time-ordered run of detections of one person, with its summary.
+// tracklet is a time-ordered run of detections of one person.
 type tracklet struct {
 	detections []detection
-	appearance observation.Appearance
 	votes      JerseyVotes
+}
+
+// summary holds what one round of joins measures once per tracklet.
+type summary struct {
+	*tracklet
+	appearance observation.Appearance
+	netOffset  float64
 }
 
 func newTracklet(detections []detection) *tracklet {
@@ -33,12 +36,49 @@ func newTracklet(detections []detection) *tracklet {
 			result.votes.AddRead(*detection.Jersey)
 		}
 	}
-	result.appearance = observation.Appearance{
-		Head:   getMedianColor(detections, func(appearance observation.Appearance) observation.Color { return appearance.Head }),
-		Shirt:  getMedianColor(detections, func(appearance observation.Appearance) observation.Color { return appearance.Shirt }),
-		Shorts: getMedianColor(detections, func(appearance observation.Appearance) observation.Color { return appearance.Shorts }),
-	}
 	return result
+}
+
+// findIndex returns the index of the first detection at or after timeMs.
+func (tracklet *tracklet) findIndex(timeMs int) int {
+	return sort.Search(len(tracklet.detections), func(index int) bool { return tracklet.detections[index].timeMs >= timeMs })
+}
+
+// isCompatible reports whether both tracklets can be one person: they show no two numbers, and share only a few frames,
+// in which one box lies within the other.
+func (tracklet *tracklet) isCompatible(other *tracklet) bool {
+	sharedCount := 0
+	for _, candidate := range other.detections[:other.findIndex(tracklet.getLast().timeMs+1)] {
+		own := tracklet.detections[tracklet.findIndex(candidate.timeMs)]
+		if own.timeMs != candidate.timeMs {
+			continue
+		}
+		sharedCount++
+		if float64(sharedCount) > maxDuplicateCount || own.Box.IntersectionArea(candidate.Box) < minDuplicateOverlap*min(own.Box.Area(), candidate.Box.Area()) {
+			return false
+		}
+	}
+	return compareNumbers(tracklet.votes, other.votes) >= 0
+}
+
+// merge adds the detections of other. Of two in one frame it keeps the more confident.
+func (tracklet *tracklet) merge(other *tracklet) {
+	startIndex := tracklet.findIndex(other.getFirst().timeMs)
+	tail := slices.Concat(tracklet.detections[startIndex:], other.detections)
+	slices.SortFunc(tail, func(first, second detection) int {
+		return cmp.Or(cmp.Compare(first.timeMs, second.timeMs), cmp.Compare(second.Confidence, first.Confidence))
+	})
+	tail = slices.CompactFunc(tail, func(first, second detection) bool { return first.timeMs == second.timeMs })
+	tracklet.detections = append(tracklet.detections[:startIndex], tail...)
+	tracklet.votes.AddVotes(other.votes)
+}
+
+func (tracklet *tracklet) measureAppearance() observation.Appearance {
+	return observation.Appearance{
+		Head:   getMedianColor(tracklet.detections, func(appearance observation.Appearance) observation.Color { return appearance.Head }),
+		Shirt:  getMedianColor(tracklet.detections, func(appearance observation.Appearance) observation.Color { return appearance.Shirt }),
+		Shorts: getMedianColor(tracklet.detections, func(appearance observation.Appearance) observation.Color { return appearance.Shorts }),
+	}
 }
 
 func (tracklet *tracklet) getFirst() detection { return tracklet.detections[0] }
