@@ -16,7 +16,7 @@ type FrameOptions struct {
 	FrameRate int
 	// StartIndex and EndIndex count frames at FrameRate from video time zero. EndIndex is exclusive.
 	StartIndex, EndIndex int
-	// GraySize is the size of the full-range gray copy of every frame.
+	// GraySize is the size of the gray copy of every frame.
 	GraySize image.Point
 	// ColorSize is the even size of the color copy of the first frame and of every ColorInterval-th after it.
 	ColorSize     image.Point
@@ -44,6 +44,7 @@ func ReadFrames(ctx context.Context, info Info, options FrameOptions, read func(
 		"-threads", "1", "-max_interleave_delta", "0", "-avioflags", "direct", "-f", "rawvideo", "pipe:1",
 	})...)
 	return command.ReadOutput(func(stdout io.Reader) error {
+		enlargePipe(stdout)
 		reader := &FrameReader{pipe: stdout, colorInterval: options.ColorInterval}
 		if err := read(reader); err != nil {
 			return err
@@ -56,17 +57,22 @@ func ReadFrames(ctx context.Context, info Info, options FrameOptions, read func(
 	})
 }
 
-// buildFrameGraph does not tone-map HDR, which would cost several times the decoding.
+// buildFrameGraph leaves sample values as they are stored. Converting their range would cost half as much again as the
+// scaling, and tone mapping several times the decoding.
 func buildFrameGraph(info Info, options FrameOptions) string {
-	source := fmt.Sprintf("[0:%d]fps=%d:start_time=0,trim=end_frame=%d", info.video.Index, options.FrameRate, options.EndIndex-options.StartIndex)
-	if info.video.isInterlaced() {
-		source += ",field"
+	buildScale := func(size image.Point) string {
+		scale := fmt.Sprintf("scale=%d:%d:flags=area:in_range=pc:out_range=pc", size.X, size.Y)
+		// Dropping every other row is free. It deinterlaces, and halves the work of a large reduction.
+		if info.video.isInterlaced() || info.Height >= 2*size.Y {
+			return "field," + scale
+		}
+		return scale
 	}
 	return strings.Join([]string{
-		source + ",split[all][sampled]",
-		fmt.Sprintf("[all]scale=%d:%d:flags=area,format=gray[gray]", options.GraySize.X, options.GraySize.Y),
-		fmt.Sprintf("[sampled]select='not(mod(n,%d))',scale=%d:%d:flags=area:out_range=tv,format=yuv420p[color]",
-			options.ColorInterval, options.ColorSize.X, options.ColorSize.Y),
+		fmt.Sprintf("[0:%d]fps=%d:start_time=0,trim=end_frame=%d,split[all][sampled]",
+			info.video.Index, options.FrameRate, options.EndIndex-options.StartIndex),
+		fmt.Sprintf("[all]%s,format=gray[gray]", buildScale(options.GraySize)),
+		fmt.Sprintf("[sampled]select='not(mod(n,%d))',%s,format=yuv420p[color]", options.ColorInterval, buildScale(options.ColorSize)),
 	}, ";")
 }
 

@@ -25,7 +25,7 @@ func (plane Plane) GetNearest(x, y float64) byte {
 	return plane.Pixels[row*plane.Width+column]
 }
 
-// ColorFrame is a limited-range Y'CbCr 4:2:0 frame.
+// ColorFrame is a Y'CbCr 4:2:0 frame.
 type ColorFrame struct {
 	Luma, BlueChroma, RedChroma Plane
 }

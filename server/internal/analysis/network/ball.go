@@ -46,7 +46,7 @@ func (set *Set) NewBallDetector(width, height int) *BallDetector {
 	return detector
 }
 
-// GetInput returns the buffer of the frame at frameOffset, which the caller fills with full-range gray pixels.
+// GetInput returns the buffer of the frame at frameOffset, which the caller fills with luma samples.
 func (detector *BallDetector) GetInput(frameOffset int) []byte {
 	frameSize := len(detector.frames.data) / BallWindowLength
 	return detector.frames.data[frameOffset*frameSize:][:frameSize]

@@ -12,44 +12,63 @@ const (
 	JerseyCropHeight = 192
 )
 
-// JerseyReader reads the number of one player.
+const (
+	// tensClassCount counts the ten digits and a last class for a number of one digit.
+	tensClassCount  = 11
+	unitsClassCount = 10
+)
+
+// JerseyReader reads the numbers in a batch of crops.
 type JerseyReader struct {
 	session                 *session
-	crop                    tensor[uint8]
+	crops                   tensor[uint8]
 	tens, units, legibility tensor[float32]
+	reads                   []observation.JerseyRead
 }
 
-// NewJerseyReader returns a reader of one crop at a time.
+// NewJerseyReader returns a reader whose batch size may change between runs.
 func (set *Set) NewJerseyReader() *JerseyReader {
-	reader := &JerseyReader{session: &set.jersey}
-	reader.crop.resize(1, JerseyCropHeight, JerseyCropWidth, 3)
-	reader.tens.resize(1, 11)
-	reader.units.resize(1, 10)
-	reader.legibility.resize(1)
-	return reader
+	return &JerseyReader{session: &set.jersey}
 }
 
-// GetJerseyCrop returns the region around a player's box on which the network was trained.
+// GetJerseyCrop returns the region to read around a player's box. It is an eighth tighter than the training crops,
+// which raises the confidence of correct reads on small players.
 func GetJerseyCrop(box observation.Box) observation.Box {
-	halfHeight := max(1.12*box.Height(), 1.6*box.Width()) / 2
+	halfHeight := max(0.98*box.Height(), 1.4*box.Width()) / 2
 	halfWidth := halfHeight * JerseyCropWidth / JerseyCropHeight
 	center := box.Center()
 	return observation.Box{Left: center.X - halfWidth, Top: center.Y - halfHeight, Right: center.X + halfWidth, Bottom: center.Y + halfHeight}
 }
 
-// GetInput returns the buffer that the caller fills with the RGB pixels of the crop.
-func (reader *JerseyReader) GetInput() []byte { return reader.crop.data }
+// ResizeInput sets the batch size, which must be positive.
+func (reader *JerseyReader) ResizeInput(cropCount int) {
+	reader.crops.resize(cropCount, JerseyCropHeight, JerseyCropWidth, 3)
+	reader.tens.resize(cropCount, tensClassCount)
+	reader.units.resize(cropCount, unitsClassCount)
+	reader.legibility.resize(cropCount)
+}
 
-// Read returns the most probable number. Its confidence is near 0 when the crop shows none.
-func (reader *JerseyReader) Read() (observation.JerseyRead, error) {
-	if err := reader.session.run(&reader.crop, &reader.tens, &reader.units, &reader.legibility); err != nil {
-		return observation.JerseyRead{}, err
+// GetInput returns the buffer that the caller fills with the RGB pixels of one crop.
+func (reader *JerseyReader) GetInput(cropIndex int) []byte {
+	const cropSize = JerseyCropHeight * JerseyCropWidth * 3
+	return reader.crops.data[cropIndex*cropSize:][:cropSize]
+}
+
+// Read returns the most probable number of each crop, with a confidence near 0 where it shows none. The next call
+// overwrites the result.
+func (reader *JerseyReader) Read() ([]observation.JerseyRead, error) {
+	if err := reader.session.run(&reader.crops, &reader.tens, &reader.units, &reader.legibility); err != nil {
+		return nil, err
 	}
-	tensProbability, unitsProbability := slices.Max(reader.tens.data), slices.Max(reader.units.data)
-	// Class 10 of the tens output means that the number has one digit.
-	tens := slices.Index(reader.tens.data, tensProbability) % 10
-	return observation.JerseyRead{
-		Number:     10*tens + slices.Index(reader.units.data, unitsProbability),
-		Confidence: float64(tensProbability * unitsProbability * reader.legibility.data[0]),
-	}, nil
+	reader.reads = reader.reads[:0]
+	for cropIndex, legibility := range reader.legibility.data {
+		tens := reader.tens.data[cropIndex*tensClassCount:][:tensClassCount]
+		units := reader.units.data[cropIndex*unitsClassCount:][:unitsClassCount]
+		tensProbability, unitsProbability := slices.Max(tens), slices.Max(units)
+		reader.reads = append(reader.reads, observation.JerseyRead{
+			Number:     slices.Index(tens, tensProbability)%10*10 + slices.Index(units, unitsProbability),
+			Confidence: float64(tensProbability * unitsProbability * legibility),
+		})
+	}
+	return reader.reads, nil
 }

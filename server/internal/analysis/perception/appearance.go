@@ -37,9 +37,9 @@ func measureMedianColor(picture *colorImage, region observation.Box) observation
 		blueChromas[index] = picture.blueChroma.GetNearest(x, y)
 		redChromas[index] = picture.redChroma.GetNearest(x, y)
 	}
-	gain, blackLevel := picture.getLumaScale()
-	luma := (int32(getMedian(lumas[:])) - blackLevel) * gain
-	return observation.NewColor(convertToRGB(luma, getMedian(blueChromas[:]), getMedian(redChromas[:])))
+	var pixel [3]byte
+	writeRGB(pixel[:], []byte{getMedian(lumas[:])}, []byte{getMedian(blueChromas[:])}, []byte{getMedian(redChromas[:])})
+	return observation.NewColor(pixel[0], pixel[1], pixel[2])
 }
 
 func getMedian(values []byte) byte {

@@ -15,6 +15,8 @@ const (
 	grayLongSide = 768
 	// maxColorLongSide limits the frames from which jersey crops are cut.
 	maxColorLongSide = 1920
+	// colorSizeMultiple leaves the chroma planes the two pixels that interpolation needs.
+	colorSizeMultiple = 4
 )
 
 // frameGeometry holds the sizes at which one video is decoded.
@@ -28,7 +30,7 @@ func newFrameGeometry(frameSize observation.FrameSize) frameGeometry {
 	return frameGeometry{
 		frameSize: frameSize,
 		graySize:  scaleSize(frameSize, grayLongSide/longSide, network.SizeMultiple),
-		colorSize: scaleSize(frameSize, min(maxColorLongSide/longSide, 1), 2),
+		colorSize: scaleSize(frameSize, min(maxColorLongSide/longSide, 1), colorSizeMultiple),
 	}
 }
 

@@ -10,86 +10,98 @@ import (
 // colorImage is a BT.709 picture whose luma and chroma planes cover the same frame at independent resolutions.
 type colorImage struct {
 	luma, blueChroma, redChroma media.Plane
-	// isLumaFullRange is true for luma from 0 to 255. Otherwise it runs from 16 to 235; chroma is always limited.
-	isLumaFullRange bool
 	// height is the frame's height in image units.
 	height float64
 }
 
-// getLumaScale returns the gain, in units of 1/256, and the black level that expand luma to full range.
-func (picture *colorImage) getLumaScale() (gain, blackLevel int32) {
-	if picture.isLumaFullRange {
-		return 256, 0
+// writeRGB applies the limited-range BT.709 matrix, in units of 1/256, to one row of samples. pixels receives three bytes
+// for each. A full-range video gains a little contrast, to which the networks are indifferent.
+func writeRGB(pixels, lumas, blueChromas, redChromas []byte) {
+	blueChromas, redChromas = blueChromas[:len(lumas)], redChromas[:len(lumas)]
+	for index, sample := range lumas {
+		luma, cb, cr := (int32(sample)-16)*298, int32(blueChromas[index])-128, int32(redChromas[index])-128
+		pixel := (*[3]byte)(pixels[3*index:])
+		pixel[0], pixel[1], pixel[2] = clampToByte(luma+459*cr), clampToByte(luma-55*cb-136*cr), clampToByte(luma+541*cb)
 	}
-	return 298, 16
-}
-
-// convertToRGB applies the BT.709 matrix to full-range luma, in units of 1/256, and limited-range chroma.
-func convertToRGB(luma int32, blueChroma, redChroma byte) (red, green, blue byte) {
-	cb, cr := int32(blueChroma)-128, int32(redChroma)-128
-	return clampToByte(luma + 459*cr), clampToByte(luma - 55*cb - 136*cr), clampToByte(luma + 541*cb)
 }
 
 func clampToByte(value int32) byte {
 	return byte(min(max(value>>8, 0), 255))
 }
 
-// tap maps one output column or row to the source planes.
+// tap blends the source pixels at index and index + 1, the latter with nextWeight / 256.
 type tap struct {
-	// lumaIndex and lumaIndex + 1 are blended, the latter with nextWeight / 256.
-	lumaIndex, nextWeight, chromaIndex int32
-	isInside                           bool
+	index, nextWeight int32
 }
 
-// newTap returns the tap at a fraction of the frame's width or height.
-func newTap(fraction float64, lumaLength, chromaLength int) tap {
-	if fraction < 0 || fraction >= 1 {
-		return tap{}
-	}
-	position := min(max(fraction*float64(lumaLength)-0.5, 0), float64(lumaLength-1))
-	lumaIndex := min(math.Floor(position), float64(lumaLength-2))
-	return tap{
-		lumaIndex:   int32(lumaIndex),
-		nextWeight:  int32(math.Round(256 * (position - lumaIndex))),
-		chromaIndex: int32(fraction * float64(chromaLength)),
-		isInside:    true,
-	}
+// newTap returns the tap at a fraction of a plane's width or height, which is length pixels.
+func newTap(fraction float64, length int) tap {
+	position := min(max(fraction*float64(length)-0.5, 0), float64(length-1))
+	index := min(math.Floor(position), float64(length-2))
+	return tap{index: int32(index), nextWeight: int32(math.Round(256 * (position - index)))}
 }
 
-// rgbSampler crops, scales and converts a colorImage in one pass. Its zero value is ready for use.
+// rgbSampler turns parts of a colorImage into packed RGB rows. Its zero value is ready for use.
 type rgbSampler struct {
-	columnTaps []tap
+	lumaTaps, chromaTaps           []tap
+	lumas, blueChromas, redChromas []byte
 }
 
-// sampleRegion fills pixels, packed RGB rows of the given width, from region. Pixels outside the frame are black.
+// convertRows fills pixels with the rows of source from topRow on, at the resolution of its luma. Chroma is taken from
+// the nearest pixel.
+func (sampler *rgbSampler) convertRows(pixels []byte, source *colorImage, topRow int) {
+	width := source.luma.Width
+	for row := topRow; row < source.luma.Height; row++ {
+		chromaRow := (2*row + 1) * source.blueChroma.Height / (2 * source.luma.Height)
+		sampler.blueChromas = appendNearest(sampler.blueChromas[:0], source.blueChroma.GetRow(chromaRow), width)
+		sampler.redChromas = appendNearest(sampler.redChromas[:0], source.redChroma.GetRow(chromaRow), width)
+		writeRGB(pixels[3*width*(row-topRow):], source.luma.GetRow(row), sampler.blueChromas, sampler.redChromas)
+	}
+}
+
+// sampleRegion fills pixels, rows of the given width, with region scaled bilinearly. Pixels outside the frame are black.
 func (sampler *rgbSampler) sampleRegion(pixels []byte, width int, source *colorImage, region observation.Box) {
 	height := len(pixels) / (3 * width)
-	sampler.columnTaps = sampler.columnTaps[:0]
+	sampler.lumaTaps, sampler.chromaTaps = sampler.lumaTaps[:0], sampler.chromaTaps[:0]
+	firstColumn := 0
 	for column := range width {
-		x := region.Left + (float64(column)+0.5)*region.Width()/float64(width)
-		sampler.columnTaps = append(sampler.columnTaps, newTap(x, source.luma.Width, source.blueChroma.Width))
+		if x := region.Left + (float64(column)+0.5)*region.Width()/float64(width); x < 0 {
+			firstColumn++
+		} else if x < 1 {
+			sampler.lumaTaps = append(sampler.lumaTaps, newTap(x, source.luma.Width))
+			sampler.chromaTaps = append(sampler.chromaTaps, newTap(x, source.blueChroma.Width))
+		}
 	}
 	clear(pixels)
 	for row := range height {
-		y := region.Top + (float64(row)+0.5)*region.Height()/float64(height)
-		if rowTap := newTap(y/source.height, source.luma.Height, source.blueChroma.Height); rowTap.isInside {
-			sampler.sampleRow(pixels[row*3*width:], source, rowTap)
+		y := (region.Top + (float64(row)+0.5)*region.Height()/float64(height)) / source.height
+		if y < 0 || y >= 1 {
+			continue
 		}
+		sampler.lumas = appendBilinear(sampler.lumas[:0], source.luma, sampler.lumaTaps, y)
+		sampler.blueChromas = appendBilinear(sampler.blueChromas[:0], source.blueChroma, sampler.chromaTaps, y)
+		sampler.redChromas = appendBilinear(sampler.redChromas[:0], source.redChroma, sampler.chromaTaps, y)
+		writeRGB(pixels[3*(row*width+firstColumn):], sampler.lumas, sampler.blueChromas, sampler.redChromas)
 	}
 }
 
-func (sampler *rgbSampler) sampleRow(pixels []byte, source *colorImage, row tap) {
-	upper, lower := source.luma.GetRow(int(row.lumaIndex)), source.luma.GetRow(int(row.lumaIndex)+1)
-	blueChroma, redChroma := source.blueChroma.GetRow(int(row.chromaIndex)), source.redChroma.GetRow(int(row.chromaIndex))
-	gain, blackLevel := source.getLumaScale()
-	for index, column := range sampler.columnTaps {
-		if !column.isInside {
-			continue
-		}
-		left := int32(upper[column.lumaIndex])*(256-row.nextWeight) + int32(lower[column.lumaIndex])*row.nextWeight
-		right := int32(upper[column.lumaIndex+1])*(256-row.nextWeight) + int32(lower[column.lumaIndex+1])*row.nextWeight
-		luma := (left*(256-column.nextWeight) + right*column.nextWeight + 1<<15) >> 16
-		pixel := pixels[3*index:][:3]
-		pixel[0], pixel[1], pixel[2] = convertToRGB((luma-blackLevel)*gain, blueChroma[column.chromaIndex], redChroma[column.chromaIndex])
+// appendNearest appends row resampled to width. Positions are in units of 1/65536 pixel.
+func appendNearest(samples, row []byte, width int) []byte {
+	step := len(row) << 16 / width
+	for column := range width {
+		samples = append(samples, row[(column*step+step/2)>>16])
 	}
+	return samples
+}
+
+// appendBilinear appends a sample for each of columns, at the fraction y of the plane's height.
+func appendBilinear(samples []byte, plane media.Plane, columns []tap, y float64) []byte {
+	row := newTap(y, plane.Height)
+	upper, lower := plane.GetRow(int(row.index)), plane.GetRow(int(row.index)+1)
+	for _, column := range columns {
+		left := int32(upper[column.index])*(256-row.nextWeight) + int32(lower[column.index])*row.nextWeight
+		right := int32(upper[column.index+1])*(256-row.nextWeight) + int32(lower[column.index+1])*row.nextWeight
+		samples = append(samples, byte((left*(256-column.nextWeight)+right*column.nextWeight+1<<15)>>16))
+	}
+	return samples
 }

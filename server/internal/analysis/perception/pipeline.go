@@ -83,7 +83,6 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	// The gray frame is the luma already filtered down to the networks' resolution.
 	reducedPicture := fullPicture
 	reducedPicture.luma = media.Plane{Pixels: pipeline.ball.getFrameBuffer(frameIndex), Width: graySize.X, Height: graySize.Y}
-	reducedPicture.isLumaFullRange = true
 
 	shift := pipeline.geometry.toImageUnits(pipeline.motion.measureShift(reducedPicture.luma))
 	pipeline.pendingShift = r2.Add(pipeline.pendingShift, shift)

@@ -42,8 +42,7 @@ func (scanner *playerScanner) detectPlayers(frameIndex int, picture *colorImage,
 	if frameIndex%fullSearchInterval == 0 {
 		topRow, scanner.topRow = 0, size.Y
 	}
-	region := scanner.toImageUnits(observation.Box{Right: float64(size.X), Bottom: float64(size.Y - topRow)}, topRow)
-	scanner.sampler.sampleRegion(scanner.detector.ResizeInput(size.X, size.Y-topRow), size.X, picture, region)
+	scanner.sampler.convertRows(scanner.detector.ResizeInput(size.X, size.Y-topRow), picture, topRow)
 	boxes, err := scanner.detector.Detect()
 	if err != nil {
 		return nil, err

@@ -13,7 +13,7 @@ import (
 const (
 	maxCropsPerFrame = 4
 	// minCropPriority leaves the budget unspent when every number is known or hidden.
-	minCropPriority = 0.25
+	minCropPriority = 0.35
 	// minJerseyBoxPixels is the box height under which digits are too small to read.
 	minJerseyBoxPixels = 36
 	// maxLinkDistance is how far a person moves between two frames, in box heights.
@@ -21,18 +21,18 @@ const (
 	// initialUnreadCount makes a person who has just appeared due for a crop.
 	initialUnreadCount = 6.0
 	// baseLegibility is the chance of a read after a crop that showed no number.
-	baseLegibility = 0.15
+	baseLegibility = 0.07
 	// Evidence fades slowly while a person is alone, and quickly in an overlap, where tracking can swap people.
 	evidenceRetention        = 0.97
-	overlapEvidenceRetention = 0.75
+	overlapEvidenceRetention = 0.8
 	minOverlapRatio          = 0.3
-	evidenceWeight           = 6.0
+	evidenceWeight           = 10.0
 	offCourtWeight           = 0.1
 	// nearBallWeight favors those who may have touched the ball, and fades by ballInterestRetention per frame.
 	nearBallWeight        = 3.0
 	ballInterestRetention = 0.93
 	// nearBallDistance is measured from the head, in box heights.
-	nearBallDistance = 0.6
+	nearBallDistance = 0.45
 )
 
 // frameContext is what the choice of crops knows about a frame besides its detections.

@@ -87,4 +87,3 @@ func (scene *scene) isEditCut(previous, current []detection) bool {
 	}
 	return playerCount >= minCutPlayerCount && float64(matchCount) < maxCutMatchRatio*float64(playerCount)
 }
-

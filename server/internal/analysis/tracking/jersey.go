@@ -9,8 +9,9 @@ import (
 const (
 	// maxReadConfidence caps the weight of one read, because the network is not calibrated near 1.
 	maxReadConfidence = 0.98
-	// minJerseyWeight is the weight of one read of confidence 0.9.
-	minJerseyWeight = 2.3
+	// reliableConfidence is the confidence from which a read is rarely wrong, and minJerseyWeight such a read's weight.
+	reliableConfidence = 0.9
+	minJerseyWeight    = 2.3
 	// minJerseyRatio is how many times the winning number must outweigh the runner-up.
 	minJerseyRatio = 2
 )
@@ -18,9 +19,11 @@ const (
 // JerseyVotes maps a number to its evidence. Weights add, so the votes of tracks of one player can be summed.
 type JerseyVotes map[int]float64
 
-// AddRead adds the evidence of one read.
+// AddRead adds the evidence of one read. Weak reads count little, because the same misread recurs in successive frames.
 func (votes JerseyVotes) AddRead(read observation.JerseyRead) {
-	votes[read.Number] -= math.Log(1 - min(read.Confidence, maxReadConfidence))
+	confidence := min(read.Confidence, maxReadConfidence)
+	reliability := confidence / reliableConfidence
+	votes[read.Number] -= reliability * reliability * math.Log(1-confidence)
 }
 
 // AddVotes adds all evidence of other.

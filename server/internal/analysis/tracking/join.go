@@ -14,20 +14,20 @@ const (
 	frameIntervalMs = 200
 	// maxOverlapMs allows for the frames in which one person has two boxes, one ending a tracklet and one starting the next.
 	maxOverlapMs = 400.0
-	maxJoinGapMs = 4000.0
+	maxJoinGapMs = 3000.0
 	// Joining runs in rounds with a rising cost limit, so that doubtful joins are judged on longer tracklets.
 	joinRoundCount = 3
 	maxJoinCost    = 12.0
 
-	trackletColorScale = 7.0
+	trackletColorScale = 8.0
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
-	gapCostWeight = 1.5
+	gapCostWeight = 1.0
 	// sameNumberBonus favors a join of tracklets that show one number.
 	sameNumberBonus = 5.0
 	// netCrossingCost is the cost per metre by which two tracklets lie on opposite sides of the net.
-	netCrossingCost = 3.0
+	netCrossingCost = 1.5
 	// shortTrackletCost, divided by a tracklet's length, makes stray boxes join last.
-	shortTrackletCost = 1.5
+	shortTrackletCost = 2.0
 	// minLocatedCount is the number of detections from which a tracklet's side of the net counts in full.
 	minLocatedCount = 6.0
 )

@@ -13,13 +13,13 @@ const (
 	maxLinkCost       = 7
 	maxLinkIntervalMs = 1000
 	// minLinkMargin is how much cheaper than every rival a link must be. Closer calls are left to joinTracklets.
-	minLinkMargin = 1.5
+	minLinkMargin = 1.2
 
 	// The position error of a prediction grows from the box noise with the time ahead.
 	boxDeviation                 = 0.05
-	horizontalDeviationPerSecond = 0.35
-	verticalDeviationPerSecond   = 0.2
-	logHeightDeviation           = 0.13
+	horizontalDeviationPerSecond = 0.45
+	verticalDeviationPerSecond   = 0.25
+	logHeightDeviation           = 0.09
 	// velocityTimeConstant is the time in seconds over which a player keeps a direction.
 	velocityTimeConstant = 0.6
 	detectionColorScale  = 10

@@ -12,7 +12,7 @@ const (
 	minDetectionCount = 3
 	// minPeakConfidence is what the best detection of a real person reaches.
 	minPeakConfidence   = 0.45
-	maxDuplicateCount   = 3.0
+	maxDuplicateCount   = 2.0
 	minDuplicateOverlap = 0.5
 )
 
