@@ -73,6 +73,17 @@ func sendMediaFile(c *fiber.Ctx, path string) error {
 
 // fileSection is a response body that fasthttp closes after sending it.
 type fileSection struct {
-	io.Reader
-	io.Closer
+	*io.SectionReader
+	file *os.File
 }
+
+// WriteTo passes the file in the one form that package net sends with sendfile.
+func (s fileSection) WriteTo(writer io.Writer) (int64, error) {
+	_, offset, length := s.Outer()
+	if _, err := s.file.Seek(offset, io.SeekStart); err != nil {
+		return 0, err
+	}
+	return io.Copy(writer, io.LimitReader(s.file, length))
+}
+
+func (s fileSection) Close() error { return s.file.Close() }

@@ -84,11 +84,11 @@ func (j Job) SendHeartbeat(tx *gorm.DB) error {
 }
 
 // Finish ends the job, or makes it wait again if it was requested while it ran.
-func (j Job) Finish(tx *gorm.DB) error {
+func (j Job) Finish(tx *gorm.DB) (hasEnded bool, err error) {
 	if err := j.execute(tx, "DELETE FROM jobs WHERE id = ? AND attempt = ? AND run_at IS NULL"); !errors.Is(err, ErrSuperseded) {
-		return err
+		return err == nil, err
 	}
-	return j.execute(tx, `UPDATE jobs SET attempt = attempt + 1, heartbeat_at = NULL, dispatched_at = NULL, failure_count = 0
+	return false, j.execute(tx, `UPDATE jobs SET attempt = attempt + 1, heartbeat_at = NULL, dispatched_at = NULL, failure_count = 0
 		WHERE id = ? AND attempt = ?`)
 }
 

@@ -27,6 +27,8 @@ type Info struct {
 	videoDelay float64
 	// hasPresentationTimes is false for containers, such as AVI, that do not store the display order of frames.
 	hasPresentationTimes bool
+	// toneMapFilter is set for HDR video.
+	toneMapFilter string
 }
 
 // stream is a stream in ffprobe's output, which omits unknown values.
@@ -90,23 +92,29 @@ func Probe(ctx context.Context, path string) (Info, error) {
 	if audioIndex := slices.IndexFunc(header.Streams, stream.isDecodableAudio); audioIndex >= 0 {
 		info.audio = &header.Streams[audioIndex]
 	}
+	if video.isHDR() {
+		if info.toneMapFilter, err = selectToneMapFilter(ctx); err != nil {
+			return Info{}, err
+		}
+	}
+	info.DurationMs, err = findDurationMs(ctx, info, header)
+	return info, err
+}
 
-	duration := video.Duration
+// findDurationMs takes the duration from the video stream, or else from the container, or else from the packets.
+func findDurationMs(ctx context.Context, info Info, header header) (int, error) {
+	duration := info.video.Duration
 	if duration <= 0 {
 		duration = header.Format.Duration - info.videoDelay
 	}
 	if duration <= 0 {
 		packets, err := scanPackets(ctx, info)
-		if err != nil {
-			return Info{}, err
-		}
-		duration = packets.duration
+		return convertToMs(packets.duration), err
 	}
 	if duration > MaxDuration.Seconds() {
-		return Info{}, ErrTooLong
+		return 0, ErrTooLong
 	}
-	info.DurationMs = convertToMs(duration)
-	return info, nil
+	return convertToMs(duration), nil
 }
 
 func readHeader(ctx context.Context, path string) (header, error) {

@@ -1,7 +1,6 @@
 package media
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"math"
@@ -115,20 +114,17 @@ func joinSegments(ctx context.Context, paths []string, outputPath string, videoA
 	)...).Run()
 }
 
-// buildRotationArguments returns the options that store a clockwise rotation in an MP4. ffmpeg 6 replaced the rotate
-// tag of the output with an option of the input.
+// buildRotationArguments returns the options that store a clockwise rotation in an MP4.
 func buildRotationArguments(ctx context.Context, rotation int) (beforeInput, afterInput []string, err error) {
 	if rotation == 0 {
 		return nil, nil, nil
 	}
-	var help bytes.Buffer
-	command := newFFmpegCommand(ctx, "-h", "long")
-	command.Stdout = &help
-	if err := command.Run(); err != nil {
+	ffmpeg, err := getCapabilities(ctx)
+	if err != nil {
 		return nil, nil, err
 	}
 	counterclockwise := strconv.Itoa(360 - rotation)
-	if bytes.Contains(help.Bytes(), []byte("-display_rotation")) {
+	if ffmpeg.hasDisplayRotation {
 		return []string{"-display_rotation:v", counterclockwise}, nil, nil
 	}
 	return nil, []string{"-metadata:s:v", "rotate=" + counterclockwise}, nil

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"math"
+	"runtime"
 	"slices"
 	"strconv"
 	"strings"
@@ -23,9 +24,12 @@ const (
 const truncationToleranceMs = 1000
 
 var (
+	// threadCount is capped because every thread holds frames, which on many cores would exceed the memory limit.
+	threadCount   = strconv.Itoa(min(8, runtime.GOMAXPROCS(0)+1))
 	h264Arguments = []string{
 		"-c:v", "libx264", "-preset", "veryfast", "-crf", "21", "-maxrate", "8M", "-bufsize", "16M", "-g", "60",
 		"-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", "bt709", "-color_range", "tv",
+		"-threads", threadCount, "-filter_threads", threadCount,
 	}
 	aacArguments = []string{"-c:a", "aac", "-aac_coder", "fast", "-ac", "2", "-b:a", "128k"}
 	// noMetadataArguments drops every tag, the GPS position among them.

@@ -79,9 +79,6 @@ func (p *Processor) ObserveRange(ctx context.Context, attempt Attempt) error {
 
 // DiscardCameraFileRange gives up on observing a camera file. The whole video is observed instead, once it exists.
 func DiscardCameraFileRange(tx *gorm.DB, failed job.Job, _ error) error {
-	if err := match.Lock(tx, *failed.MatchID); err != nil {
-		return err
-	}
 	if err := tx.Delete(&analysisRange{ID: failed.SubjectID}).Error; err != nil {
 		return err
 	}

@@ -84,6 +84,10 @@ func (p *Processor) commit(ctx context.Context, attempt Attempt, operation func(
 		if err := match.Lock(tx, *attempt.MatchID); err != nil {
 			return err
 		}
+		// Deleting a team locks its matches and then their jobs. The same order here avoids a deadlock.
+		if err := tx.Exec("SELECT FROM matches WHERE id = ? FOR KEY SHARE", attempt.MatchID).Error; err != nil {
+			return err
+		}
 		if err := attempt.SendHeartbeat(tx); err != nil {
 			return err
 		}
@@ -113,12 +117,9 @@ func IsPermanent(err error) bool {
 // RecordFailure fails the match of a job that will not be attempted again. A stream goes on and a ready match keeps
 // its results, since only a processing match can fail.
 func RecordFailure(tx *gorm.DB, failed job.Job, cause error) error {
-	if err := match.Lock(tx, *failed.MatchID); err != nil {
-		return err
-	}
 	columns := map[string]any{"status": match.Failed, "failure_reason": retryableFailureReason, "is_retryable": true}
 	if invalid, ok := errors.AsType[*media.InvalidVideoError](cause); ok {
-		columns["failure_reason"], columns["is_retryable"] = invalid.Reason, false
+		columns["failure_reason"], columns["is_retryable"] = invalid.Reason, gorm.Expr("video_asset_id IS NOT NULL")
 	}
 	return whereMatch(tx, *failed.MatchID).Where("status = ?", match.Processing).Updates(columns).Error
 }

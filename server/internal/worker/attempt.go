@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/job"
+	"rallyline/server/internal/match"
 	"rallyline/server/internal/processing"
 )
 
@@ -38,7 +39,8 @@ func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
 		case err == nil:
 			w.logger.Info("job finished", "kind", delivered.Kind, "subjectId", delivered.SubjectID,
 				"durationMs", time.Since(startTime).Milliseconds())
-			return delivered.Finish(tx)
+			_, err := delivered.Finish(tx)
+			return err
 		case errors.Is(err, job.ErrSuperseded):
 			return err
 		case ctx.Err() != nil:
@@ -93,8 +95,14 @@ func (w *Worker) failAttempt(tx *gorm.DB, failed job.Job, cause error) error {
 	if recordFailure == nil || (failed.FailureCount < maxFailureCount && !processing.IsPermanent(cause)) {
 		return failed.Retry(tx, w.intervals.Retry*time.Duration(failed.FailureCount*failed.FailureCount))
 	}
-	if err := recordFailure(tx, failed, cause); err != nil {
+	if failed.MatchID != nil {
+		if err := match.Lock(tx, *failed.MatchID); err != nil {
+			return err
+		}
+	}
+	// A job that was requested again has new input, such as a late chunk, with which it may succeed.
+	if hasEnded, err := failed.Finish(tx); err != nil || !hasEnded {
 		return err
 	}
-	return failed.Finish(tx)
+	return recordFailure(tx, failed, cause)
 }
