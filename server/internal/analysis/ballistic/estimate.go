@@ -21,25 +21,6 @@ type Motion struct {
 	Position, Velocity, Acceleration r3.Vec
 }
 
-// GetPosition returns the position at elapsed seconds after the reference time.
-func (motion Motion) GetPosition(elapsed float64) r3.Vec {
-	velocityWeight, accelerationWeight := getPositionWeights(elapsed)
-	displacement := r3.Add(r3.Scale(velocityWeight, motion.Velocity), r3.Scale(accelerationWeight, motion.Acceleration))
-	return r3.Add(motion.Position, displacement)
-}
-
-// GetVelocity returns the velocity at elapsed seconds after the reference time.
-func (motion Motion) GetVelocity(elapsed float64) r3.Vec {
-	weight, _ := getPositionWeights(elapsed)
-	return r3.Add(r3.Scale(1-dragRate*weight, motion.Velocity), r3.Scale(weight, motion.Acceleration))
-}
-
-// getPositionWeights returns the terms that are elapsed and elapsed²/2 without drag.
-func getPositionWeights(elapsed float64) (velocityWeight, accelerationWeight float64) {
-	velocityWeight = (1 - math.Exp(-dragRate*elapsed)) / dragRate
-	return velocityWeight, (elapsed - velocityWeight) / dragRate
-}
-
 type parameters [parameterCount]float64
 
 func flattenMotion(motion Motion) parameters {
@@ -47,11 +28,9 @@ func flattenMotion(motion Motion) parameters {
 	return parameters{p.X, p.Y, p.Z, v.X, v.Y, v.Z, a.X, a.Y, a.Z}
 }
 
-func (values *parameters) dot(other *parameters) (sum float64) {
-	for index := range values {
-		sum += values[index] * other[index]
-	}
-	return sum
+// dot is unrolled because it dominates the time of ball tracking.
+func (a *parameters) dot(b *parameters) float64 {
+	return (a[0]*b[0] + a[1]*b[1] + a[2]*b[2]) + (a[3]*b[3] + a[4]*b[4] + a[5]*b[5]) + (a[6]*b[6] + a[7]*b[7] + a[8]*b[8])
 }
 
 // Estimate is a Gaussian distribution over a Motion. Copies are independent.
@@ -70,24 +49,19 @@ func NewEstimate(referenceTime float64, mean, deviation Motion) Estimate {
 	return estimate
 }
 
-// GetMotion returns the mean motion at the reference time.
-func (estimate *Estimate) GetMotion() Motion {
-	mean := &estimate.mean
-	return Motion{
-		Position:     r3.Vec{X: mean[0], Y: mean[1], Z: mean[2]},
-		Velocity:     r3.Vec{X: mean[3], Y: mean[4], Z: mean[5]},
-		Acceleration: r3.Vec{X: mean[6], Y: mean[7], Z: mean[8]},
-	}
-}
-
 // GetPosition returns the mean position at time.
 func (estimate *Estimate) GetPosition(time float64) r3.Vec {
-	return estimate.GetMotion().GetPosition(time - estimate.referenceTime)
+	return estimate.combineMeans(estimate.getPositionWeights(time))
 }
 
 // GetVelocity returns the mean velocity at time.
 func (estimate *Estimate) GetVelocity(time float64) r3.Vec {
-	return estimate.GetMotion().GetVelocity(time - estimate.referenceTime)
+	return estimate.combineMeans(estimate.getVelocityWeights(time))
+}
+
+// GetAcceleration returns the mean acceleration, excluding drag.
+func (estimate *Estimate) GetAcceleration() r3.Vec {
+	return estimate.combineMeans(weights{acceleration: 1})
 }
 
 // GetPositionVariance returns the variance of the dot product of axis and the position at time.
@@ -97,9 +71,7 @@ func (estimate *Estimate) GetPositionVariance(time float64, axis r3.Vec) float64
 
 // GetDeviations returns the standard deviation of each component of the position and the velocity at time.
 func (estimate *Estimate) GetDeviations(time float64) (position, velocity r3.Vec) {
-	velocityWeight, accelerationWeight := getPositionWeights(time - estimate.referenceTime)
-	return estimate.getAxisDeviations([3]float64{1, velocityWeight, accelerationWeight}),
-		estimate.getAxisDeviations([3]float64{0, 1 - dragRate*velocityWeight, velocityWeight})
+	return estimate.combineDeviations(estimate.getPositionWeights(time)), estimate.combineDeviations(estimate.getVelocityWeights(time))
 }
 
 // ObservePosition conditions the estimate on a measurement of the dot product of axis and the position at time.
@@ -121,9 +93,37 @@ func (estimate *Estimate) ObservePosition(time float64, axis r3.Vec, value, vari
 	}
 }
 
+// weights are the coefficients of a linear combination of the vectors of a Motion.
+type weights struct {
+	position, velocity, acceleration float64
+}
+
+// getPositionWeights returns what would be 1, elapsed and elapsed²/2 without drag. The velocity's weight is
+// (1 - exp(-x)) / dragRate. Its series is several times faster than math.Exp, and within 0.1% for 4 s.
+func (estimate *Estimate) getPositionWeights(time float64) weights {
+	elapsed := time - estimate.referenceTime
+	x := dragRate * elapsed
+	acceleration := elapsed * elapsed * (1.0/2 - x*(1.0/6-x*(1.0/24-x*(1.0/120-x*(1.0/720)))))
+	return weights{1, elapsed - dragRate*acceleration, acceleration}
+}
+
+func (estimate *Estimate) getVelocityWeights(time float64) weights {
+	integral := estimate.getPositionWeights(time).velocity
+	return weights{0, 1 - dragRate*integral, integral}
+}
+
 func (estimate *Estimate) getPositionGradient(time float64, axis r3.Vec) parameters {
-	velocityWeight, accelerationWeight := getPositionWeights(time - estimate.referenceTime)
-	return flattenMotion(Motion{axis, r3.Scale(velocityWeight, axis), r3.Scale(accelerationWeight, axis)})
+	w := estimate.getPositionWeights(time)
+	return flattenMotion(Motion{axis, r3.Scale(w.velocity, axis), r3.Scale(w.acceleration, axis)})
+}
+
+func (estimate *Estimate) combineMeans(w weights) r3.Vec {
+	mean := &estimate.mean
+	return r3.Vec{
+		X: w.position*mean[0] + w.velocity*mean[3] + w.acceleration*mean[6],
+		Y: w.position*mean[1] + w.velocity*mean[4] + w.acceleration*mean[7],
+		Z: w.position*mean[2] + w.velocity*mean[5] + w.acceleration*mean[8],
+	}
 }
 
 func (estimate *Estimate) getVariance(gradient parameters) (variance float64) {
@@ -133,13 +133,13 @@ func (estimate *Estimate) getVariance(gradient parameters) (variance float64) {
 	return max(variance, 0)
 }
 
-// getAxisDeviations returns the deviations of the sum of position, velocity and acceleration with the given weights.
-func (estimate *Estimate) getAxisDeviations(weights [3]float64) r3.Vec {
+func (estimate *Estimate) combineDeviations(w weights) r3.Vec {
+	factors := [...]float64{w.position, w.velocity, w.acceleration}
 	var deviations [3]float64
 	for axis := range deviations {
 		var variance float64
-		for row, rowWeight := range weights {
-			for column, columnWeight := range weights {
+		for row, rowWeight := range factors {
+			for column, columnWeight := range factors {
 				variance += rowWeight * columnWeight * estimate.covariance[3*row+axis][3*column+axis]
 			}
 		}

@@ -40,24 +40,47 @@ func (arc *Arc) LastTime() float64 { return arc.Points[len(arc.Points)-1].Time()
 
 // FindArcs returns every plausible arc, ordered by FirstTime. Arcs may overlap and share points.
 func FindArcs(recording *Recording) []*Arc {
+	const batchPointCount = 4096
+	arcs := mapConcurrently(slices.Collect(slices.Chunk(recording.points, batchPointCount)), recording.growArcs)
+	slices.SortStableFunc(arcs, func(a, b *Arc) int { return a.Points[0].frameIndex - b.Points[0].frameIndex })
+	return arcs
+}
+
+// growArcs grows an arc from each strong point of centers that lies inside no earlier arc.
+func (recording *Recording) growArcs(centers []*Point) []*Arc {
 	var arcs []*Arc
-	for _, center := range recording.points {
-		if center.score < minSeedScore || center.isInArc {
+	isInArc := map[*Point]bool{}
+	for _, center := range centers {
+		if center.score < minSeedScore || isInArc[center] {
 			continue
 		}
-		seed, ok := recording.findSeed(center)
-		if !ok {
-			continue
-		}
-		arc := recording.growArc(seed)
-		for _, point := range arc.Points[1 : len(arc.Points)-1] {
-			point.isInArc = true
-		}
-		if accumulateScores(arc)[len(arc.Points)]+maxJunctionScore > arcCost {
-			arcs = append(arcs, arc)
+		if seed, ok := recording.findSeed(center); ok {
+			arc := recording.growArc(seed)
+			for _, point := range arc.Points[1 : len(arc.Points)-1] {
+				isInArc[point] = true
+			}
+			arcs = appendPlausibleArcs(arcs, arc)
 		}
 	}
-	slices.SortStableFunc(arcs, func(a, b *Arc) int { return a.Points[0].frameIndex - b.Points[0].frameIndex })
+	return arcs
+}
+
+// appendPlausibleArcs appends arc if a chain could gain from it. An arc of strong points with an implausible motion has
+// often grown across a contact, so its parts are candidates too.
+func appendPlausibleArcs(arcs []*Arc, arc *Arc) []*Arc {
+	var pointScore float64
+	for _, point := range arc.Points {
+		pointScore += point.score
+	}
+	parts := []*Arc{arc}
+	if arc.Weight < 1 && pointScore > 4*arcCost {
+		parts = splitArc(arc)
+	}
+	for _, part := range parts {
+		if accumulateScores(part)[len(part.Points)]+maxJunctionScore > arcCost {
+			arcs = append(arcs, part)
+		}
+	}
 	return arcs
 }
 
@@ -72,7 +95,7 @@ func (recording *Recording) findSeed(center *Point) (seed [3]*Point, ok bool) {
 		}
 		for _, next := range recording.getPoints(center.frameIndex+1, center.frameIndex+3) {
 			outgoingStep := r2.Scale(FrameInterval, getMeanVelocity(center, next))
-			relativeError := math.Sqrt(r2.Norm2(r2.Sub(outgoingStep, incomingStep))) / (PositionDeviation + stepLength/3)
+			relativeError := math.Sqrt(r2.Norm2(r2.Sub(outgoingStep, incomingStep))) / (TypicalDeviation + stepLength/3)
 			if cost := relativeError + float64(next.frameIndex-previous.frameIndex); relativeError < 1 && cost < bestCost {
 				seed, bestCost, ok = [3]*Point{previous, center, next}, cost, true
 			}
@@ -148,15 +171,15 @@ func (arc *Arc) measurePlausibility() float64 {
 	ramp := func(value, low, high float64) float64 { return min(max((value-low)/(high-low), 0), 1) }
 	first, last := arc.GetVelocity(arc.FirstTime()), arc.GetVelocity(arc.LastTime())
 	// A held, carried or rolling ball shows no gravity and little vertical speed. Heads and shoes move slowly.
-	gravity := ramp(arc.estimate.GetMotion().Acceleration.Y/typicalScale, 1.5, 4)
-	verticalSpeed := ramp(math.Abs(first.Y+last.Y)/2/typicalScale, 2, 4)
-	speed := ramp(max(r2.Norm(first), r2.Norm(last))/typicalScale, 0, 2.7)
+	gravity := ramp(max(arc.estimate.GetAcceleration().Y, (last.Y-first.Y)/(arc.LastTime()-arc.FirstTime()))/arc.scale, 1.5, 4)
+	verticalSpeed := ramp(math.Abs(first.Y+last.Y)/2/arc.scale, 2, 4)
+	speed := ramp(max(r2.Norm(first), r2.Norm(last))/arc.scale, 0, 2.7)
 	return max(gravity, verticalSpeed) * speed
 }
 
 // getSquaredResidual returns the squared Mahalanobis distance of point from the arc.
 func (arc *Arc) getSquaredResidual(point *Point) float64 {
-	fitted := prediction{position: arc.GetPosition(point.Time()), axes: getErrorAxes(arc.GetVelocity(point.Time()))}
+	fitted := prediction{position: arc.GetPosition(point.Time()), axes: arc.getErrorAxes(arc.GetVelocity(point.Time()))}
 	return fitted.getSquaredDistance(point.Position)
 }
 

@@ -60,7 +60,7 @@ func SelectChain(recording *Recording, arcs []*Arc) []ChainArc {
 		open = append(open, node)
 	}
 	closeNodes(math.Inf(1))
-	return joinArcs(recording, mergeArcs(recording, trimArcs(closed)))
+	return joinArcs(recording, mapConcurrently(mergeArcs(trimArcs(closed)), splitArc))
 }
 
 func accumulateScores(arc *Arc) []float64 {
@@ -107,32 +107,6 @@ func trimArcs(last *chainNode) []*Arc {
 	return arcs
 }
 
-// mergeArcs unites arcs that one motion fits, such as the rise and the fall of a ball that left the frame. It drops the
-// arcs of other objects between them.
-func mergeArcs(recording *Recording, arcs []*Arc) []*Arc {
-	var merged []*Arc
-	for _, arc := range arcs {
-		for index, earlier := range slices.Backward(merged) {
-			if arc.FirstTime()-earlier.LastTime() > maxUnseenFrameCount*FrameInterval {
-				break
-			}
-			if union, ok := recording.uniteArcs(earlier, arc); ok {
-				merged, arc = merged[:index], union
-				break
-			}
-		}
-		merged = append(merged, arc)
-	}
-	return merged
-}
-
-func (recording *Recording) uniteArcs(earlier, later *Arc) (union *Arc, ok bool) {
-	const maxResidualIncrease, minWeight = 30, 0.9
-	union = newArc(slices.Concat(earlier.Points, later.Points))
-	increase := union.sumSquaredResiduals() - earlier.sumSquaredResiduals() - later.sumSquaredResiduals()
-	return union, increase < maxResidualIncrease && union.Weight > minWeight
-}
-
 func joinArcs(recording *Recording, arcs []*Arc) []ChainArc {
 	junctions := make([]Junction, len(arcs)+1)
 	for index := 1; index < len(arcs); index++ {
@@ -142,7 +116,7 @@ func joinArcs(recording *Recording, arcs []*Arc) []ChainArc {
 	for index, arc := range arcs {
 		// Errors of neighboring points are correlated, so the score overstates the log odds.
 		const scorePerLogOdds = 4
-		score := accumulateScores(arc)[len(arc.Points)] + junctions[index].score + junctions[index+1].score - 20
+		score := accumulateScores(arc)[len(arc.Points)] + junctions[index].score + junctions[index+1].score - 16
 		chain[index] = ChainArc{Arc: arc, StartTime: arc.FirstTime(), Probability: 1 / (1 + math.Exp(-score/scorePerLogOdds))}
 		if junctions[index].score > 0 {
 			chain[index].StartTime = max(junctions[index].time, chain[index-1].StartTime+FrameInterval)

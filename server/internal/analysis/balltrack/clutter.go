@@ -10,9 +10,10 @@ const (
 	// cellsPerImageUnit makes a cell about as wide as the ball.
 	cellsPerImageUnit = 100
 	// Clutter is counted between these frame offsets. A ball at its apex stays in one cell for the shorter one.
-	minClutterOffset = 10
 	maxClutterOffset = 60
 )
+
+var minClutterOffset = int(15)
 
 // clutterGrid counts the candidates of a set of frames by image position.
 type clutterGrid struct {

@@ -10,10 +10,12 @@ import (
 )
 
 const (
-	// typicalScale is the image units per metre of a frame that is 18 m wide at the ball.
-	typicalScale = 1.0 / 18
-	// PositionDeviation is the error of a candidate's position in image units, about a third of a ball's radius.
-	PositionDeviation = 0.0016
+	// BallRadius is in metres.
+	BallRadius = 0.105
+	// Gravity is in metres per second squared.
+	Gravity = 9.81
+	// TypicalDeviation is the error of a candidate's position in image units, for a frame that is 18 m wide at the ball.
+	TypicalDeviation = 0.0016
 	// timeDeviation is the error of a frame's time, which resampling and motion blur cause. It displaces a candidate
 	// along the direction of motion.
 	timeDeviation = 0.011
@@ -26,30 +28,42 @@ const (
 type Curve struct {
 	estimate ballistic.Estimate
 	origin   r2.Vec
+	// scale is the image units per metre that the ball's size implies, to about 20%.
+	scale float64
 }
 
-// newCurve returns the prior of a curve through point, for a frame that is 7 to 50 m wide at the ball.
-func newCurve(point *Point) Curve {
-	mean := ballistic.Motion{Position: r3.Vec{Z: 1}, Acceleration: r3.Vec{Y: 9.81 * typicalScale, Z: 0.08}}
-	deviation := ballistic.Motion{
-		Position:     r3.Vec{X: 0.05, Y: 0.05},
-		Velocity:     r3.Vec{X: 1, Y: 1, Z: 0.35},
-		Acceleration: r3.Vec{X: 0.06, Y: 0.3, Z: 0.1},
+// newCurve returns the prior of a curve through points, with its reference time at points[referenceIndex].
+func newCurve(points []*Point, referenceIndex int) Curve {
+	const minScale = 1.0 / 50
+	var radiusSum float64
+	for _, point := range points {
+		radiusSum += point.Radius
 	}
-	return Curve{estimate: ballistic.NewEstimate(point.Time(), mean, deviation), origin: point.Position}
+	scale := max(radiusSum/float64(len(points))/BallRadius, minScale)
+	mean := ballistic.Motion{Position: r3.Vec{Z: 1}, Acceleration: r3.Vec{Y: Gravity * scale, Z: 0.08}}
+	deviation := ballistic.Motion{
+		Position:     r3.Vec{X: scale, Y: scale},
+		Velocity:     r3.Vec{X: 18 * scale, Y: 18 * scale, Z: 0.35},
+		Acceleration: r3.Vec{X: 1.3 * scale, Y: 6 * scale, Z: 0.1},
+	}
+	reference := points[referenceIndex]
+	return Curve{ballistic.NewEstimate(reference.Time(), mean, deviation), reference.Position, scale}
 }
 
 func fitCurve(points []*Point) Curve {
-	curve := newCurve(points[len(points)/2])
+	curve := newCurve(points, len(points)/2)
 	for index, point := range points {
-		previous, next := points[max(index-1, 0)], points[min(index+1, len(points)-1)]
-		curve.observePoint(point, getMeanVelocity(previous, next))
+		curve.observePoint(point, getLocalVelocity(points, index))
 	}
 	return curve
 }
 
+func getLocalVelocity(points []*Point, index int) r2.Vec {
+	return getMeanVelocity(points[max(index-1, 0)], points[min(index+1, len(points)-1)])
+}
+
 func getMeanVelocity(from, to *Point) r2.Vec {
-	return r2.Scale(1/max(to.Time()-from.Time(), FrameInterval), r2.Sub(to.Position, from.Position))
+	return r2.Scale(1/(to.Time()-from.Time()), r2.Sub(to.Position, from.Position))
 }
 
 // GetPosition returns the image position at time.
@@ -74,7 +88,7 @@ func (curve *Curve) project(time float64) (offset r2.Vec, relativeDepth float64)
 
 func (curve *Curve) observePoint(point *Point, velocity r2.Vec) {
 	offset := r2.Sub(point.Position, curve.origin)
-	for _, axis := range getErrorAxes(velocity) {
+	for _, axis := range curve.getErrorAxes(velocity) {
 		curve.estimate.ObservePosition(point.Time(), getConstraintAxis(axis.direction, offset), 0, axis.variance)
 	}
 }
@@ -91,8 +105,10 @@ type errorAxis struct {
 }
 
 // getErrorAxes returns the measurement error of a candidate along and across its image velocity.
-func getErrorAxes(velocity r2.Vec) [2]errorAxis {
-	const baseVariance = PositionDeviation * PositionDeviation
+func (curve *Curve) getErrorAxes(velocity r2.Vec) [2]errorAxis {
+	// The error has a part in image units and a part in metres.
+	deviation := 0.0009 + 0.015*curve.scale
+	baseVariance := deviation * deviation
 	squaredSpeed, along := r2.Norm2(velocity), r2.Vec{X: 1}
 	if squaredSpeed > 0 {
 		along = r2.Scale(1/math.Sqrt(squaredSpeed), velocity)
@@ -112,7 +128,7 @@ type prediction struct {
 func (curve *Curve) predictCandidate(time float64) prediction {
 	offset, depth := curve.project(time)
 	velocity := curve.GetVelocity(time)
-	axes := getErrorAxes(velocity)
+	axes := curve.getErrorAxes(velocity)
 	for index, axis := range axes {
 		variance := curve.estimate.GetPositionVariance(time, getConstraintAxis(axis.direction, offset))
 		axes[index].variance += variance / (depth * depth)
@@ -133,5 +149,5 @@ func (predicted *prediction) getSquaredDistance(position r2.Vec) (sum float64) {
 // getLogArea returns the logarithm of the error ellipse's area, relative to that of a stationary candidate.
 func (predicted *prediction) getLogArea() float64 {
 	area := math.Sqrt(predicted.axes[0].variance * predicted.axes[1].variance)
-	return math.Log(area / (PositionDeviation * PositionDeviation))
+	return math.Log(area / (TypicalDeviation * TypicalDeviation))
 }

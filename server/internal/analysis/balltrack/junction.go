@@ -9,8 +9,10 @@ import (
 const (
 	// maxJunctionInterval is the longest unseen time between two arcs that one contact joins.
 	maxJunctionInterval = 2.5
-	// contactDeviation is how far, in image units, the ball moves while a player touches it: about 0.1 m.
-	contactDeviation = 0.006
+	// maxOcclusionDuration is the part of that time that may be on the video.
+	maxOcclusionDuration = 0.8
+	// contactDeviation is how far, in metres, the ball moves while a player touches it.
+	contactDeviation = 0.11
 	// maxJunctionScore is the score of two arcs that meet exactly.
 	maxJunctionScore = 8
 )
@@ -20,7 +22,7 @@ type Junction struct {
 	time float64
 	// score is positive when both arcs pass through one position at time.
 	score float64
-	// Distance separates the arcs in image units, and Deviation is its standard error.
+	// Distance separates the arcs, in metres across the line of sight, and Deviation is its standard error.
 	Distance, Deviation float64
 }
 
@@ -28,12 +30,12 @@ type Junction struct {
 func (recording *Recording) findJunction(earlier, later *Arc) Junction {
 	start, end := min(earlier.LastTime(), later.FirstTime()), max(earlier.LastTime(), later.FirstTime())
 	best := Junction{time: later.FirstTime() - FrameInterval/2}
-	if end-start > maxJunctionInterval {
+	if end-start > maxJunctionInterval || recording.GetRecordedDuration(start, end) > maxOcclusionDuration {
 		return best
 	}
 	start = max(start-2*FrameInterval, earlier.FirstTime())
 	end = min(end+2*FrameInterval, later.LastTime())
-	step := max(FrameInterval/3, (end-start)/30)
+	step := max(FrameInterval/2, (end-start)/20)
 	for time := start + step/2; time < end; time += step {
 		if junction := evaluateJunction(earlier, later, time); junction.score > best.score {
 			best = junction
@@ -49,12 +51,14 @@ func (recording *Recording) findJunction(earlier, later *Arc) Junction {
 
 // evaluateJunction scores the hypothesis that both arcs are at one position at time.
 func evaluateJunction(earlier, later *Arc, time float64) Junction {
-	const maxDistance = 0.15
+	const maxDistanceMeters = 2.5
+	scale := (earlier.scale + later.scale) / 2
+	maxDistance := maxDistanceMeters * scale
 	residual := r2.Sub(earlier.GetPosition(time), later.GetPosition(time))
 	if r2.Norm2(residual) > maxDistance*maxDistance {
 		return Junction{}
 	}
-	const contactVariance = contactDeviation * contactDeviation
+	contactVariance := contactDeviation * contactDeviation * scale * scale
 	varianceX, varianceY, covariance := contactVariance, contactVariance, 0.0
 	for _, arc := range [...]*Arc{earlier, later} {
 		for _, axis := range arc.predictCandidate(time).axes {
@@ -69,7 +73,7 @@ func evaluateJunction(earlier, later *Arc, time float64) Junction {
 	// The Student's t tail admits an attack and its block, between which the ball moves unseen.
 	const degreesOfFreedom = 1.5
 	distanceCost := (degreesOfFreedom + 2) / 2.0 * math.Log1p(squaredDistance/degreesOfFreedom)
-	distance := r2.Norm(residual)
+	distance := math.Sqrt(r2.Norm2(residual)) / scale
 	return Junction{
 		time:      time,
 		score:     maxJunctionScore - distanceCost - math.Log(math.Sqrt(determinant)/contactVariance),

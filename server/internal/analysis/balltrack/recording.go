@@ -39,8 +39,6 @@ type Point struct {
 	frameIndex int
 	// score is the evidence that the candidate is a moving ball.
 	score float64
-	// isInArc is true once the point lies inside an arc, so that it seeds no other.
-	isInArc bool
 }
 
 // Time returns the point's real time.
@@ -74,6 +72,9 @@ func (recording *Recording) Duration() float64 { return float64(len(recording.fr
 
 // GetVideoTimeMs converts real time to video time. A time in a gap maps to the first frame after the gap.
 func (recording *Recording) GetVideoTimeMs(time float64) int {
+	if len(recording.frames) == 0 {
+		return 0
+	}
 	time = min(max(time, 0), recording.Duration())
 	index := recording.getFrameIndex(time)
 	videoTime := float64(recording.frames[index].videoFrameIndex) * FrameInterval

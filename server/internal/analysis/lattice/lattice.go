@@ -15,14 +15,9 @@ const StartNode Node = 0
 
 // Lattice is a graph whose edges carry a label and a score, which is the logarithm of a weight.
 type Lattice[Label any] struct {
-	nodes []nodeScores
-	edges []edge[Label]
-}
-
-type nodeScores struct {
-	// total sums the weights of all paths from StartNode, and best is the highest of them.
-	total, best   float64
-	bestEdgeIndex int
+	// totalScores holds, by node, the logarithm of the summed weights of all paths from StartNode.
+	totalScores []float64
+	edges       []edge[Label]
 }
 
 type edge[Label any] struct {
@@ -32,32 +27,37 @@ type edge[Label any] struct {
 }
 
 // New returns a lattice that has only StartNode.
-func New[Label any]() *Lattice[Label] { return &Lattice[Label]{nodes: []nodeScores{{}}} }
+func New[Label any]() *Lattice[Label] { return &Lattice[Label]{totalScores: []float64{0}} }
 
 // AddNode returns a new node with no edges.
 func (lattice *Lattice[Label]) AddNode() Node {
-	lattice.nodes = append(lattice.nodes, nodeScores{total: math.Inf(-1), best: math.Inf(-1)})
-	return Node(len(lattice.nodes) - 1)
+	lattice.totalScores = append(lattice.totalScores, math.Inf(-1))
+	return Node(len(lattice.totalScores) - 1)
 }
 
 // AddEdge adds an edge. Every edge into from must have been added already.
 func (lattice *Lattice[Label]) AddEdge(from, to Node, score float64, label Label) {
-	source, target := &lattice.nodes[from], &lattice.nodes[to]
-	target.total = addLogarithms(target.total, source.total+score)
-	if best := source.best + score; best > target.best {
-		target.best, target.bestEdgeIndex = best, len(lattice.edges)
-	}
+	lattice.totalScores[to] = addLogarithms(lattice.totalScores[to], lattice.totalScores[from]+score)
 	lattice.edges = append(lattice.edges, edge[Label]{from, to, score, label})
 }
 
 // GetTotalScore returns the logarithm of the summed weights of all paths to node.
-func (lattice *Lattice[Label]) GetTotalScore(node Node) float64 { return lattice.nodes[node].total }
+func (lattice *Lattice[Label]) GetTotalScore(node Node) float64 { return lattice.totalScores[node] }
 
-// FindBestPath returns the labels along the path with the highest score to end, which must be reachable.
-func (lattice *Lattice[Label]) FindBestPath(end Node) []Label {
+// FindBestPath returns the labels along the path with the highest score to end, which must be reachable. getBonus adds
+// to the score of each edge, for this search only.
+func (lattice *Lattice[Label]) FindBestPath(end Node, getBonus func(Label) float64) []Label {
+	bestScores := slices.Repeat([]float64{math.Inf(-1)}, len(lattice.totalScores))
+	bestScores[StartNode] = 0
+	bestEdgeIndices := make([]int, len(bestScores))
+	for index, edge := range lattice.edges {
+		if score := bestScores[edge.from] + edge.score + getBonus(edge.label); score > bestScores[edge.to] {
+			bestScores[edge.to], bestEdgeIndices[edge.to] = score, index
+		}
+	}
 	var labels []Label
 	for node := end; node != StartNode; {
-		best := &lattice.edges[lattice.nodes[node].bestEdgeIndex]
+		best := &lattice.edges[bestEdgeIndices[node]]
 		labels, node = append(labels, best.label), best.from
 	}
 	slices.Reverse(labels)
@@ -67,7 +67,7 @@ func (lattice *Lattice[Label]) FindBestPath(end Node) []Label {
 // IteratePosteriors yields each edge's label with the probability that a path to end uses the edge.
 func (lattice *Lattice[Label]) IteratePosteriors(end Node) iter.Seq2[Label, float64] {
 	return func(yield func(Label, float64) bool) {
-		remaining := slices.Repeat([]float64{math.Inf(-1)}, len(lattice.nodes))
+		remaining := slices.Repeat([]float64{math.Inf(-1)}, len(lattice.totalScores))
 		remaining[end] = 0
 		for _, edge := range slices.Backward(lattice.edges) {
 			score := edge.score + remaining[edge.to]

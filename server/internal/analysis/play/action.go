@@ -1,9 +1,7 @@
 package play
 
 import (
-	"cmp"
 	"math"
-	"slices"
 
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/volleyball"
@@ -14,11 +12,6 @@ const (
 	touchTolerance = 0.2
 	// blockDelay is the usual time from an attack to its block.
 	blockDelay = 0.07
-	// minReachProbability is the evidence that crediting a touch to a player needs.
-	minReachProbability = 0.06
-	// minAssistProbability is the evidence that counting a further player in a block needs.
-	minAssistProbability = 0.12
-	maxBlockerCount      = 3
 )
 
 // buildActions returns the actions of a rally that are on the video. events ends with the dead ball.
@@ -59,35 +52,17 @@ func (s *scene) newAction(touch event, actionType volleyball.ActionType, half ca
 		Confidence: posterior.getActionProbability(newSymmetricInterval(touchTolerance).shift(touch.contact.time), actionType, half),
 	}
 	position := locateTouch(touch)
-	if touch.contact.getSegment().isCalibrated() {
+	if touch.contact.getSegment().isCalibrated {
 		action.Position = getFloorPoint(position, actionType, half)
 	}
-	for rank, candidate := range s.rankPlayers(touch.contact, position, half) {
-		if rank == 0 {
-			action.Track, action.Box = candidate.track, &candidate.Box
-		}
-		if actionType == volleyball.ActionBlock && rank < maxBlockerCount && (rank == 0 || candidate.probability >= minAssistProbability) {
-			action.Blockers = append(action.Blockers, candidate.track)
-		}
+	toucher, ok := s.findToucher(touch.contact, position, half)
+	if ok {
+		action.Track, action.Box = toucher.track, &toucher.Box
+	}
+	if ok && actionType == volleyball.ActionBlock {
+		action.Blockers = s.findBlockers(toucher, touch.contact.time)
 	}
 	return action
-}
-
-type rankedPlayer struct {
-	player
-	probability float64
-}
-
-// rankPlayers returns the players of half who can reach the ball at position, the nearest first.
-func (s *scene) rankPlayers(contact *Contact, position vectorMeasurement, half camera.Half) []rankedPlayer {
-	var players []rankedPlayer
-	for candidate := range s.iteratePlayers(contact.time) {
-		if probability := candidate.getReachProbability(contact, position); candidate.canBeIn(half) && probability >= minReachProbability {
-			players = append(players, rankedPlayer{candidate, probability})
-		}
-	}
-	slices.SortStableFunc(players, func(a, b rankedPlayer) int { return cmp.Compare(b.probability, a.probability) })
-	return players
 }
 
 // ratePass rates a serve reception by where and how high the setter meets the ball.

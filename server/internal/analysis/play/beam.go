@@ -17,10 +17,10 @@ type beam struct {
 }
 
 type extension struct {
-	source          lattice.Node
-	score           float64
-	label           event
-	nextContactTime interval
+	source lattice.Node
+	score  float64
+	label  event
+	next   expectedContact
 }
 
 // newBeam returns a beam that competes with a dead ball before segments[index], and with competitors.
@@ -37,14 +37,14 @@ func (b *beam) isWithinWidth(source hypothesis, score float64) bool {
 }
 
 // add proposes an edge from source to the hypothesis with label.state.
-func (b *beam) add(source hypothesis, score float64, label event, nextContactTime interval) {
+func (b *beam) add(source hypothesis, score float64, label event, next expectedContact) {
 	if b.isWithinWidth(source, score) {
 		b.bestScore = max(b.bestScore, b.graph.GetTotalScore(source.node)+score)
-		b.extensions = append(b.extensions, extension{source.node, score, label, nextContactTime})
+		b.extensions = append(b.extensions, extension{source.node, score, label, next})
 	}
 }
 
-// commit returns one hypothesis for each state. It takes the nextContactTime of its best edge.
+// commit returns one hypothesis for each state. It takes the expected contact of its best edge.
 func (b *beam) commit() []hypothesis {
 	var hypotheses []hypothesis
 	var bestScores []float64
@@ -60,7 +60,7 @@ func (b *beam) commit() []hypothesis {
 			bestScores = append(bestScores, score)
 		}
 		if score >= bestScores[index] {
-			bestScores[index], hypotheses[index].nextContactTime = score, edge.nextContactTime
+			bestScores[index], hypotheses[index].next = score, edge.next
 		}
 		b.graph.AddEdge(edge.source, hypotheses[index].node, edge.score, edge.label)
 	}

@@ -53,8 +53,7 @@ func getCollisionDensities(contacts []*Contact) (densities collisionDensities) {
 	if contact.incoming == nil {
 		return densities
 	}
-	_, deviation := contact.incoming.GetDeviations(contact.time)
-	incoming := newVectorMeasurement(contact.incoming.GetVelocity(contact.time), deviation)
+	incoming := contact.measureIncomingVelocity()
 	for index := range contact.samples {
 		sample := &contact.samples[index]
 		densities.floor += sample.weight * getFloorDensity(sample, incoming)
@@ -63,6 +62,11 @@ func getCollisionDensities(contacts []*Contact) (densities collisionDensities) {
 		densities.continuation += sample.weight * getContinuationDensity(sample, incoming)
 	}
 	return densities
+}
+
+func (contact *Contact) measureIncomingVelocity() vectorMeasurement {
+	_, deviation := contact.incoming.GetDeviations(contact.time)
+	return newVectorMeasurement(contact.incoming.GetVelocity(contact.time), deviation)
 }
 
 func getFloorDensity(sample *contactSample, incoming vectorMeasurement) float64 {

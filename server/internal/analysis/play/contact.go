@@ -42,14 +42,15 @@ func (s *scene) newContact(time float64, incoming, outgoing *TrajectorySegment) 
 	contact.imagePosition, _ = segment.calibration.Project(segment.GetPosition(time))
 
 	minSpacing, maxStandardError := 0.7, 3.7
-	rangeDeviation := math.Sqrt(segment.estimateRange(time).variance)
+	estimate := segment.estimateRange(time)
+	rangeDeviation := math.Sqrt(estimate.variance)
 	spacing := max(0.9*rangeDeviation, minSpacing)
 	maxStep := math.Floor(maxStandardError * rangeDeviation / spacing)
-	position := segment.newSampler(time, spacing).samplePosition(time)
+	position := segment.newSampler(estimate, spacing).samplePosition(time)
 	var velocity, target sampledVector
 	if outgoing != nil {
 		contact.flightDuration = outgoing.getTargetTime(time) - time
-		sampler := outgoing.newSampler(time, spacing)
+		sampler := outgoing.newSampler(estimate, spacing)
 		velocity, target = sampler.sampleVelocity(time), sampler.samplePosition(time+contact.flightDuration)
 	}
 	contact.samples = make([]contactSample, 0, int(2*maxStep+1))
@@ -84,30 +85,31 @@ func (vector sampledVector) getSample(stepCount float64) vectorMeasurement {
 	return newVectorMeasurement(r3.Add(vector.mean, r3.Scale(stepCount, vector.step)), vector.deviation)
 }
 
-// rangeSampler holds a segment, and the same segment given that the ball was one step farther from the camera.
+// rangeSampler holds a segment given the mean range of a contact, and given a range that is one step longer.
 type rangeSampler struct {
-	mean, shifted *TrajectorySegment
+	mean, shifted TrajectorySegment
 }
 
-func (segment *TrajectorySegment) newSampler(time, spacing float64) rangeSampler {
-	shifted, estimate := *segment, segment.estimateRange(time)
-	shifted.ObservePosition(time, estimate.ray, estimate.mean+spacing, 0)
-	return rangeSampler{segment, &shifted}
+func (segment *TrajectorySegment) newSampler(estimate rangeEstimate, spacing float64) *rangeSampler {
+	sampler := &rangeSampler{*segment, *segment}
+	sampler.mean.ObservePosition(estimate.time, estimate.ray, estimate.mean, 0)
+	sampler.shifted.ObservePosition(estimate.time, estimate.ray, estimate.mean+spacing, 0)
+	return sampler
 }
 
-func (sampler rangeSampler) samplePosition(time float64) sampledVector {
+func (sampler *rangeSampler) samplePosition(time float64) sampledVector {
 	deviation, _ := sampler.shifted.GetDeviations(time)
 	return newSampledVector(sampler.mean.GetPosition(time), sampler.shifted.GetPosition(time), deviation, sampler.mean.getCameraDeviation())
 }
 
-func (sampler rangeSampler) sampleVelocity(time float64) sampledVector {
+func (sampler *rangeSampler) sampleVelocity(time float64) sampledVector {
 	_, deviation := sampler.shifted.GetDeviations(time)
 	return newSampledVector(sampler.mean.GetVelocity(time), sampler.shifted.GetVelocity(time), deviation, r3.Vec{X: 0.5, Y: 0.5, Z: 0.5})
 }
 
 // getCameraDeviation returns the error that the calibration adds to every position.
 func (segment *TrajectorySegment) getCameraDeviation() r3.Vec {
-	if segment.isCalibrated() {
+	if segment.isCalibrated {
 		return r3.Vec{X: 0.4, Y: 0.35, Z: 0.13}
 	}
 	return r3.Vec{X: 1, Y: 1, Z: 0.25}

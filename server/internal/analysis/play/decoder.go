@@ -42,8 +42,8 @@ type event struct {
 type hypothesis struct {
 	state *playState
 	node  lattice.Node
-	// nextContactTime is when the next touch is due. It is the zero interval unless the ball is unseen.
-	nextContactTime interval
+	// next is the zero value unless the ball is unseen.
+	next expectedContact
 }
 
 // decoder builds the lattice of all interpretations of a sequence of segments. Scores are log-likelihood ratios against
@@ -106,7 +106,7 @@ func (d *decoder) enterSegment(index int, previous []hypothesis) []hypothesis {
 	d.addTouches(beam, start, touches, 0)
 
 	d.unseen = slices.DeleteFunc(d.unseen, func(source hypothesis) bool {
-		return source.nextContactTime.high+maxFlightDuration < segment.arc.FirstTime()
+		return source.next.time.high+maxFlightDuration < segment.arc.FirstTime()
 	})
 	for _, source := range slices.Concat(d.unseen, d.addUnseenStarts(index, start, contacts[0])) {
 		d.addTouches(beam, source, touches, unseenScore)
@@ -116,28 +116,25 @@ func (d *decoder) enterSegment(index int, previous []hypothesis) []hypothesis {
 
 // addTouches extends source by every touch that can have started the segment.
 func (d *decoder) addTouches(beam *beam, source hypothesis, touches *touchScores, baseScore float64) {
-	const timeDeviation = 0.15
 	for _, transition := range d.getTransitions(source.state) {
 		contact, score := touches.getBest(transition.next)
 		score += baseScore + transition.score
 		if !beam.isWithinWidth(source, score) {
 			continue
 		}
-		if source.nextContactTime != (interval{}) {
-			score += math.Log(source.nextContactTime.getProbability(measurement{contact.time, timeDeviation}))
-		}
-		beam.add(source, score, event{touchEvent, contact, transition.next}, interval{})
+		score += d.scoreExpectation(source.next, contact)
+		beam.add(source, score, event{touchEvent, contact, transition.next}, expectedContact{})
 	}
 }
 
 // addCollisions extends source by every cause other than a touch of the contact that starts segments[index].
 func (d *decoder) addCollisions(beam *beam, source hypothesis, index int, contact *Contact, densities collisionDensities) {
 	getScore := func(density float64) float64 { return math.Log(density / densities.getDeadBallDensity()) }
-	beam.add(source, getScore(continuationProbability*densities.continuation), event{state: source.state}, interval{})
+	beam.add(source, getScore(continuationProbability*densities.continuation), event{state: source.state}, expectedContact{})
 
 	rebound := *source.state
 	rebound.ballHalf = camera.GetHalf(contact.outgoing.GetPosition(contact.time + contact.flightDuration))
-	beam.add(source, getScore(netProbability*densities.net), event{state: d.intern(rebound)}, interval{})
+	beam.add(source, getScore(netProbability*densities.net), event{state: d.intern(rebound)}, expectedContact{})
 
 	d.addDeadBall(source, index, contact, getScore(densities.getRallyEndDensity()))
 }

@@ -25,6 +25,12 @@ func newVectorMeasurement(value, deviation r3.Vec) vectorMeasurement {
 
 func (v vectorMeasurement) getValue() r3.Vec { return r3.Vec{X: v.x.value, Y: v.y.value, Z: v.z.value} }
 
+// getRangeVariance returns the variance along the camera's ray, which is the most uncertain horizontal direction.
+func (v vectorMeasurement) getRangeVariance() float64 {
+	deviation := max(v.x.deviation, v.y.deviation)
+	return deviation * deviation
+}
+
 // interval is a uniform distribution over the usual values of a quantity.
 type interval struct {
 	low, high float64

@@ -45,7 +45,7 @@ func locateLanding(landing *Contact) vectorMeasurement {
 // locateEvent returns the ball's position at a touch or a dead ball. ok is false when it was unseen or has no court.
 func locateEvent(e event) (position vectorMeasurement, ok bool) {
 	switch segment := e.contact.getSegment(); {
-	case e.kind == unseenTouchEvent || segment == nil || !segment.isCalibrated():
+	case e.kind == unseenTouchEvent || segment == nil || !segment.isCalibrated:
 		return position, false
 	case e.kind == deadBallEvent:
 		return locateLanding(e.contact), true
@@ -96,12 +96,11 @@ func measureSpeedKmh(touch, next event) *float64 {
 		position, ok := locateEvent(end)
 		if ok && (end == touch || end.contact.incoming == touch.contact.outgoing) {
 			ray := segment.estimateRange(end.contact.time).ray
-			deviation := max(position.x.deviation, position.y.deviation)
-			segment.ObservePosition(end.contact.time, ray, r3.Dot(ray, position.getValue()), deviation*deviation)
+			segment.ObservePosition(end.contact.time, ray, r3.Dot(ray, position.getValue()), position.getRangeVariance())
 		}
 	}
 	speed := r3.Norm(segment.GetVelocity(touch.contact.time))
-	if _, deviation := segment.GetDeviations(touch.contact.time); !segment.isCalibrated() || r3.Norm(deviation) > maxRelativeDeviation*speed {
+	if _, deviation := segment.GetDeviations(touch.contact.time); !segment.isCalibrated || r3.Norm(deviation) > maxRelativeDeviation*speed {
 		return nil
 	}
 	return new(speed * kmhPerMeterPerSecond)

@@ -62,18 +62,45 @@ func (p *player) getReachProbability(contact *Contact, position vectorMeasuremen
 	heightAboveBox, depthBelowBox := (p.Box.Top-contact.imagePosition.Y)/scale, (contact.imagePosition.Y-p.Box.Bottom)/scale
 	verticalError := max(heightAboveBox-armLength, depthBelowBox+2*ballRadius, 0) / 0.3
 	squaredError := lateralError*lateralError + verticalError*verticalError
-	if p.HasPosition && segment.isCalibrated() {
+	if p.HasPosition && segment.isCalibrated {
 		getRange := func(point r3.Vec) float64 {
 			offset := r3.Sub(point, segment.calibration.Position)
 			return math.Sqrt(offset.X*offset.X + offset.Y*offset.Y)
 		}
 		const playerVariance = 1
-		rangeError, ballDeviation := getRange(ball)-getRange(p.Position), max(position.x.deviation, position.y.deviation)
-		squaredError += rangeError * rangeError / (playerVariance + ballDeviation*ballDeviation)
+		rangeError := getRange(ball) - getRange(p.Position)
+		squaredError += rangeError * rangeError / (playerVariance + position.getRangeVariance())
 	} else {
 		sizeError := math.Log(p.Box.Height()/scale/playerHeight) / 0.3
 		squaredError += sizeError * sizeError
 	}
 	tail := 1 + squaredError/6
 	return 1 / (tail * tail * tail)
+}
+
+// findToucher returns the player of half who is nearest to the ball at position. ok is false when none can reach it.
+func (s *scene) findToucher(contact *Contact, position vectorMeasurement, half camera.Half) (toucher player, ok bool) {
+	const minProbability = 0.06
+	bestProbability := minProbability
+	for candidate := range s.iteratePlayers(contact.time) {
+		if probability := candidate.getReachProbability(contact, position); candidate.canBeIn(half) && probability > bestProbability {
+			toucher, bestProbability, ok = candidate, probability, true
+		}
+	}
+	return toucher, ok
+}
+
+// findBlockers returns toucher and up to two teammates who stand shoulder to shoulder with toucher at the net.
+func (s *scene) findBlockers(toucher player, time float64) []*tracking.Track {
+	const maxBlockerCount, maxSpacing, maxDepthDifference = 3, 1.5, 0.8
+	blockers := []*tracking.Track{toucher.track}
+	for candidate := range s.iteratePlayers(time) {
+		isTeammate := candidate.track != toucher.track && candidate.track.Half == toucher.track.Half
+		offset := r3.Sub(candidate.Position, toucher.Position)
+		isAdjacent := candidate.HasPosition && math.Abs(offset.X) < maxSpacing && math.Abs(offset.Y) < maxDepthDifference
+		if isTeammate && isAdjacent && len(blockers) < maxBlockerCount {
+			blockers = append(blockers, candidate.track)
+		}
+	}
+	return blockers
 }

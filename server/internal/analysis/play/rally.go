@@ -13,15 +13,44 @@ func (d *decoder) buildRallies() []Rally {
 	posterior := d.computePosterior()
 	var rallies []Rally
 	var events []event
-	for _, label := range d.graph.FindBestPath(d.getEndNode()) {
+	for _, label := range d.graph.FindBestPath(d.getEndNode(), getRallyBonus) {
 		if label.kind == noEvent || label.state.technique == tossTechnique {
 			continue
 		}
 		if events = append(events, label); label.kind == deadBallEvent {
-			rallies, events = append(rallies, d.buildRally(events, posterior)), nil
+			rallies, events = appendRally(rallies, d.buildRally(events, posterior)), nil
 		}
 	}
 	return rallies
+}
+
+// appendRally keeps rallies disjoint. An extrapolated start can precede the end of the previous rally, and then the less
+// probable of the two is dropped.
+func appendRally(rallies []Rally, rally Rally) []Rally {
+	if len(rally.Actions) == 0 {
+		return rallies
+	}
+	if len(rallies) == 0 {
+		return []Rally{rally}
+	}
+	switch previous := rallies[len(rallies)-1]; {
+	case previous.EndMs < rally.Actions[0].TimeMs:
+		rally.StartMs = max(rally.StartMs, previous.EndMs)
+		return append(rallies, rally)
+	case previous.Confidence < rally.Confidence:
+		return appendRally(rallies[:len(rallies)-1], rally)
+	default:
+		return rallies
+	}
+}
+
+// getRallyBonus admits rallies down to a confidence of about 0.08, which the score of a whole match can still confirm.
+func getRallyBonus(label event) float64 {
+	const bonus = 2.5
+	if label.kind == deadBallEvent {
+		return bonus
+	}
+	return 0
 }
 
 // buildRally converts the events from a serve to the dead ball.
@@ -44,8 +73,8 @@ func (s *scene) buildRally(events []event, posterior posterior) Rally {
 	if rally.IsStartVisible {
 		rally.NearServeProbability = nearServeProbability
 	}
-	rally.Confidence = min(serveCount, 1)
-	rally.NearWinProbability, _ = posterior.compareHalves(searched, s.getWinProbability)
+	nearWinProbability, deadBallCount := posterior.compareHalves(searched, s.getWinProbability)
+	rally.NearWinProbability, rally.Confidence = nearWinProbability, min(max(serveCount, deadBallCount), 1)
 	return rally
 }
 

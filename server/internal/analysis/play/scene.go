@@ -16,6 +16,7 @@ type scene struct {
 	timeline   camera.Timeline
 	// tracksBySecond lists the tracks that may have a sample in each second of video time.
 	tracksBySecond map[int][]*tracking.Track
+	teamSizes      [len(halves)]int
 	// otherBallCounts is set by findSegments.
 	otherBallCounts map[int]int
 }
@@ -27,12 +28,14 @@ func newScene(input Input) *scene {
 			tracksBySecond[second] = append(tracksBySecond[second], track)
 		}
 	}
-	return &scene{
+	s := &scene{
 		discipline:     input.Discipline,
 		recording:      balltrack.NewRecording(input.Observations),
 		timeline:       input.Timeline,
 		tracksBySecond: tracksBySecond,
 	}
+	s.teamSizes = s.measureTeamSizes()
+	return s
 }
 
 // getCalibration returns nil when there is no trustworthy court at time.

@@ -1,6 +1,8 @@
 package play
 
 import (
+	"math"
+
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/volleyball"
 )
@@ -158,6 +160,9 @@ func (t *technique) getLikelihood(contact *Contact, sample *contactSample, half 
 	if t.actionType == volleyball.ActionServe || t == tossTechnique {
 		// The server stands off the court and is often untracked.
 		reach = max(reach, 0.7)
+	}
+	if t.hasBlock {
+		reach *= math.Sqrt(sample.reach[getHalfIndex(half.Opposite())])
 	}
 	probability := reach * t.getPositionProbability(sample, half, court)
 	if contact.outgoing == nil {

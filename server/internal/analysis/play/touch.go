@@ -63,8 +63,7 @@ func getJunctionRatio(contact *Contact, technique *technique) float64 {
 		return 1
 	}
 	junction := contact.outgoing.arc.Junction
-	scale := contact.incoming.calibration.GetScale(contact.incoming.GetPosition(contact.time))
-	distance := measurement{junction.Distance, junction.Deviation * 0.7}.scale(1 / scale)
+	distance := measurement{junction.Distance, 0.7 * junction.Deviation}
 	direct, displaced := newSymmetricInterval(0.1).getDensity(distance), newSymmetricInterval(1).getDensity(distance)
 	getDensity := func(displacedShare float64) float64 { return displacedShare*displaced + (1-displacedShare)*direct }
 	const blockedShare, unblockedShare, overallShare = 0.8, 0.02, 0.2

@@ -13,8 +13,7 @@ import (
 
 // Lengths are in metres and times in seconds of real time.
 const (
-	gravity    = 9.81
-	ballRadius = 0.105
+	ballRadius = balltrack.BallRadius
 	// maxFlightDuration is that of a ball that rises about 12 m.
 	maxFlightDuration = 3.2
 	// maxRayCount is the number of rays that stand for a whole arc in the 3D fit.
@@ -27,8 +26,8 @@ type TrajectorySegment struct {
 	ballistic.Estimate
 	arc         balltrack.ChainArc
 	calibration *camera.Calibration
-	// isAssumed is true when calibration was estimated from the ball, for lack of a trustworthy court.
-	isAssumed bool
+	// isCalibrated is false when calibration was estimated from the ball, for lack of a trustworthy court.
+	isCalibrated bool
 	// previous and next are the segments that a contact joins to this one, or nil.
 	previous, next *TrajectorySegment
 }
@@ -39,7 +38,7 @@ func (s *scene) fitSegments(chain []balltrack.ChainArc, assumedCamera *camera.Ca
 	for index, arc := range chain {
 		calibration := cmp.Or(s.getCalibration(arc.FirstTime()), assumedCamera)
 		segments[index] = &TrajectorySegment{
-			Estimate: fitMotion(arc.Arc, calibration), arc: arc, calibration: calibration, isAssumed: calibration == assumedCamera,
+			Estimate: fitMotion(arc.Arc, calibration), arc: arc, calibration: calibration, isCalibrated: calibration != assumedCamera,
 		}
 		if arc.IsJoined && index > 0 {
 			segments[index].previous, segments[index-1].next = segments[index-1], segments[index]
@@ -54,7 +53,7 @@ func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Es
 	const iterationCount = 3
 	middleTime := (arc.FirstTime() + arc.LastTime()) / 2
 	rayCount := min(len(arc.Points), maxRayCount)
-	angularDeviation := 1.5 * balltrack.PositionDeviation / calibration.FocalLength
+	angularDeviation := 1.5 * balltrack.TypicalDeviation / calibration.FocalLength
 	var estimate ballistic.Estimate
 	speed := 10.0
 	for iteration := range iterationCount {
@@ -87,7 +86,7 @@ func newMotionPrior(time, duration, speed float64) ballistic.Estimate {
 	horizontalSpeed := min(6/duration, 12)
 	lift := 0.3 + spin
 	return ballistic.NewEstimate(time,
-		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -gravity - 0.5*spin}},
+		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -balltrack.Gravity - 0.5*spin}},
 		ballistic.Motion{
 			Position:     r3.Vec{X: 8, Y: 10, Z: 3},
 			Velocity:     r3.Vec{X: horizontalSpeed, Y: horizontalSpeed, Z: 10},

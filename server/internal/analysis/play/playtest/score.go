@@ -44,6 +44,11 @@ func CountMatches[Expected, Actual any](expected []Expected, actual []Actual, is
 	return Tally{MatchCount: len(actual) - len(unpaired), ExpectedCount: len(expected), ActualCount: len(actual)}
 }
 
+// FindProbableRallies returns the rallies of input whose confidence is at least 0.5.
+func FindProbableRallies(input play.Input) []play.Rally {
+	return slices.DeleteFunc(play.FindRallies(input).Rallies, func(rally play.Rally) bool { return rally.Confidence < 0.5 })
+}
+
 // ListActions returns the actions of all rallies.
 func ListActions(rallies []play.Rally) []play.Action {
 	var actions []play.Action
