@@ -10,6 +10,7 @@ const BINARY_DIRECTORY = join(DATA_DIRECTORY, 'bin');
 const START_TIMEOUT_MS = 120000;
 
 export const EXPO_CLI_PATH = join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli');
+export const LOGINS_PATH = join(PROJECT_DIRECTORY, 'dev/logins.json');
 
 export function getBinaryPath(name) {
   return join(BINARY_DIRECTORY, name);
@@ -44,6 +45,11 @@ export function buildBinaries() {
   return runProcess('go', ['build', '-o', `${BINARY_DIRECTORY}/`, './cmd/...', './dev/...'], {
     cwd: join(PROJECT_DIRECTORY, 'server'),
   });
+}
+
+/** Creates the demo club and its logins, unless they exist. */
+export function seedDemoClub(env) {
+  return runProcess(getBinaryPath('seed'), [LOGINS_PATH], {env});
 }
 
 export async function waitForUrl(url) {

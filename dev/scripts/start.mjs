@@ -1,6 +1,7 @@
 // `npm run dev`: runs the API, a worker, a mail catcher, the browser preview and Metro.
 // With --browser-only, it omits the Metro server that phones connect to.
 import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
 import {networkInterfaces} from 'node:os';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
@@ -13,7 +14,9 @@ import {
   buildBinaries,
   EXPO_CLI_PATH,
   getBinaryPath,
+  LOGINS_PATH,
   runProcess,
+  seedDemoClub,
   startProcess,
   stopProcess,
   waitForUrl,
@@ -55,6 +58,7 @@ async function prepareDatabase() {
     });
   });
   await runProcess(getBinaryPath('rallyline'), ['migrate'], {env});
+  await seedDemoClub(env);
 }
 
 function startExpo(expoArguments, spawnOptions) {
@@ -85,7 +89,12 @@ Rallyline is running. Ctrl-C stops everything.
   Browser preview  http://localhost:${PORTS.preview}
   API              ${apiUrl}
   Mail inbox       http://127.0.0.1:${PORTS.inbox}
-`);
+
+Test logins`);
+  const logins = JSON.parse(readFileSync(LOGINS_PATH, 'utf8'));
+  for (const [role, {email, password}] of Object.entries(logins)) {
+    console.log(`  ${role.padEnd(17)}${email.padEnd(26)}${password}`);
+  }
 }
 
 function waitForShutdown() {

@@ -16,6 +16,7 @@ import {
   EXPO_CLI_PATH,
   getBinaryPath,
   runProcess,
+  seedDemoClub,
   startProcess,
   stopProcess,
   waitForUrl,
@@ -71,6 +72,9 @@ async function startServer(ports, cleanups) {
   await runProcess(getBinaryPath('database'), ['create'], {env});
   cleanups.push(() => runProcess(getBinaryPath('database'), ['drop'], {env}));
   await runProcess(getBinaryPath('rallyline'), ['migrate'], {env});
+  if (process.env.SEED_DEMO_CLUB) {
+    await seedDemoClub(env);
+  }
   for (const subcommand of ['serve', 'worker']) {
     const child = startProcess(getBinaryPath('rallyline'), [subcommand], options);
     cleanups.push(() => stopProcess(child));
