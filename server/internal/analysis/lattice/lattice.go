@@ -44,9 +44,13 @@ func (lattice *Lattice[Label]) AddEdge(from, to Node, score float64, label Label
 // GetTotalScore returns the logarithm of the summed weights of all paths to node.
 func (lattice *Lattice[Label]) GetTotalScore(node Node) float64 { return lattice.totalScores[node] }
 
-// FindBestPath returns the labels along the path with the highest score to end, which must be reachable. getBonus adds
-// to the score of each edge, for this search only.
-func (lattice *Lattice[Label]) FindBestPath(end Node, getBonus func(Label) float64) []Label {
+// FindBestPath returns the labels along the path with the highest score to end, which must be reachable.
+func (lattice *Lattice[Label]) FindBestPath(end Node) []Label {
+	return lattice.FindBiasedPath(end, func(Label) float64 { return 0 })
+}
+
+// FindBiasedPath is FindBestPath with getBonus added to the score of each edge.
+func (lattice *Lattice[Label]) FindBiasedPath(end Node, getBonus func(Label) float64) []Label {
 	bestScores := slices.Repeat([]float64{math.Inf(-1)}, len(lattice.totalScores))
 	bestScores[StartNode] = 0
 	bestEdgeIndices := make([]int, len(bestScores))

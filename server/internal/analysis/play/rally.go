@@ -13,7 +13,7 @@ func (d *decoder) buildRallies() []Rally {
 	posterior := d.computePosterior()
 	var rallies []Rally
 	var events []event
-	for _, label := range d.graph.FindBestPath(d.getEndNode(), getRallyBonus) {
+	for _, label := range d.graph.FindBiasedPath(d.getEndNode(), getRallyBonus) {
 		if label.kind == noEvent || label.state.technique == tossTechnique {
 			continue
 		}
