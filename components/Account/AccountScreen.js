@@ -11,6 +11,7 @@ import {
 } from '../../services/api/account';
 import {useIsOnline} from '../../services/api/useIsOnline';
 import {useServices} from '../../services/ServicesContext';
+import {useUploadQueue, useUploads} from '../../services/upload/useUploads';
 import {ConfirmRequestSheet} from '../Common/ConfirmRequestSheet';
 import {ListCard} from '../Common/ListCard';
 import {ListRow} from '../Common/ListRow';
@@ -120,6 +121,8 @@ function SecuritySection({user, disabled}) {
 
 function DataSection({disabled}) {
   const {sharing} = useServices();
+  const uploads = useUploads();
+  const uploadQueue = useUploadQueue();
   const deleteSheet = useSheet();
   const dataExport = useMutation({
     mutationFn: async () =>
@@ -130,6 +133,13 @@ function DataSection({disabled}) {
       }),
     onError: showError,
   });
+
+  // The server may refuse the deletion, so unsent video is removed only after it has succeeded.
+  async function deleteAccountAndUploads() {
+    await deleteAccount();
+    await Promise.all(uploads.map(upload => uploadQueue.cancelUpload(upload.id)));
+  }
+
   return (
     <Section title="Your data">
       <ListCard>
@@ -151,10 +161,10 @@ function DataSection({disabled}) {
       <ConfirmRequestSheet
         {...deleteSheet.props}
         title="Delete your account?"
-        message="You leave every team. A team or club with nobody else in it is deleted, with its videos. This can’t be undone."
+        message="You leave every team. A team or club with nobody else in it is deleted, with its videos, and so is any video that this phone has not sent. This can’t be undone."
         confirmLabel="Delete my account"
         isDestructive
-        onConfirm={deleteAccount}
+        onConfirm={deleteAccountAndUploads}
       />
     </Section>
   );

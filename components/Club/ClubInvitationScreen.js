@@ -31,7 +31,7 @@ export function ClubInvitationScreen({navigation, route}) {
         <StateView
           icon="shield-star-outline"
           title="Join the club’s staff"
-          message={`You are accepting as ${user?.email ?? 'the account on this phone'}. Your own teams stay private until you add them to the club.`}>
+          message={`You are accepting as ${user?.email ?? 'the account on this phone'}. Your own teams stay private until you add them.`}>
           <FieldError message={joining.error?.message} />
           <Button label="Accept invitation" isLoading={joining.isPending} onPress={joinClub} />
           <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />

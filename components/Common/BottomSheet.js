@@ -83,7 +83,9 @@ function SheetPanel({isVisible, title, onClose, onHidden, children}) {
   });
 
   return (
-    <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, slideStyle]}>
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[styles.panel, !isVisible && styles.closing, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
@@ -111,6 +113,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  // A second tap during the exit animation would submit again.
+  closing: {pointerEvents: 'none'},
   header: {gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter},
   handle: {
     width: 36,

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   },
   selected: {borderColor: colors.textPrimary, backgroundColor: colors.textPrimary},
   label: {flexShrink: 1},
-  chevron: {marginRight: -6},
+  chevron: {marginLeft: -3, marginRight: -6},
 });

@@ -1,4 +1,5 @@
 import {Image} from 'expo-image';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, fonts, radii, withOpacity} from '../../constants/theme';
@@ -9,22 +10,23 @@ import {Text} from './Text';
 // A media URL's signed token changes daily, but its file name identifies the picture.
 const getCacheKey = url => url.slice(url.lastIndexOf('/') + 1);
 
-/** A 16:9 still, or a drawn court without `url`. `children` are centered over it. */
+/** A 16:9 still, or a drawn court when there is none. `children` are centered over it. */
 export function Thumbnail({url, width, durationSec, isDimmed = false, style, children}) {
+  const [failedUrl, setFailedUrl] = useState(null);
+  const hasImage = Boolean(url) && url !== failedUrl;
   return (
     <View style={[styles.frame, {width}, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
-        <CourtIllustration width="80%" />
-      </View>
-      {Boolean(url) && (
+      {hasImage && (
         <Image
           alt=""
           source={{uri: url, cacheKey: getCacheKey(url)}}
           contentFit="cover"
+          onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isDimmed && <View style={[StyleSheet.absoluteFill, styles.dimming]} />}
+      {hasImage && isDimmed && <View style={[StyleSheet.absoluteFill, styles.dimming]} />}
+      {!hasImage && !isDimmed && <CourtIllustration width="80%" style={styles.placeholder} />}
       {children}
       {durationSec > 0 && (
         <View style={styles.duration}>
@@ -46,7 +48,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSelected,
     overflow: 'hidden',
   },
-  placeholder: {alignItems: 'center', justifyContent: 'center', opacity: 0.6},
+  placeholder: {position: 'absolute', opacity: 0.6},
   dimming: {backgroundColor: withOpacity(colors.background, 0.65)},
   duration: {
     position: 'absolute',

@@ -1,3 +1,4 @@
+import {ApiError} from '../../services/api/errors';
 import {applyServerError} from './applyServerError';
 
 /** Returns a handler that validates `form`, awaits `submitValues` and shows its failure in the form. */
@@ -6,6 +7,10 @@ export function createSubmitHandler(form, submitValues) {
     try {
       await submitValues(values);
     } catch (error) {
+      if (!(error instanceof ApiError)) {
+        form.setError('root.server', {message: 'Something went wrong. Try again.'});
+        throw error;
+      }
       applyServerError(form, error);
     }
   });

@@ -2,7 +2,7 @@ import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {PERMISSIONS} from '../../constants/permissions';
+import {hasPermission, PERMISSIONS} from '../../constants/permissions';
 import {spacing} from '../../constants/theme';
 import {useUpcomingMatches} from '../../services/api/matches';
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
@@ -16,11 +16,12 @@ import {ActiveTeamScreen} from '../Team/ActiveTeamScreen';
 import {UpcomingGames} from '../Team/Matches/UpcomingGames';
 import {MembershipNotice} from '../Team/Members/MembershipNotice';
 import {useActiveTeam} from '../Team/useActiveTeam';
-import {EmptyRosterNotice} from './EmptyRosterNotice';
 import {HomeSkeleton} from './HomeSkeleton';
 import {LinkedAthletes} from './LinkedAthletes';
 import {RecentMatches} from './RecentMatches';
+import {SetupSteps} from './SetupSteps';
 import {TeamList} from './TeamList';
+import {useRecentMatches} from './useRecentMatches';
 
 export function HomeScreen({navigation}) {
   const team = useActiveTeam();
@@ -53,17 +54,20 @@ export function HomeScreen({navigation}) {
 function HomeContent({team}) {
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+  const recentQuery = useRecentMatches(team.id);
+  const needsFirstMatch =
+    recentQuery.data?.length === 0 && hasPermission(team, PERMISSIONS.captureVideo);
   const {data: games = []} = useUpcomingMatches(team.id, {subscribed: useIsFocused()});
   const {data: streams = []} = useStreams();
   const unstreamedGames = games.filter(game => !streams.some(({matchId}) => matchId === game.id));
   return (
     <ScrollContent ref={scrollRef} onRefresh={refetchActiveQueries} contentStyle={styles.content}>
       <LiveBanners />
-      <EmptyRosterNotice team={team} />
+      <SetupSteps team={team} needsFirstMatch={needsFirstMatch} />
       <MembershipNotice team={team} />
       {team.athleteLinks.length > 0 && <LinkedAthletes team={team} />}
       <UpcomingStreams team={team} />
-      <RecentMatches team={team} />
+      {!needsFirstMatch && <RecentMatches team={team} query={recentQuery} />}
       {unstreamedGames.length > 0 && <UpcomingGames team={team} games={unstreamedGames} />}
       <TeamList activeTeam={team} />
     </ScrollContent>

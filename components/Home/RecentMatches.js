@@ -1,26 +1,16 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import {useMatches} from '../../services/api/matches';
-import {useUploads} from '../../services/upload/useUploads';
 import {Card} from '../Common/Card';
 import {QueryView} from '../Common/QueryView';
 import {Section} from '../Common/Section';
-import {addLocalMatches} from '../Library/addLocalMatches';
 import {NoMatchesState} from '../Library/NoMatchesState';
 import {CARD_WIDTH, MatchCard} from './MatchCard';
 import {MatchCardsSkeleton} from './MatchCardsSkeleton';
 
-const MATCH_COUNT = 6;
-// Live and scheduled matches have sections of their own on Home.
-const STATUSES = ['uploading', 'processing', 'ready', 'failed'];
-
-export function RecentMatches({team}) {
+export function RecentMatches({team, query}) {
   const navigation = useNavigation();
-  const uploads = useUploads();
-  const filters = {teamId: team.id, status: STATUSES, limit: MATCH_COUNT};
-  const query = useMatches(filters, {subscribed: useIsFocused()});
   return (
     <Section
       title="Recent matches"
@@ -32,12 +22,7 @@ export function RecentMatches({team}) {
         skeleton={<MatchCardsSkeleton />}
         hasOfflineBanner={false}
         isCompact>
-        {matches => (
-          <MatchCarousel
-            team={team}
-            matches={addLocalMatches(matches, uploads, {teamId: team.id})}
-          />
-        )}
+        {matches => <MatchCarousel team={team} matches={matches} />}
       </QueryView>
     </Section>
   );

@@ -46,7 +46,7 @@ export function MatchFormatFields({control}) {
     <Field
       label="Format"
       error={error?.message}
-      hint="A set needs a two-point lead, unless a team reaches the cap."
+      hint="A set is won by 2 points, or by reaching the cap."
       style={styles.editor}>
       <SegmentedControl
         label="Number of sets"

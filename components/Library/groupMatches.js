@@ -1,10 +1,12 @@
 import {differenceInCalendarDays, format} from 'date-fns';
 
+import {isUpcoming} from '../../services/api/filterMatches';
+
 export const UPCOMING_TITLE = 'Upcoming';
 
 function getSectionTitle(match, now) {
   const ageInDays = differenceInCalendarDays(now, match.date);
-  if (match.status === 'scheduled' && new Date(match.date) > now) {
+  if (isUpcoming(match, now)) {
     return UPCOMING_TITLE;
   }
   return Math.abs(ageInDays) < 7 ? 'This week' : format(match.date, 'MMMM yyyy');

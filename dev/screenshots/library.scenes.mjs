@@ -19,7 +19,7 @@ test('the Library’s states', async ({page, coach, team, saveScreenshot}) => {
   const items = MATCH_STATES.map((state, index) => ({...match, ...state, id: String(index)}));
   const listRequest = Promise.withResolvers();
   await openApp(page, coach);
-  await getHeading(page, 'No matches yet').waitFor();
+  await getButton(page, /^Add your first match/).waitFor();
   await page.route(MATCH_LIST_URL, listRequest.resolve);
   await openTab(page, 'Library');
   await saveScreenshot('library-loading');

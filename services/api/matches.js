@@ -2,6 +2,7 @@
 import {onlineManager, useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {apiClient} from './client';
+import {filterMatches} from './filterMatches';
 import {useApiMutation} from './useApiMutation';
 
 const MAX_PAGE_SIZE = 100;
@@ -24,6 +25,26 @@ function getPollInterval(matches) {
 /** Returns the matches in the cached data of either kind of list query. */
 function getListedMatches(listData) {
   return listData?.pages?.flatMap(page => page.items) ?? listData?.items ?? [];
+}
+
+/** Returns the latest copy of every match in the cached lists, by id. */
+function getCachedMatches(queryClient) {
+  const matches = queryClient
+    .getQueryCache()
+    .findAll({queryKey: matchKeys.lists})
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap(query => getListedMatches(query.state.data));
+  return new Map(matches.map(match => [match.id, match]));
+}
+
+/** Answers a paged list query from the other cached lists, so that filters and search work offline. */
+function createOfflinePages(queryClient, filters) {
+  const items = filterMatches([...getCachedMatches(queryClient).values()], filters).sort(
+    (first, second) => new Date(second.date) - new Date(first.date),
+  );
+  return items.length > 0
+    ? {pages: [{items, totalCount: items.length}], pageParams: [null]}
+    : undefined;
 }
 
 const getListPollInterval = query => getPollInterval(getListedMatches(query.state.data));
@@ -57,37 +78,28 @@ const selectPages = data => ({
 
 /** Every loaded page as `{matches, totalCount}`. The last result stays while new `filters` load. */
 export function useMatchPages(filters, queryOptions) {
+  const queryClient = useQueryClient();
   return useInfiniteQuery({
     queryKey: matchKeys.pages(filters),
     queryFn: ({pageParam}) => fetchMatchPage(filters, pageParam),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: selectPages,
-    // Offline, nothing would replace the placeholder, and it would pass for the filtered result.
-    placeholderData: previousData => (onlineManager.isOnline() ? previousData : undefined),
+    placeholderData: previousData =>
+      onlineManager.isOnline() ? previousData : createOfflinePages(queryClient, filters),
     refetchInterval: getListPollInterval,
     ...queryOptions,
   });
 }
 
-/** Finds the newest copy of a match in the cached lists, so that its page opens at once, offline too. */
-function findListedMatch(queryClient, matchId) {
-  return queryClient
-    .getQueryCache()
-    .findAll({queryKey: matchKeys.lists})
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(query => getListedMatches(query.state.data))
-    .find(match => match.id === matchId);
-}
-
-/** One match, polled while it is live, uploading or processing. */
+/** One match, polled while it is live, uploading or processing. It starts from a list's copy. */
 export function useMatch(matchId, queryOptions) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: matchKeys.detail(matchId),
     queryFn: () => apiClient.get(`/matches/${matchId}`),
     enabled: Boolean(matchId),
-    initialData: () => findListedMatch(queryClient, matchId),
+    initialData: () => getCachedMatches(queryClient).get(matchId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({state}) => state.data !== undefined && getPollInterval([state.data]),
     ...queryOptions,

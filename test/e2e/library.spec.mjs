@@ -54,6 +54,15 @@ test.describe('with two teams', () => {
     await expect(getMatchRows(page)).toHaveText([/Lakeshore/]);
   });
 
+  test('search covers the cached matches offline', async ({page}) => {
+    await page.context().setOffline(true);
+
+    await getButton(page, 'Search matches').click();
+    await getField(page, 'Search matches').fill('lake');
+
+    await expect(getMatchRows(page)).toHaveText([/Lakeshore/]);
+  });
+
   test('the list stays readable offline', async ({page}) => {
     await page.context().setOffline(true);
 

@@ -57,7 +57,7 @@ function InviteOptions({team}) {
         <ListRow
           icon="access-point"
           title="Share team link"
-          subtitle="Takes members straight to the live stream"
+          subtitle="Opens the live stream for members"
           onPress={() => linkSharing.shareText(`Watch ${team.name} on Rallyline: ${team.url}`)}
         />
       </ListCard>

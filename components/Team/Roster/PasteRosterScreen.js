@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   input: {
     height: 140,
     paddingVertical: spacing.md,
-    fontSize: typography.body.fontSize,
+    ...typography.body,
     textAlignVertical: 'top',
   },
 });
