@@ -3,10 +3,8 @@ import {StyleSheet} from 'react-native';
 
 import {colors, fonts} from '../../constants/theme';
 import {DISCIPLINE_LABELS} from '../../constants/volleyball';
-import {useClubs} from '../../services/api/clubs';
 import {useTeams} from '../../services/api/teams';
-import {formatCount} from '../Common/formatting';
-import {Icon} from '../Common/Icon';
+import {ClubCards} from '../Club/ClubCards';
 import {ListCard} from '../Common/ListCard';
 import {ListRow} from '../Common/ListRow';
 import {Section} from '../Common/Section';
@@ -21,7 +19,6 @@ import {useOpenTeam} from '../Team/useOpenTeam';
 export function TeamList({activeTeam}) {
   const navigation = useNavigation();
   const {data: teams = []} = useTeams();
-  const {data: clubs = []} = useClubs();
   const ownTeams = teams.filter(team => team.isMember || team.id === activeTeam.id);
   const hasSeveralSeasons = ownTeams.some(team => team.season !== activeTeam.season);
   return (
@@ -39,23 +36,7 @@ export function TeamList({activeTeam}) {
           />
         ))}
       </ListCard>
-      {clubs.map(club => (
-        <ListCard key={club.id} variant="feature">
-          <ListRow
-            leading={
-              <Icon
-                name="shield-star-outline"
-                size={32}
-                color={colors.accentText}
-                style={styles.clubIcon}
-              />
-            }
-            title={club.name}
-            subtitle={`Club dashboard · ${formatCount(teams.filter(team => team.clubId === club.id).length, 'team')}`}
-            onPress={() => navigation.navigate('Club', {clubId: club.id})}
-          />
-        </ListCard>
-      ))}
+      <ClubCards />
     </Section>
   );
 }
@@ -85,6 +66,5 @@ function TeamRow({team, isActive, isSeasonShown}) {
 }
 
 const styles = StyleSheet.create({
-  clubIcon: {width: 40, textAlign: 'center'},
   inviteCode: {fontFamily: fonts.semiBold},
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {ClubCards} from '../Club/ClubCards';
 import {Button} from '../Common/Button';
 import {CourtIllustration} from '../Common/CourtIllustration';
 import {StateView} from '../Common/StateView';
@@ -22,6 +23,7 @@ export function NoTeamsState() {
         variant="outline"
         onPress={() => navigation.navigate('TeamSetup', {mode: 'join'})}
       />
+      <ClubCards />
     </StateView>
   );
 }
