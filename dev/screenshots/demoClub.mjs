@@ -1,0 +1,23 @@
+import {readFileSync} from 'node:fs';
+
+import {logIn} from '../../test/e2e/support/api.mjs';
+import {LOGINS_PATH} from '../scripts/processes.mjs';
+
+/** Signs in as one of the roles in dev/logins.json. */
+export function logInAs(role) {
+  return logIn(JSON.parse(readFileSync(LOGINS_PATH, 'utf8'))[role]);
+}
+
+/** Returns the newest demo match with `status` for which `predicate(match)` holds. */
+export async function findDemoMatch(account, status, predicate = () => true) {
+  const {items} = await account.get(`/matches?status=${status}`);
+  return items.find(predicate);
+}
+
+export function findDemoVideo(account, discipline = 'indoor') {
+  return findDemoMatch(
+    account,
+    'ready',
+    match => match.discipline === discipline && match.videoUrl,
+  );
+}

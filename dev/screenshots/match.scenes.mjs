@@ -1,0 +1,60 @@
+import {getButton} from '../../test/e2e/support/controls.mjs';
+import {openApp} from '../../test/e2e/support/fixtures.mjs';
+import {findDemoMatch, findDemoVideo, logInAs} from './demoClub.mjs';
+import {test} from './fixtures.mjs';
+
+test('rallies', async ({page, context, saveScreenshot}) => {
+  const coach = await logInAs('coach');
+  await openApp(page, coach, `/match/${(await findDemoVideo(coach)).id}`);
+  const rallyRow = page.getByRole('button', {name: 'Rally 3:'});
+  await rallyRow.waitFor();
+  await saveScreenshot('match-opened');
+
+  await rallyRow.click();
+  await page.waitForTimeout(1500);
+  await saveScreenshot('match-playing');
+
+  const {width, height} = page.viewportSize();
+  await page.locator('video').evaluate(video => video.pause());
+  await getButton(page, 'Fullscreen').click();
+  await page.setViewportSize({width: height, height: width});
+  await saveScreenshot('match-fullscreen');
+  await getButton(page, 'Exit fullscreen').click();
+  await page.setViewportSize({width, height});
+
+  await getButton(page, 'Match options').click();
+  await saveScreenshot('match-menu');
+  await getButton(page, 'Delete match').click();
+  await getButton(page, 'Keep match').waitFor();
+  await saveScreenshot('match-delete');
+  await getButton(page, 'Keep match').click();
+
+  await context.setOffline(true);
+  await saveScreenshot('match-offline');
+});
+
+for (const status of ['scheduled', 'live', 'uploading', 'processing', 'failed']) {
+  test(`${status} match`, async ({page, saveScreenshot}) => {
+    const admin = await logInAs('admin');
+    await openApp(page, admin, `/match/${(await findDemoMatch(admin, status)).id}`);
+    await getButton(page, 'Match options').waitFor();
+    await saveScreenshot(`match-${status}`);
+  });
+}
+
+test('loading', async ({page, saveScreenshot}) => {
+  const coach = await logInAs('coach');
+  await page.route(/\/matches/, () => {});
+  await openApp(page, coach, `/match/${(await findDemoVideo(coach)).id}`);
+  await page.getByLabel('Loading').last().waitFor();
+  await saveScreenshot('match-loading');
+});
+
+test('video error', async ({page, saveScreenshot}) => {
+  const coach = await logInAs('coach');
+  const match = await findDemoVideo(coach);
+  await page.route(match.videoUrl, route => route.abort());
+  await openApp(page, coach, `/match/${match.id}`);
+  await getButton(page, 'Reload video').waitFor();
+  await saveScreenshot('match-video-error');
+});
