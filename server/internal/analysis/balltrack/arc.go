@@ -21,6 +21,8 @@ const (
 	maxScoreDrop = 8
 	// maxUnseenFrameCount covers a ball that rises 8 m above the top of the frame.
 	maxUnseenFrameCount = 80
+	// maxLogArea ends the search for a lost ball once its prediction is so wide that it would match clutter.
+	maxLogArea = 5
 )
 
 // Arc is the image of one free motion of a ball.
@@ -121,7 +123,7 @@ func (recording *Recording) extendCurve(curve *Curve, frameIndex, step int) []*P
 	for frameIndex += step; frameIndex >= 0 && frameIndex < len(recording.frames); frameIndex += step {
 		time := float64(frameIndex) * FrameInterval
 		predicted := extended.predictCandidate(time)
-		if unseenCount++; unseenCount > 3 && predicted.getLogArea() > 5 {
+		if unseenCount++; unseenCount > 3 && predicted.getLogArea() > maxLogArea {
 			break
 		}
 		if point, pointScore := recording.matchCandidate(frameIndex, &predicted); pointScore > 0 {

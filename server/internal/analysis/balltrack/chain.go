@@ -18,7 +18,8 @@ type ChainArc struct {
 	// StartTime is the time of the contact with the previous arc when IsJoined is true, and FirstTime otherwise.
 	StartTime float64
 	IsJoined  bool
-	Junction  Junction
+	// Junction is the contact with the previous arc, when IsJoined is true.
+	Junction Junction
 	// Probability is that of the arc being a ball, rather than false detections.
 	Probability float64
 }
@@ -115,8 +116,8 @@ func joinArcs(recording *Recording, arcs []*Arc) []ChainArc {
 	chain := make([]ChainArc, len(arcs))
 	for index, arc := range arcs {
 		// Errors of neighboring points are correlated, so the score overstates the log odds.
-		const scorePerLogOdds = 4
-		score := accumulateScores(arc)[len(arc.Points)] + junctions[index].score + junctions[index+1].score - 16
+		const scorePerLogOdds, evenOddsScore = 4, 16
+		score := accumulateScores(arc)[len(arc.Points)] + junctions[index].score + junctions[index+1].score - evenOddsScore
 		chain[index] = ChainArc{Arc: arc, StartTime: arc.FirstTime(), Probability: 1 / (1 + math.Exp(-score/scorePerLogOdds))}
 		if junctions[index].score > 0 {
 			chain[index].StartTime = max(junctions[index].time, chain[index-1].StartTime+FrameInterval)

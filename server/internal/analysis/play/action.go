@@ -3,6 +3,7 @@ package play
 import (
 	"math"
 
+	"rallyline/server/internal/analysis/balltrack"
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/volleyball"
 )
@@ -10,11 +11,11 @@ import (
 const (
 	// touchTolerance is the time within which two interpretations describe the same touch.
 	touchTolerance = 0.2
-	// blockDelay is the usual time from an attack to its block.
-	blockDelay = 0.07
+	// minTouchInterval is the time from a spike to its block.
+	minTouchInterval = 0.05
 )
 
-// buildActions returns the actions of a rally that are on the video. events ends with the dead ball.
+// buildActions returns the actions of a rally that are on the video. events run from the serve to the dead ball.
 func (s *scene) buildActions(events []event, posterior posterior) []Action {
 	var actions []Action
 	for index, touch := range events {
@@ -22,51 +23,76 @@ func (s *scene) buildActions(events []event, posterior posterior) []Action {
 			continue
 		}
 		state, next := touch.state, events[index+1]
-		action := s.newAction(touch, state.getActionType(), state.half, posterior)
-		action.Target = getTarget(next)
-		if action.Type == volleyball.ActionPass {
-			previous := events[index-1].state
-			action.IsFreeBall = state.isFreeBall() || previous.isFreeBall()
-			if previous.getActionType() == volleyball.ActionServe {
-				action.PassRating = ratePass(touch, next)
-			}
-		}
-		if action.Type == volleyball.ActionServe || action.Type == volleyball.ActionAttack {
-			action.SpeedKmh, action.ContactHeightMeters = measureSpeedKmh(touch, next), measureContactHeight(touch)
-		}
-		if !state.technique.hasBlock {
-			actions = append(actions, action)
+		if state.technique.hasBlock {
+			actions = append(actions, s.buildAttackAndBlock(touch, next, posterior)...)
 			continue
 		}
-		block := s.newAction(touch, volleyball.ActionBlock, state.half.Opposite(), posterior)
-		block.TimeMs = s.recording.GetVideoTimeMs(touch.contact.time + blockDelay)
-		action.Target, block.Target = block.Position, action.Target
-		actions = append(actions, action, block)
+		action := s.newAction(touch, touch.contact, state.grammar.LastType, state.half, posterior)
+		action.Target = getTarget(next)
+		switch action.Type {
+		case volleyball.ActionServe, volleyball.ActionAttack:
+			action.SpeedKmh, action.ContactHeightMeters = measureSpeedKmh(touch, next), measureContactHeight(touch)
+		case volleyball.ActionPass:
+			previous := events[index-1].state
+			action.IsFreeBall = state.isFreeBall() || previous.isFreeBall()
+			if previous.grammar.LastType == volleyball.ActionServe {
+				action.PassRating = s.ratePass(touch, next)
+			}
+		}
+		actions = append(actions, action)
 	}
 	return actions
 }
 
-func (s *scene) newAction(touch event, actionType volleyball.ActionType, half camera.Half, posterior posterior) Action {
+// buildAttackAndBlock divides one contact: the attack ends the incoming segment, and the block starts the outgoing one.
+func (s *scene) buildAttackAndBlock(touch, next event, posterior posterior) []Action {
+	const maxOffset, halfFrame = 0.1, balltrack.FrameInterval / 2
+	atAttack, atBlock := *touch.contact, *touch.contact
+	if incoming := touch.contact.incoming; incoming != nil {
+		atAttack.time = interval{-maxOffset, 0}.shift(touch.contact.time).clamp(incoming.arc.LastTime() + halfFrame)
+		atAttack.imagePosition = incoming.arc.GetPosition(atAttack.time)
+	}
+	if outgoing := touch.contact.outgoing; outgoing != nil {
+		atBlock.time = interval{0, maxOffset}.shift(touch.contact.time).clamp(outgoing.arc.FirstTime() - halfFrame)
+		atBlock.imagePosition = outgoing.arc.GetPosition(atBlock.time)
+	}
+	atBlock.time = max(atBlock.time, atAttack.time+balltrack.FrameInterval)
+
+	attack := s.newAction(touch, &atAttack, volleyball.ActionAttack, touch.state.half, posterior)
+	block := s.newAction(touch, &atBlock, volleyball.ActionBlock, touch.state.half.Opposite(), posterior)
+	attack.Target, block.Target = block.Position, getTarget(next)
+	attack.ContactHeightMeters = measureContactHeight(touch)
+	return []Action{attack, block}
+}
+
+// newAction returns an action of touch, with the time and the player at contact.
+func (s *scene) newAction(touch event, contact *Contact, actionType volleyball.ActionType, half camera.Half, posterior posterior) Action {
+	searched := newSymmetricInterval(touchTolerance).shift(touch.contact.time)
 	action := Action{
-		TimeMs: s.recording.GetVideoTimeMs(touch.contact.time), Type: actionType, Half: half,
-		Confidence: posterior.getActionProbability(newSymmetricInterval(touchTolerance).shift(touch.contact.time), actionType, half),
+		TimeMs:     s.recording.GetVideoTimeMs(contact.time),
+		Type:       actionType,
+		Half:       half,
+		Confidence: posterior.getActionProbability(searched, actionType, half),
 	}
 	position := locateTouch(touch)
-	if touch.contact.getSegment().isCalibrated {
+	if contact.getSegment().isCalibrated {
 		action.Position = getFloorPoint(position, actionType, half)
 	}
-	toucher, ok := s.findToucher(touch.contact, position, half)
-	if ok {
+	if toucher, ok := s.findToucher(contact, position, half); ok {
 		action.Track, action.Box = toucher.track, &toucher.Box
-	}
-	if ok && actionType == volleyball.ActionBlock {
-		action.Blockers = s.findBlockers(toucher, touch.contact.time)
+		if actionType == volleyball.ActionBlock {
+			action.Blockers = s.findBlockers(toucher, contact.time)
+		}
 	}
 	return action
 }
 
-// ratePass rates a serve reception by where and how high the setter meets the ball.
-func ratePass(pass, next event) *int {
+// ratePass rates a serve reception by where and how high the setter meets the ball. It returns nil without a court, unless
+// the team lost the ball.
+func (s *scene) ratePass(pass, next event) *int {
+	if !s.isOnVideo(next.contact.time) {
+		return nil
+	}
 	if next.kind == deadBallEvent || next.state.half != pass.state.half {
 		return new(0)
 	}

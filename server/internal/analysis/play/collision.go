@@ -21,8 +21,10 @@ func getNetHeight(court camera.Court) interval {
 // collisionDensities holds the probability density of a contact's position and outgoing velocity under each cause other
 // than a touch in a rally.
 type collisionDensities struct {
-	floor, net float64
-	// continuation is for one motion that was split in two, with no contact.
+	floor float64
+	// net is indexed by the half in which the ball comes down.
+	net [len(halves)]float64
+	// continuation is for one motion that was split in two, or that the ceiling deflected.
 	continuation float64
 	// handling is for a dead ball that is thrown, dribbled or caught, a wall, or an object that is not the ball.
 	handling float64
@@ -32,7 +34,8 @@ type collisionDensities struct {
 
 // getDeadBallDensity returns the density between rallies, against which the decoder scores every other hypothesis.
 func (densities collisionDensities) getDeadBallDensity() float64 {
-	return 0.3*densities.floor + 0.02*densities.net + continuationProbability*densities.continuation + 0.58*densities.handling
+	return 0.3*densities.floor + 0.02*(densities.net[0]+densities.net[1]) +
+		continuationProbability*densities.continuation + 0.58*densities.handling
 }
 
 // getRallyEndDensity returns the density of the contact that ends a rally: the floor, or else a wall or a catch.
@@ -53,20 +56,19 @@ func getCollisionDensities(contacts []*Contact) (densities collisionDensities) {
 	if contact.incoming == nil {
 		return densities
 	}
-	incoming := contact.measureIncomingVelocity()
+	_, deviation := contact.incoming.GetDeviations(contact.time)
+	incoming, court := newVectorMeasurement(contact.incoming.GetVelocity(contact.time), deviation), contact.incoming.calibration.Court
 	for index := range contact.samples {
+		const clearZoneWidth, ceilingShare = 1.5, 0.1
 		sample := &contact.samples[index]
 		densities.floor += sample.weight * getFloorDensity(sample, incoming)
-		densities.obstacle += sample.weight * densities.handling * (1 - getCourtProbability(sample.position, contact.incoming.calibration.Court, 1.5))
-		densities.net += sample.weight * getNetDensity(sample, incoming, contact.incoming.calibration.Court)
-		densities.continuation += sample.weight * getContinuationDensity(sample, incoming)
+		densities.obstacle += sample.weight * densities.handling * (1 - getCourtProbability(sample.position, court, clearZoneWidth))
+		densities.continuation += sample.weight * (getSplitDensity(sample, incoming) + ceilingShare*getCeilingDensity(sample))
+		netDensity, farProbability := getNetDensity(sample, incoming, court), getErrorProbability(sample.target.y.value/sample.target.y.deviation)
+		densities.net[getHalfIndex(camera.FarHalf)] += sample.weight * netDensity * farProbability
+		densities.net[getHalfIndex(camera.NearHalf)] += sample.weight * netDensity * (1 - farProbability)
 	}
 	return densities
-}
-
-func (contact *Contact) measureIncomingVelocity() vectorMeasurement {
-	_, deviation := contact.incoming.GetDeviations(contact.time)
-	return newVectorMeasurement(contact.incoming.GetVelocity(contact.time), deviation)
 }
 
 func getFloorDensity(sample *contactSample, incoming vectorMeasurement) float64 {
@@ -90,7 +92,12 @@ func getNetDensity(sample *contactSample, incoming vectorMeasurement, court came
 		interval{-3.5, 3}.getDensity(sample.velocity.z)
 }
 
-func getContinuationDensity(sample *contactSample, incoming vectorMeasurement) float64 {
+func getCeilingDensity(sample *contactSample) float64 {
+	return getAreaDensity(sample.position) * interval{5, 12}.getDensity(sample.position.z) *
+		getBoxDensity(sample.velocity, 4, 4) * interval{-7, 0}.getDensity(sample.velocity.z)
+}
+
+func getSplitDensity(sample *contactSample, incoming vectorMeasurement) float64 {
 	unchanged := interval{0.85, 1.15}
 	return getAreaDensity(sample.position) * interval{0, 6}.getDensity(sample.position.z) *
 		getReboundDensity(incoming.x, sample.velocity.x, unchanged, 0.1) *
@@ -100,7 +107,7 @@ func getContinuationDensity(sample *contactSample, incoming vectorMeasurement) f
 
 // getReboundDensity returns the density of one outgoing velocity component that is a ratio of the incoming one.
 func getReboundDensity(incoming, outgoing measurement, ratio interval, margin float64) float64 {
-	halfWidth := margin + math.Abs(incoming.value)*(ratio.high-ratio.low)/2
+	halfWidth := margin + math.Abs(incoming.value)*ratio.getWidth()/2
 	expected := incoming.scale(ratio.getMidpoint())
 	residual := measurement{outgoing.value - expected.value, math.Hypot(outgoing.deviation, expected.deviation)}
 	return newSymmetricInterval(halfWidth).getDensity(residual)

@@ -4,7 +4,6 @@ import (
 	"math"
 	"slices"
 
-	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/analysis/lattice"
 )
 
@@ -13,8 +12,9 @@ const (
 	serveProbability = 0.1
 	// falseJunctionProbability is the probability that two joined segments are not both the ball in play.
 	falseJunctionProbability = 0.03
-	// netProbability is the share of segments in a rally that end at the net.
-	netProbability = 0.03
+	// These are the shares of segments in a rally that hit the net and come back, and that hit it and go over.
+	netReboundProbability = 0.05
+	netCordProbability    = 0.012
 	// minDowntime is the time from a dead ball to the next serve, which only an edited video undercuts.
 	minDowntime              = 5
 	shortDowntimeProbability = 0.005
@@ -42,7 +42,7 @@ type event struct {
 type hypothesis struct {
 	state *playState
 	node  lattice.Node
-	// next is the zero value unless the ball is unseen.
+	// next is anyContact unless the ball is unseen.
 	next expectedContact
 }
 
@@ -71,7 +71,7 @@ func decodeSegments(s *scene, segments []*TrajectorySegment) *decoder {
 	for index, segment := range segments {
 		inPlay = d.enterSegment(index, inPlay)
 		if segment.next == nil && len(inPlay) > 0 {
-			d.loseBall(index, inPlay, d.findEndContacts(segment), 0)
+			d.addSegmentExits(index, inPlay, d.findEndContacts(segment), 0)
 		}
 		d.graph.AddEdge(d.deadNodes[index], d.deadNodes[index+1], 0, event{})
 	}
@@ -98,7 +98,7 @@ func (d *decoder) enterSegment(index int, previous []hypothesis) []hypothesis {
 		}
 		endContact := *contacts[0]
 		endContact.outgoing = nil
-		d.loseBall(index-1, previous, []*Contact{&endContact}, unseenScore)
+		d.addSegmentExits(index-1, previous, []*Contact{&endContact}, unseenScore)
 	}
 
 	start := hypothesis{state: d.intern(playState{}), node: d.graph.AddNode()}
@@ -123,18 +123,22 @@ func (d *decoder) addTouches(beam *beam, source hypothesis, touches *touchScores
 			continue
 		}
 		score += d.scoreExpectation(source.next, contact)
-		beam.add(source, score, event{touchEvent, contact, transition.next}, expectedContact{})
+		beam.add(source, score, event{touchEvent, contact, transition.next}, anyContact)
 	}
 }
 
 // addCollisions extends source by every cause other than a touch of the contact that starts segments[index].
 func (d *decoder) addCollisions(beam *beam, source hypothesis, index int, contact *Contact, densities collisionDensities) {
 	getScore := func(density float64) float64 { return math.Log(density / densities.getDeadBallDensity()) }
-	beam.add(source, getScore(continuationProbability*densities.continuation), event{state: source.state}, expectedContact{})
+	beam.add(source, getScore(continuationProbability*densities.continuation), event{state: source.state}, anyContact)
 
-	rebound := *source.state
-	rebound.ballHalf = camera.GetHalf(contact.outgoing.GetPosition(contact.time + contact.flightDuration))
-	beam.add(source, getScore(netProbability*densities.net), event{state: d.intern(rebound)}, expectedContact{})
+	for halfIndex, half := range halves {
+		rebound, probability := *source.state, netReboundProbability
+		if rebound.ballHalf = half; half != source.state.half {
+			probability = netCordProbability
+		}
+		beam.add(source, getScore(probability*densities.net[halfIndex]), event{state: d.intern(rebound)}, anyContact)
+	}
 
 	d.addDeadBall(source, index, contact, getScore(densities.getRallyEndDensity()))
 }

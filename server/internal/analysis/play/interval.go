@@ -40,6 +40,10 @@ func newSymmetricInterval(halfWidth float64) interval { return interval{-halfWid
 
 func (i interval) shift(offset float64) interval { return interval{i.low + offset, i.high + offset} }
 
+func (i interval) clamp(value float64) float64 { return min(max(value, i.low), i.high) }
+
+func (i interval) getWidth() float64 { return i.high - i.low }
+
 func (i interval) getMidpoint() float64 { return (i.low + i.high) / 2 }
 
 // getProbability returns the probability that the true value of m lies in the interval.
@@ -48,7 +52,7 @@ func (i interval) getProbability(m measurement) float64 {
 }
 
 // getDensity returns the probability density of measuring m when the true value is drawn from the interval.
-func (i interval) getDensity(m measurement) float64 { return i.getProbability(m) / (i.high - i.low) }
+func (i interval) getDensity(m measurement) float64 { return i.getProbability(m) / i.getWidth() }
 
 // getErrorProbability is the cumulative distribution of a standardized error: Student's t with four degrees of freedom,
 // whose tails keep one bad measurement from ruling out an interpretation.

@@ -80,7 +80,7 @@ func (p *player) getReachProbability(contact *Contact, position vectorMeasuremen
 
 // findToucher returns the player of half who is nearest to the ball at position. ok is false when none can reach it.
 func (s *scene) findToucher(contact *Contact, position vectorMeasurement, half camera.Half) (toucher player, ok bool) {
-	const minProbability = 0.06
+	const minProbability = 0.1
 	bestProbability := minProbability
 	for candidate := range s.iteratePlayers(contact.time) {
 		if probability := candidate.getReachProbability(contact, position); candidate.canBeIn(half) && probability > bestProbability {

@@ -34,7 +34,8 @@ type Rally struct {
 	IsStartVisible, IsEndVisible bool
 	// HasGap is true when the video omits real time during the rally.
 	HasGap bool
-	// Confidence is the probability that this is a rally, rather than a warm-up or a ball thrown back.
+	// Confidence is the probability that this is a rally, rather than a warm-up or a ball thrown back. It can be as low as
+	// 0.05, for a candidate that only the score of a whole match can confirm.
 	Confidence float64
 	// NearServeProbability is the probability that the team in camera.NearHalf served; 0.5 without evidence.
 	NearServeProbability float64

@@ -7,46 +7,6 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// touchScores finds and caches the best of several contacts for each technique and half.
-type touchScores struct {
-	contacts []*Contact
-	// baseScore is added to every log-likelihood.
-	baseScore float64
-	cache     map[touchKey]scoredContact
-}
-
-type touchKey struct {
-	technique *technique
-	half      int
-}
-
-type scoredContact struct {
-	contact *Contact
-	score   float64
-}
-
-func newTouchScores(contacts []*Contact, baseScore float64) *touchScores {
-	return &touchScores{contacts: contacts, baseScore: baseScore, cache: map[touchKey]scoredContact{}}
-}
-
-// getBest returns the contact that best fits the touch that leads to state, and its log-likelihood.
-func (scores *touchScores) getBest(state *playState) (*Contact, float64) {
-	key := touchKey{state.technique, int(state.half)}
-	best, ok := scores.cache[key]
-	if !ok {
-		best.contact = scores.contacts[0]
-		var bestLikelihood float64
-		for _, contact := range scores.contacts {
-			if likelihood := getTouchLikelihood(contact, state.technique, state.half); likelihood > bestLikelihood {
-				best.contact, bestLikelihood = contact, likelihood
-			}
-		}
-		best.score = scores.baseScore + math.Log(bestLikelihood)
-		scores.cache[key] = best
-	}
-	return best.contact, best.score
-}
-
 // getTouchLikelihood is a density for a contact with an outgoing segment, and a probability for one without.
 func getTouchLikelihood(contact *Contact, technique *technique, half camera.Half) (likelihood float64) {
 	for index := range contact.samples {
@@ -66,9 +26,51 @@ func getJunctionRatio(contact *Contact, technique *technique) float64 {
 	distance := measurement{junction.Distance, 0.7 * junction.Deviation}
 	direct, displaced := newSymmetricInterval(0.1).getDensity(distance), newSymmetricInterval(1).getDensity(distance)
 	getDensity := func(displacedShare float64) float64 { return displacedShare*displaced + (1-displacedShare)*direct }
+	// These are the shares of attacks with a displaced junction.
 	const blockedShare, unblockedShare, overallShare = 0.8, 0.02, 0.2
 	if technique.hasBlock || !technique.isCrossing {
 		return getDensity(blockedShare) / getDensity(overallShare)
 	}
 	return getDensity(unblockedShare) / getDensity(overallShare)
+}
+
+// getDepth converts a court y to a depth of half on an indoor court.
+func getDepth(y measurement, half camera.Half, court camera.Court) measurement {
+	return y.scale(float64(half) * camera.NewIndoorCourt().HalfLength / court.HalfLength)
+}
+
+// getPositionProbability returns the probability that sample lies where a player of half uses the technique.
+func (t *technique) getPositionProbability(sample *contactSample, half camera.Half, court camera.Court) float64 {
+	// Children play on a lower net, and every contact is lower in proportion.
+	const minAdultNetHeight = 2.24
+	height := sample.position.z.scale(max(minAdultNetHeight/court.NetHeight, 1))
+	return newSymmetricInterval(t.halfWidth).getProbability(sample.position.x) *
+		t.depth.getProbability(getDepth(sample.position.y, half, court)) *
+		t.height.getProbability(height)
+}
+
+// getLikelihood returns the probability density of the position and the outgoing velocity of contact. Without an outgoing
+// segment, it returns the probability that the position fits.
+func (t *technique) getLikelihood(contact *Contact, sample *contactSample, half camera.Half) float64 {
+	court := contact.getSegment().calibration.Court
+	reach := sample.reach[getHalfIndex(half)]
+	if t.actionType == volleyball.ActionServe || t == tossTechnique {
+		// The server stands off the court and is often untracked.
+		const minServerReach = 0.7
+		reach = max(reach, minServerReach)
+	}
+	if t.hasBlock {
+		// The blocker is often hidden behind the attacker, so that evidence counts half.
+		reach *= math.Sqrt(sample.reach[getHalfIndex(half.Opposite())])
+	}
+	probability := reach * t.getPositionProbability(sample, half, court)
+	if contact.outgoing == nil {
+		return probability
+	}
+	volume := 2 * t.halfWidth * t.depth.getWidth() * t.height.getWidth()
+	targetDensity := newSymmetricInterval(t.targetHalfWidth).getDensity(sample.target.x) *
+		t.targetDepth.getDensity(getDepth(sample.target.y, half, court))
+	// The squared duration converts a density over targets to one over horizontal velocities.
+	duration := min(max(contact.flightDuration, t.duration.low), t.duration.high)
+	return probability / volume * t.verticalSpeed.getDensity(sample.velocity.z) * targetDensity * duration * duration
 }

@@ -2,7 +2,6 @@ package play
 
 import (
 	"cmp"
-	"math"
 
 	"gonum.org/v1/gonum/spatial/r3"
 
@@ -50,14 +49,14 @@ func (s *scene) fitSegments(chain []balltrack.ChainArc, assumedCamera *camera.Ca
 
 // fitMotion runs Gauss-Newton iterations from a ball at the range of the net.
 func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Estimate {
-	const iterationCount = 3
-	middleTime := (arc.FirstTime() + arc.LastTime()) / 2
+	const iterationCount, initialSpeed = 3, 10.0
+	middleTime, duration := (arc.FirstTime()+arc.LastTime())/2, arc.LastTime()-arc.FirstTime()
 	rayCount := min(len(arc.Points), maxRayCount)
 	angularDeviation := 1.5 * balltrack.TypicalDeviation / calibration.FocalLength
 	var estimate ballistic.Estimate
-	speed := 10.0
+	speed := initialSpeed
 	for iteration := range iterationCount {
-		refined := newMotionPrior(middleTime, arc.LastTime()-arc.FirstTime(), speed)
+		refined := newMotionPrior(middleTime, duration, speed)
 		for rayIndex := range rayCount {
 			time := arc.Points[rayIndex*(len(arc.Points)-1)/(rayCount-1)].Time()
 			ray := calibration.GetRay(arc.GetPosition(time))
@@ -66,27 +65,29 @@ func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Es
 				sightLine = offset
 			}
 			distance := r3.Dot(sightLine, ray)
-			observed := r3.Add(calibration.Position, r3.Scale(distance, ray))
+			observed, deviation := r3.Add(calibration.Position, r3.Scale(distance, ray)), angularDeviation*distance
 			across := r3.Unit(r3.Cross(sightLine, calibration.Orientation.Down))
 			for _, axis := range [...]r3.Vec{across, r3.Unit(r3.Cross(sightLine, across))} {
-				refined.ObservePosition(time, axis, r3.Dot(axis, observed), math.Pow(angularDeviation*distance, 2))
+				refined.ObservePosition(time, axis, r3.Dot(axis, observed), deviation*deviation)
 			}
 		}
 		estimate = refined
 		_, velocityDeviation := estimate.GetDeviations(middleTime)
 		speed = r3.Norm(estimate.GetVelocity(middleTime)) + 1.5*r3.Norm(velocityDeviation)
-		speed = min(speed, 12/math.Pow(arc.LastTime()-arc.FirstTime(), 2))
 	}
 	return estimate
 }
 
-// newMotionPrior returns a weak prior around the court. Spin adds an acceleration that grows with speed, mostly downward.
-func newMotionPrior(time, duration, speed float64) ballistic.Estimate {
-	spin := min(0.01*speed*speed, 5)
-	horizontalSpeed := min(6/duration, 12)
-	lift := 0.3 + spin
+// newMotionPrior returns a weak prior around the court, for a motion that is seen for duration at up to maxSpeed. Spin adds
+// an acceleration that grows with speed and points mostly down. A long motion is slow, or it would leave the court.
+func newMotionPrior(time, duration, maxSpeed float64) ballistic.Estimate {
+	const spinPerSquaredSpeed, maxSpin, minLift = 0.01, 5, 0.3
+	const typicalDistance, hitSpeed = 6, 12
+	speed := min(maxSpeed, hitSpeed/(duration*duration))
+	spin := min(spinPerSquaredSpeed*speed*speed, maxSpin)
+	lift, horizontalSpeed := minLift+spin, min(typicalDistance/duration, hitSpeed)
 	return ballistic.NewEstimate(time,
-		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -balltrack.Gravity - 0.5*spin}},
+		ballistic.Motion{Position: r3.Vec{Z: 2.5}, Acceleration: r3.Vec{Z: -balltrack.Gravity - spin/2}},
 		ballistic.Motion{
 			Position:     r3.Vec{X: 8, Y: 10, Z: 3},
 			Velocity:     r3.Vec{X: horizontalSpeed, Y: horizontalSpeed, Z: 10},

@@ -27,9 +27,20 @@ type expectedContact struct {
 	lostArc *balltrack.Arc
 }
 
-// scoreExpectation returns the log probability that the ball reappears at contact, or 0 when nothing is expected.
+// anyContact sets no constraint.
+var anyContact expectedContact
+
+// postpone returns the expectation after one more touch, whose motion lasts for duration.
+func (expected expectedContact) postpone(duration interval) expectedContact {
+	if expected == anyContact {
+		return anyContact
+	}
+	return expectedContact{time: interval{expected.time.low + duration.low, expected.time.high + duration.high}, minTime: expected.minTime}
+}
+
+// scoreExpectation returns the log probability that the ball reappears at contact.
 func (s *scene) scoreExpectation(expected expectedContact, contact *Contact) float64 {
-	if expected == (expectedContact{}) {
+	if expected == anyContact {
 		return 0
 	}
 	if contact.time <= expected.minTime {
@@ -48,68 +59,78 @@ func (s *scene) scoreExpectation(expected expectedContact, contact *Contact) flo
 	return score
 }
 
-// loseBall adds what can follow segments[index] when no joined segment does: a landing, a touch that starts a later
-// segment, or touches whose motion goes undetected. contacts are the hypotheses for the segment's end.
-func (d *decoder) loseBall(index int, inPlay []hypothesis, contacts []*Contact, baseScore float64) {
-	segment := d.segments[index]
+// addSegmentExits adds what can follow segments[index] when no joined segment does: a landing, a touch that starts a
+// later segment, or touches whose motion goes undetected. contacts are the hypotheses for the segment's end.
+func (d *decoder) addSegmentExits(index int, inPlay []hypothesis, contacts []*Contact, baseScore float64) {
 	landing, landingProbability := findLanding(contacts)
-	fallTime := interval{segment.arc.LastTime() - 0.3, segment.getDescentTime(segment.arc.LastTime(), 0) + 0.1}
-	untouched, touched := d.newBeam(index, inPlay...), d.newBeam(index, inPlay...)
-	touches := newTouchScores(contacts, baseScore)
+	untouched, expected := d.newBeam(index, inPlay...), expectContactBeforeFloor(d.segments[index])
 	for _, source := range inPlay {
-		d.addDeadBall(source, index+1, landing, baseScore+math.Log(landingProbability+0.2))
-		untouched.add(source, baseScore+math.Log(missedJunctionProbability), event{state: source.state}, expectedContact{fallTime, max(fallTime.low, segment.arc.StartTime+blockDelay), segment.arc.Arc})
-		for _, transition := range d.getTransitions(source.state) {
-			contact, score := touches.getBest(transition.next)
-			if score += transition.score; touched.isWithinWidth(source, score) {
-				// A segment needs about detectionTime of video.
-				const detectionTime = 0.4
-				technique := transition.next.technique
-				score += getMissScore(technique) * d.getRecordedRatio(interval{contact.time, contact.time + detectionTime})
-				touched.add(source, score, event{touchEvent, contact, transition.next}, expectedContact{time: technique.duration.shift(contact.time), minTime: contact.time + blockDelay})
-			}
-		}
+		d.addDeadBall(source, index+1, landing, baseScore+math.Log(landingProbability))
+		untouched.add(source, baseScore+math.Log(missedJunctionProbability), event{state: source.state}, expected)
 	}
 	d.unseen = append(d.unseen, untouched.commit()...)
 
-	hypotheses := touched.commit()
-	for _, source := range hypotheses {
-		d.addDeadBall(source, index+1, &Contact{time: source.next.time.low + 0.2}, 0)
+	touched := d.addFinalTouches(d.newBeam(index, inPlay...), inPlay, newTouchScores(contacts, baseScore))
+	for _, source := range touched {
+		d.addDeadBall(source, index+1, &Contact{time: source.next.time.getMidpoint()}, 0)
 	}
-	d.unseen = append(d.unseen, hypotheses...)
+	d.unseen = append(d.unseen, touched...)
 	for touchCount := 1; touchCount < maxUnseenTouchCount; touchCount++ {
-		hypotheses = d.addUnseenTouches(d.newBeam(index, inPlay...), hypotheses, contacts[0], touchCount)
-		d.unseen = append(d.unseen, hypotheses...)
+		flightTime := interval{0, meanFlightDuration}.shift(contacts[0].time + float64(touchCount)*meanFlightDuration)
+		touched = d.addUnseenTouches(d.newBeam(index, inPlay...), touched, contacts[0], d.getRecordedRatio(flightTime))
+		d.unseen = append(d.unseen, touched...)
 	}
+}
+
+func expectContactBeforeFloor(segment *TrajectorySegment) expectedContact {
+	// An arc can grow past its contact by up to maxOverrun.
+	const maxOverrun, floorMargin = 0.3, 0.1
+	lastTime := segment.arc.LastTime()
+	return expectedContact{
+		time:    interval{lastTime - maxOverrun, segment.getDescentTime(lastTime, 0) + floorMargin},
+		minTime: max(lastTime-maxOverrun, segment.arc.StartTime+minTouchInterval),
+		lostArc: segment.arc.Arc,
+	}
+}
+
+// addFinalTouches extends sources by a touch that is seen at the end of their segment, but whose motion is not.
+func (d *decoder) addFinalTouches(beam *beam, sources []hypothesis, touches *touchScores) []hypothesis {
+	// A segment needs about detectionDuration of video.
+	const detectionDuration = 0.4
+	for _, source := range sources {
+		for _, transition := range d.getTransitions(source.state) {
+			contact, score := touches.getBest(transition.next)
+			technique := transition.next.technique
+			score += transition.score + getMissScore(technique)*d.getRecordedRatio(interval{0, detectionDuration}.shift(contact.time))
+			expected := expectedContact{time: technique.duration.shift(contact.time), minTime: contact.time + minTouchInterval}
+			beam.add(source, score, event{touchEvent, contact, transition.next}, expected)
+		}
+	}
+	return beam.commit()
 }
 
 // addUnseenStarts returns the hypotheses in which the serve, and possibly more touches, went undetected before contact.
 func (d *decoder) addUnseenStarts(index int, start hypothesis, contact *Contact) []hypothesis {
+	// Few videos begin in mid-rally, so a touch before the first frame has a part of the cost of a missed one.
+	const minRecordedRatio = 0.2
 	var starts []hypothesis
-	hypotheses := []hypothesis{start}
-	for touchCount := 1; touchCount <= maxUnseenTouchCount+1; touchCount++ {
-		hypotheses = d.addUnseenTouches(d.newBeam(index), hypotheses, contact, -touchCount)
-		starts = append(starts, hypotheses...)
+	touched := []hypothesis{start}
+	for touchCount := range maxUnseenTouchCount + 1 {
+		flightTime := interval{-meanFlightDuration, 0}.shift(contact.time - float64(touchCount)*meanFlightDuration)
+		touched = d.addUnseenTouches(d.newBeam(index), touched, contact, max(d.getRecordedRatio(flightTime), minRecordedRatio))
+		starts = append(starts, touched...)
 	}
 	return starts
 }
 
-// addUnseenTouches extends sources by one undetected touch, which is touchOffset touches after contact.
-func (d *decoder) addUnseenTouches(beam *beam, sources []hypothesis, contact *Contact, touchOffset int) []hypothesis {
-	recordedRatio := d.getRecordedRatio(interval{0, meanFlightDuration}.shift(contact.time + float64(touchOffset)*meanFlightDuration))
-	if touchOffset < 0 {
-		recordedRatio = max(recordedRatio, 0.2)
-	}
+// addUnseenTouches extends sources by one undetected touch. The video holds recordedRatio of the motion after it.
+func (d *decoder) addUnseenTouches(beam *beam, sources []hypothesis, nearest *Contact, recordedRatio float64) []hypothesis {
 	for _, source := range sources {
 		for _, transition := range d.getTransitions(source.state) {
-			technique, nextTime := transition.next.technique, source.next.time
-			if technique == tossTechnique {
-				continue
+			if technique := transition.next.technique; technique != tossTechnique {
+				score := transition.score + getMissScore(technique)*recordedRatio
+				beam.add(source, score, event{unseenTouchEvent, nearest, transition.next}, source.next.postpone(technique.duration))
 			}
-			if nextTime != (interval{}) {
-				nextTime = interval{nextTime.low + technique.duration.low, nextTime.high + technique.duration.high}
-			}
-			beam.add(source, transition.score+getMissScore(technique)*recordedRatio, event{unseenTouchEvent, contact, transition.next}, expectedContact{time: nextTime, minTime: source.next.minTime})
 		}
 	}
 	return beam.commit()
@@ -117,14 +138,14 @@ func (d *decoder) addUnseenTouches(beam *beam, sources []hypothesis, contact *Co
 
 // getRecordedRatio returns the share of time that is on the video.
 func (s *scene) getRecordedRatio(time interval) float64 {
-	return s.recording.GetRecordedDuration(time.low, time.high) / (time.high - time.low)
+	return s.recording.GetRecordedDuration(time.low, time.high) / time.getWidth()
 }
 
 // getMissScore returns the log probability that no segment is found after a touch on the video. Attacks are blurred and
 // short, and an uncontrolled ball stays low among the players.
 func getMissScore(technique *technique) float64 {
 	if technique.actionType == volleyball.ActionAttack || technique.endProbability > 0.5 {
-		return -2.3
+		return math.Log(0.1)
 	}
-	return -3.5
+	return math.Log(0.03)
 }

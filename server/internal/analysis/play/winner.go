@@ -16,11 +16,13 @@ func getStopProbability(sample *contactSample, court camera.Court) float64 {
 
 // findLanding returns the contact at which an untouched ball most probably stopped.
 func findLanding(contacts []*Contact) (landing *Contact, bestProbability float64) {
+	// A low ball among the players is often lost for good.
+	const lostBallProbability = 0.3
 	for _, contact := range contacts {
 		var probability float64
 		for index := range contact.samples {
 			sample := &contact.samples[index]
-			probability += contact.occlusionProbability * sample.weight * getStopProbability(sample, contact.incoming.calibration.Court)
+			probability += max(contact.occlusionProbability, lostBallProbability) * sample.weight * getStopProbability(sample, contact.incoming.calibration.Court)
 		}
 		if landing == nil || probability > bestProbability {
 			landing, bestProbability = contact, probability
