@@ -24,7 +24,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  {files: ['**/*.mjs', '*.config.js'], languageOptions: {globals: globals.node}},
+  {files: ['**/*.mjs', '**/*.config.js'], languageOptions: {globals: globals.node}},
   {files: ['test/**/*.js'], languageOptions: {globals: {...globals.jest, ...globals.node}}},
   // Playwright reads a fixture's dependencies from its first parameter's pattern, even an empty one.
   {files: ['**/fixtures.mjs'], rules: {'no-empty-pattern': 'off'}},
