@@ -19,7 +19,6 @@ export function FailedPanel({match}) {
         title={match.isRetryable ? 'We couldn’t finish the analysis' : 'We couldn’t use this file'}
         message={match.failureReason}
       />
-      <ProgressSteps steps={getProcessingSteps(match)} />
       {match.isRetryable ? (
         <PermissionGate team={team} permission={PERMISSIONS.editMatches}>
           <FieldError message={analysis.error?.message} />
@@ -33,6 +32,7 @@ export function FailedPanel({match}) {
       ) : (
         <AddVideoButton match={match} label="Choose another video" />
       )}
+      <ProgressSteps steps={getProcessingSteps(match)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
+import {useIsOnline} from '../../services/api/useIsOnline';
 import {findCurrentRallyIndex} from '../Video/rallyPosition';
 import {useClipSequence} from '../Video/useClipSequence';
 import {usePlayback} from '../Video/usePlayback';
@@ -15,6 +16,11 @@ export function useMatchViewer(videoUrl, rallies) {
   );
   const [isSkippingDowntime, setIsSkippingDowntime] = useState(true);
   const [isDocked, setIsDocked] = useState(false);
+  const isOnline = useIsOnline();
+  const isUnavailableOffline = useStore(
+    playback.store,
+    ({status}) => !isOnline && status === 'error',
+  );
 
   useEffect(() => {
     playback.skipDowntime(isSkippingDowntime ? rallies : []);
@@ -50,7 +56,7 @@ export function useMatchViewer(videoUrl, rallies) {
     showPosition,
     isSkippingDowntime,
     setIsSkippingDowntime,
-    isDocked: isDocked && rallies.length > 0,
+    isDocked: (isDocked || isUnavailableOffline) && rallies.length > 0,
     setIsDocked,
   };
 }

@@ -10,9 +10,10 @@ import {ScrubArea} from './ScrubArea';
 
 const STEP_SECONDS = 10;
 const THUMB_SIZE = 12;
+const TRACK_HEIGHT = 3;
 
-/** The position in the whole video, as a time and as a slider. */
-export function SeekBar({playback, durationSec}) {
+/** The position in the whole video: a slider, above its time between `leading` and `children`. */
+export function SeekBar({playback, durationSec, leading, children}) {
   const playedSec = useStore(playback.store, state => Math.floor(state.positionMs / 1000));
   const [draggedSec, setDraggedSec] = useState(null);
   const positionSec = Math.min(draggedSec ?? playedSec, durationSec);
@@ -24,14 +25,9 @@ export function SeekBar({playback, durationSec}) {
   }
 
   return (
-    <View style={styles.row}>
-      <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.time}>
-        {formatDuration(positionSec)}
-        <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
-          {` / ${formatDuration(durationSec)}`}
-        </Text>
-      </Text>
-      <View style={styles.fill}>
+    <>
+      <View style={styles.slider}>
+        {' '}
         <ScrubArea
           label="Video position"
           valueText={formatDuration(positionSec)}
@@ -45,23 +41,38 @@ export function SeekBar({playback, durationSec}) {
           <View style={[styles.thumb, {left: offset}]} />
         </ScrubArea>
       </View>
-    </View>
+      <View style={styles.row}>
+        {leading}
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.time}>
+          {formatDuration(positionSec)}
+          <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+            {` / ${formatDuration(durationSec)}`}
+          </Text>
+        </Text>
+        {children}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
-  time: {fontVariant: ['tabular-nums']},
-  area: {height: sizes.target, justifyContent: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs},
+  slider: {paddingHorizontal: spacing.gutter},
+  time: {flex: 1, fontVariant: ['tabular-nums']},
+  area: {
+    height: sizes.target,
+    justifyContent: 'flex-end',
+    paddingBottom: (THUMB_SIZE - TRACK_HEIGHT) / 2,
+  },
   track: {
-    height: 3,
+    height: TRACK_HEIGHT,
     borderRadius: radii.pill,
     backgroundColor: withOpacity(colors.textPrimary, 0.35),
   },
-  played: {height: 3, borderRadius: radii.pill, backgroundColor: colors.accent},
+  played: {height: TRACK_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.accent},
   thumb: {
     position: 'absolute',
+    bottom: 0,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     marginLeft: -THUMB_SIZE / 2,

@@ -25,44 +25,42 @@ export function VideoControls({playback, durationSec, moment, isFullscreen, onTo
           </Text>
         </LinearGradient>
       )}
-      {moment && <StepButton icon="skip-previous" label="Previous" onPress={moment.onPrevious} />}
-      <PlayButton playback={playback} variant="overlay" size={34} />
-      {moment && <StepButton icon="skip-next" label="Next" onPress={moment.onNext} />}
-      <LinearGradient
-        colors={['transparent', colors.scrim]}
-        locations={[0, 0.6]}
-        style={styles.bar}>
-        <SeekBar playback={playback} durationSec={durationSec} />
-        <Touchable
-          aria-label={`Speed ${rate}×`}
-          onPress={() => playback.setRate(nextRate)}
-          style={styles.rate}>
-          <Text variant="number">{rate}×</Text>
-        </Touchable>
-        <IconButton
-          icon={isFullscreen ? 'fullscreen-exit' : 'fullscreen'}
-          label={isFullscreen ? 'Exit fullscreen' : 'Fullscreen'}
-          onPress={onToggleFullscreen}
-        />
+      <LinearGradient colors={['transparent', colors.scrim]} locations={[0.2, 0.8]}>
+        <SeekBar
+          playback={playback}
+          durationSec={durationSec}
+          leading={
+            <>
+              {moment && (
+                <StepButton icon="skip-previous" label="Previous" onPress={moment.onPrevious} />
+              )}
+              <PlayButton playback={playback} size={26} />
+              {moment && <StepButton icon="skip-next" label="Next" onPress={moment.onNext} />}
+            </>
+          }>
+          <Touchable
+            aria-label={`Speed ${rate}×`}
+            onPress={() => playback.setRate(nextRate)}
+            style={styles.rate}>
+            <Text variant="number">{rate}×</Text>
+          </Touchable>
+          <IconButton
+            icon={isFullscreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={isFullscreen ? 'Exit fullscreen' : 'Fullscreen'}
+            onPress={onToggleFullscreen}
+          />
+        </SeekBar>
       </LinearGradient>
     </View>
   );
 }
 
 function StepButton({onPress, ...buttonProps}) {
-  return <IconButton variant="overlay" disabled={!onPress} onPress={onPress} {...buttonProps} />;
+  return <IconButton disabled={!onPress} onPress={onPress} {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xl,
-    pointerEvents: 'box-none',
-  },
+  overlay: {position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   titles: {
     position: 'absolute',
     top: 0,
@@ -72,21 +70,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     pointerEvents: 'none',
   },
-  bar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.md,
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.xs,
-  },
   rate: {
     width: sizes.control,
     height: sizes.target,
-    marginLeft: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -8,6 +8,7 @@ import {useStore} from 'zustand';
 
 import {colors, durations, spacing} from '../../constants/theme';
 import {Button} from '../Common/Button';
+import {IconButton} from '../Common/IconButton';
 import {DockedControls} from './DockedControls';
 import {PinchZoomView} from './PinchZoomView';
 import {useControlsVisibility} from './useControlsVisibility';
@@ -30,6 +31,7 @@ export function VideoPlayer({playback, video, moment, fullscreen, isDocked = fal
   const {areControlsVisible, toggleControls, touchHandlers} = useControlsVisibility(playback);
   const heightStyle = useHeightStyle({isFullscreen, isDocked});
   const hasFailed = status === 'error';
+  const isInteractive = !isDocked && !hasFailed;
 
   return (
     <Animated.View style={[styles.frame, heightStyle]} {...touchHandlers}>
@@ -58,7 +60,17 @@ export function VideoPlayer({playback, video, moment, fullscreen, isDocked = fal
           onExpand={onExpand}
         />
       )}
-      {!isDocked && !hasFailed && areControlsVisible && (
+      {isInteractive && isAtStart && (
+        <IconButton
+          icon="play"
+          label="Start video"
+          variant="overlay"
+          size={40}
+          onPress={() => playback.play()}
+          style={styles.startButton}
+        />
+      )}
+      {isInteractive && areControlsVisible && (
         <VideoControls
           playback={playback}
           durationSec={video.durationSec}
@@ -107,5 +119,6 @@ const styles = StyleSheet.create({
   fullWidth: {width: '100%'},
   video: {width: '100%', height: '100%'},
   poster: {position: 'absolute', inset: 0},
+  startButton: {position: 'absolute', top: '25%', alignSelf: 'center', zIndex: 1},
   spinner: {position: 'absolute', top: spacing.md, right: spacing.md},
 });
