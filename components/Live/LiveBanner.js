@@ -71,5 +71,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.textPrimary,
   },
-  teams: {padding: spacing.md, borderWidth: 0, borderRadius: 0},
+  teams: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 0,
+    borderRadius: 0,
+  },
 });

@@ -3,6 +3,7 @@ import {useEffect, useEffectEvent, useMemo, useState} from 'react';
 
 import {radii} from '../../constants/theme';
 import {useScore} from '../../services/api/score';
+import {useIsOnline} from '../../services/api/useIsOnline';
 import {computeScoreboard} from '../../services/score/computeScoreboard';
 import {setSpoilersHidden, useViewerStore} from '../../stores/viewer';
 import {ListCard} from '../Common/ListCard';
@@ -19,6 +20,8 @@ import {RecentPoints} from './RecentPoints';
 import {ScoreboardOverlay} from './ScoreboardOverlay';
 import {StreamPoster} from './StreamPoster';
 
+// HLS players refuse a live playlist of fewer than three 10-second segments.
+const MIN_PLAYABLE_DURATION_MS = 25000;
 // An ended stream whose position stands still for this long has played out.
 const PLAYOUT_TIMEOUT_MS = 4000;
 
@@ -41,7 +44,7 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
   const [isRewound, setIsRewound] = useState(false);
   const videoScoreboard = useScoreboardAt(score, positionSec);
   const scoreboard = areSpoilersHidden || isRewound ? videoScoreboard : score?.scoreboard;
-  const isDisconnected = scoreQuery.isPaused || scoreQuery.isError;
+  const isDisconnected = !useIsOnline() || scoreQuery.isError;
   const hasEnded = match.status !== 'live';
 
   const reportEnd = useEffectEvent(onEnd);
@@ -52,7 +55,7 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
 
   return (
     <>
-      {stream.url ? (
+      {stream.url && stream.durationMs >= MIN_PLAYABLE_DURATION_MS ? (
         <LivePlayer
           stream={stream}
           fullscreen={fullscreen}
@@ -68,7 +71,7 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
           )}
         </LivePlayer>
       ) : (
-        <StreamPoster status="live" message="Video starts in a few seconds" />
+        <StreamPoster status="live" message="Video starts in about 30 seconds" />
       )}
       {!fullscreen.isFullscreen && (
         <ScrollContent>

@@ -54,7 +54,7 @@ export function ScheduleForm({matches, initialMatchId, isNewMatch = false, teamN
 
   function scheduleStream() {
     const onSuccess = () => {
-      closeWithMessage(`Stream ${stream ? 'moved' : 'scheduled'}. Your team will be told.`);
+      closeWithMessage(stream ? 'Stream moved' : 'Stream scheduled');
       if (permission === 'undetermined') {
         requestPermission();
       }

@@ -17,7 +17,13 @@ export function ScoreButton({details, teamName, points, disabled, onPress}) {
         {teamName}
       </Text>
       <View style={styles.points}>
-        <Text variant="scorer" color={text} align="center" allowFontScaling={false}>
+        <Text
+          variant="scorer"
+          color={text}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          allowFontScaling={false}>
           {points}
         </Text>
       </View>

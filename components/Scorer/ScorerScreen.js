@@ -2,13 +2,13 @@ import {useMatch} from '../../services/api/matches';
 import {useScore, useScorerJoin} from '../../services/api/score';
 import {useQueuedTaps} from '../../services/score/tapQueue';
 import {Button} from '../Common/Button';
-import {formatCount} from '../Common/formatting';
 import {NavigationBar} from '../Common/NavigationBar';
 import {QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
 import {StateView} from '../Common/StateView';
 import {ScorePad} from './ScorePad';
 import {ScorerSkeleton} from './ScorerSkeleton';
+import {SyncStatus} from './SyncStatus';
 
 const JOIN_REFUSALS = {
   unknown_scorer_token: {
@@ -22,18 +22,6 @@ const JOIN_REFUSALS = {
     message: 'A scorer code stops working when its match ends.',
   },
 };
-
-function describeSync(scoreQuery, queuedCount) {
-  const isDisconnected = scoreQuery.isPaused || scoreQuery.isError;
-  if (queuedCount > 0) {
-    const tapCount = formatCount(queuedCount, 'tap');
-    return isDisconnected ? `Offline · ${tapCount} waiting` : `Sending ${tapCount}`;
-  }
-  if (isDisconnected) {
-    return 'Offline · taps will wait';
-  }
-  return scoreQuery.data.matchStatus === 'live' ? 'In sync with the stream' : 'All taps saved';
-}
 
 /** Keeps the score of the match whose scorer code carries `token`. */
 export function ScorerScreen({navigation, route}) {
@@ -52,7 +40,9 @@ export function ScorerScreen({navigation, route}) {
       header={
         <NavigationBar
           title="Keeping score"
-          subtitle={scoreQuery.data && describeSync(scoreQuery, taps.length)}
+          subtitle={
+            scoreQuery.data && <SyncStatus scoreQuery={scoreQuery} queuedCount={taps.length} />
+          }
           backIcon="close"
         />
       }>

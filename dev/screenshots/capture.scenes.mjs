@@ -58,7 +58,7 @@ test('record', async ({page, saveScreenshot}) => {
   await rotatePhone(page);
   await saveScreenshot('record-framing');
   await pressButton(page, 'Record');
-  await camera.writeOpenFile(10);
+  await camera.recordFiles(3);
   await pressButton(page, 'Stop');
   await saveScreenshot('record-stop');
 

@@ -1,9 +1,14 @@
 import {addDays, startOfHour} from 'date-fns';
 
 import {createMatch} from '../../test/e2e/support/api.mjs';
-import {encodeCameraFile, rotatePhone} from '../../test/e2e/support/camera.mjs';
+import {rotatePhone} from '../../test/e2e/support/camera.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
-import {addTeammate, scorePoints, startStream} from '../../test/e2e/support/streams.mjs';
+import {
+  addTeammate,
+  scorePoints,
+  sendLiveFiles,
+  startStream,
+} from '../../test/e2e/support/streams.mjs';
 import {test} from './fixtures.mjs';
 
 // 25–20, 23–25, then 18–16.
@@ -51,10 +56,7 @@ test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
   await pressButton(page, /^Watch/);
   await saveScreenshot('live-starting');
 
-  for (const index of [0, 1, 2, 3]) {
-    const path = `/sessions/${session.id}/chunks/${index}?fileIndex=${index}&isFileEnd=true`;
-    await coach.put(path, encodeCameraFile(index, 10));
-  }
+  await sendLiveFiles(coach, session, 8);
   await page.getByRole('button', {name: 'Pause'}).waitFor();
   await pressButton(page, 'Pause');
   await saveScreenshot('live-viewer');

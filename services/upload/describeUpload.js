@@ -20,7 +20,7 @@ function describeStatus(upload, state) {
     return {status: 'queued', statusText: QUEUED_TEXTS[holdReason]};
   }
   if (state.backoffs[upload.id]?.isWaiting) {
-    return {status: 'queued', statusText: "Can't reach the server. Trying again."};
+    return {status: 'queued', statusText: 'Can’t reach the server. Trying again.'};
   }
   if (state.transfer?.uploadId === upload.id) {
     return {status: 'uploading', statusText: 'Keep Rallyline open until it finishes'};

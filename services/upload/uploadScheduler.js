@@ -59,7 +59,7 @@ function toFailure(error) {
     return {message: 'This match was deleted or already has a video.', isMatchUnavailable: true};
   }
   const message =
-    error instanceof ApiError ? error.message : "This phone's storage didn't respond.";
+    error instanceof ApiError ? error.message : 'This phone’s storage didn’t respond.';
   return {message, isMatchUnavailable: false};
 }
 

@@ -1,6 +1,6 @@
 import {installScriptedCamera, startCamera} from './support/camera.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
-import {addTeammate, scorePoints, startStream} from './support/streams.mjs';
+import {addTeammate, scorePoints, sendLiveFiles, startStream} from './support/streams.mjs';
 
 async function scanCode(page, text) {
   await page.getByRole('button', {name: 'Keep score'}).click();
@@ -102,6 +102,19 @@ test.describe('Live viewer', () => {
     await expect
       .poll(() => viewer.locator('video').evaluate(video => video.played.length))
       .toBeGreaterThan(0);
+  });
+
+  test('the score on the picture follows the playback position', async ({page, coach, team}) => {
+    const {match, session} = await startStream(coach, team);
+    await sendLiveFiles(coach, session, 8);
+    // A player joins 30 seconds before the live edge, at 50 seconds.
+    await scorePoints(coach, match, 'h', 45000);
+    await scorePoints(coach, match, 'a', 90000);
+
+    await openApp(page, coach, `/team/${team.id}`);
+
+    await expect(page.getByLabel('Score in the video: 1 to 0')).toBeVisible();
+    await expect(page.getByLabel('Eastlake, 1 point')).toBeVisible();
   });
 
   test('Hide spoilers holds back a point that the video has not reached', async ({

@@ -1,5 +1,8 @@
 // Arranges streams and their scores through the real API.
+import {expect} from '@playwright/test';
+
 import {createMatch} from './api.mjs';
+import {encodeCameraFile} from './camera.mjs';
 import {addMember} from './membership.mjs';
 
 export function addTeammate(team, displayName = 'Jamie Park') {
@@ -11,6 +14,16 @@ export async function startStream(coach, team, matchOverrides) {
   const match = await createMatch(coach, team, {opponent: 'Eastlake', ...matchOverrides});
   const body = {kind: 'live', state: 'capturing'};
   return {match, session: await coach.post(`/matches/${match.id}/sessions`, body)};
+}
+
+/** Sends `fileCount` 10-second files and waits until the live playlist has them all. */
+export async function sendLiveFiles(coach, session, fileCount) {
+  for (let index = 0; index < fileCount; index++) {
+    const path = `/sessions/${session.id}/chunks/${index}?fileIndex=${index}&isFileEnd=true`;
+    await coach.put(path, encodeCameraFile(index, 10));
+  }
+  const getDurationMs = async () => (await coach.get(`/sessions/${session.id}`)).durationMs;
+  await expect.poll(getDurationMs).toBe(10000 * fileCount);
 }
 
 /** Scores one point for each letter of `winners`: h for home, a for away. */
