@@ -1,7 +1,7 @@
 import {useMatch} from '../../services/api/matches';
 import {useMatchUpload} from '../../services/upload/useUploads';
 import {NavigationBar} from '../Common/NavigationBar';
-import {QueryView} from '../Common/QueryView';
+import {hasUsableData, QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
 import {useFullscreen} from '../Video/useFullscreen';
 import {MatchHeader} from './MatchHeader';
@@ -16,7 +16,7 @@ export function MatchScreen({route}) {
   const matchQuery = useMatch(matchId, {enabled: !isOnlyOnDevice});
   const fullscreen = useFullscreen();
 
-  if (isOnlyOnDevice) {
+  if (upload && (isOnlyOnDevice || !hasUsableData(matchQuery))) {
     const {opponent, teamName} = upload.match;
     return (
       <Screen isFlat header={<NavigationBar title={`vs ${opponent}`} subtitle={teamName} />}>
@@ -25,7 +25,7 @@ export function MatchScreen({route}) {
     );
   }
 
-  const header = matchQuery.data ? (
+  const header = hasUsableData(matchQuery) ? (
     <MatchHeader match={matchQuery.data} />
   ) : (
     <NavigationBar title="Match" />
