@@ -97,3 +97,24 @@ test('signing out removes the cached data', async ({page, coach, team}) => {
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect.poll(getStorage).not.toContain(team.inviteCode);
 });
+
+test('signing out warns about unsent video', async ({page, coach, team}) => {
+  await openApp(page, coach);
+  await expect(getButton(page, `Switch team: ${team.name}`)).toBeVisible();
+  await page.route('**/chunks/**', route => route.abort());
+  await getButton(page, 'New match').click();
+  await getField(page, 'Opponent').fill('Northgate');
+  await getButton(page, /^Upload video/).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^Files/).click();
+  await (
+    await fileChooser
+  ).setFiles({name: 'match.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(1024)});
+  await expect(getHeading(page, 'vs Northgate')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+
+  await expect(getSheet(page, 'Sign out?')).toContainText('1 video has not been sent');
+});

@@ -20,7 +20,7 @@ const MAX_POSITION_WORD_COUNT = 3;
 
 // Details that rosters often carry and that could be mistaken for a jersey or a name.
 const IGNORED_DETAILS = [
-  /[^\s,;|]+@[^\s,;|]+/g, // email address
+  /[^\s,;|]{1,64}@[^\s,;|]+/g, // email address
   /(\+\d{1,3} ?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}/g, // phone number
   /\b\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}\b/g, // date
   /\b[4-7] ?['’′] ?(\d{1,2}(''|["”″])*)?|\b[4-7]-\d{1,2}\b|\b\d{3} ?cm\b/g, // height

@@ -1,0 +1,33 @@
+import {readFileSync} from 'node:fs';
+
+import {logIn} from '../../test/e2e/support/api.mjs';
+import {getButton, getHeading, openTab} from '../../test/e2e/support/controls.mjs';
+import {openApp} from '../../test/e2e/support/fixtures.mjs';
+import {LOGINS_PATH} from '../scripts/processes.mjs';
+import {test} from './fixtures.mjs';
+
+const logins = JSON.parse(readFileSync(LOGINS_PATH, 'utf8'));
+
+for (const role of ['admin', 'parent']) {
+  test(`the demo club as ${role}`, async ({page, saveScreenshot}) => {
+    await openApp(page, await logIn(logins[role]));
+    await getButton(page, /^Harbor 17U Indoor/).click();
+    await getHeading(page, /players$/).waitFor();
+    await saveScreenshot(`${role}-roster`);
+
+    await openTab(page, 'Matches');
+    await getHeading(page, 'Results').waitFor();
+    await saveScreenshot(`${role}-team-matches`);
+
+    await openTab(page, 'Library');
+    await getButton(page, /vs /).first().waitFor();
+    await saveScreenshot(`${role}-library`);
+
+    await page.goto('/');
+    await getButton(page, 'See all').waitFor();
+    await saveScreenshot(`${role}-home`);
+
+    await getHeading(page, 'Recent matches').evaluate(element => element.scrollIntoView());
+    await saveScreenshot(`${role}-home-scrolled`);
+  });
+}
