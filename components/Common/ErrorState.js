@@ -3,6 +3,22 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from './Button';
 import {StateView} from './StateView';
 
+const REFUSALS = {
+  403: {
+    icon: 'lock-outline',
+    title: 'Not allowed',
+    message:
+      'Your account has no access to this. Ask the team’s coach for an invite code or a different role.',
+  },
+  // The server does not reveal whether another team's resource exists.
+  404: {
+    icon: 'magnify-close',
+    title: 'Not found',
+    message:
+      'This was deleted, or it belongs to a team you have not joined. Its coach has the invite code.',
+  },
+};
+
 const CONNECTION_FAILURES = {
   timeout: {
     icon: 'timer-alert-outline',
@@ -16,25 +32,12 @@ const CONNECTION_FAILURES = {
 
 /** Explains the ApiError that kept `subject` ("This match") from loading. */
 export function ErrorState({error, subject, isCompact, onRetry}) {
-  if (error.status === 403) {
+  const refusal = REFUSALS[error.status];
+  if (refusal) {
     return (
-      <StateView
-        icon="lock-outline"
-        title="Not allowed"
-        message="Your account has no access to this. Ask the team’s coach for an invite code or a different role."
-        isCompact={isCompact}>
+      <StateView {...refusal} isCompact={isCompact}>
         {!isCompact && <AccessActions />}
       </StateView>
-    );
-  }
-  if (error.status === 404) {
-    return (
-      <StateView
-        icon="magnify-close"
-        title="Not found"
-        message={`${subject} may have been deleted.`}
-        isCompact={isCompact}
-      />
     );
   }
   const {icon = 'alert-outline', message = error.message} = CONNECTION_FAILURES[error.code] ?? {};

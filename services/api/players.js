@@ -5,7 +5,7 @@ import {apiClient} from './client';
 import {teamKeys} from './teams';
 import {useApiMutation} from './useApiMutation';
 
-export const playerKeys = {
+const playerKeys = {
   all: ['players'],
   list: (teamId, includeArchived) => ['players', 'list', teamId, {includeArchived}],
 };

@@ -32,7 +32,7 @@ test('acceptance check 1: a new account’s team appears on Home with an invite 
   await getButton(page, 'Create team').click();
   await openTab(page, 'Home');
 
-  await expect(getButton(page, /^Harbor 17U Indoor · Invite code \w{4} \w{4}/)).toBeVisible();
+  await expect(getButton(page, /^Harbor 17U Indoor · Invite code \w{4}\s\w{4}/)).toBeVisible();
 });
 
 test('leaving a form asks before its text is lost', async ({page, coach}) => {

@@ -66,8 +66,12 @@ export function normalizeName(name) {
     .trim();
 }
 
-function splitTrailingPosition(text) {
+/** Separates a position at either end of `text` from the name. */
+function splitPosition(text) {
   const words = text.split(' ');
+  if (words.length > 2 && /^[A-Z/]+$/.test(words[0]) && parsePosition(words[0])) {
+    return {name: words.slice(1).join(' '), position: parsePosition(words[0])};
+  }
   for (
     let wordCount = Math.min(MAX_POSITION_WORD_COUNT, words.length - 1);
     wordCount > 0;
@@ -93,7 +97,7 @@ function splitPhrases(line) {
       cell
         .replace(MARKED_NUMBER, '|')
         .replace(BARE_NUMBER, '|')
-        .split(/[|():–—]|(?:^|\s)-|-(?:\s|$)/),
+        .split(/-?[|():–—]-?|(?:^|\s)-|-(?:\s|$)/),
     )
     .map(phrase => phrase.replace(/\s+/g, ' ').trim())
     .filter(phrase => /[^\s.,#*"'/-]/.test(phrase));
@@ -104,7 +108,8 @@ function splitPhrases(line) {
  * holds every number that could be the jersey.
  */
 export function parsePlayerLine(rawLine) {
-  const line = IGNORED_DETAILS.reduce((text, pattern) => text.replace(pattern, ''), rawLine);
+  // A colon separates phrases, so the words on either side of a removed detail do not join.
+  const line = IGNORED_DETAILS.reduce((text, pattern) => text.replace(pattern, ':'), rawLine);
   const numberTexts = line.match(MARKED_NUMBER) ?? line.match(BARE_NUMBER) ?? [];
   const jerseys = numberTexts.map(text => Number(text.replace(/\D/g, '')));
 
@@ -124,6 +129,6 @@ export function parsePlayerLine(rawLine) {
   const {name, position} =
     positionPhrases.length > 0
       ? {name: fullText, position: parsePosition(positionPhrases[0])}
-      : splitTrailingPosition(fullText);
+      : splitPosition(fullText);
   return {jerseys, name: normalizeName(name), position};
 }

@@ -3,7 +3,7 @@ import {MAX_NAME_LENGTH} from '../../Common/schemas';
 import {normalizeName, parsePlayerLine, parsePosition, splitCells} from './parsePlayerLine';
 
 const COLUMN_HEADINGS = {
-  jersey: /^(#|№|(no|nr|num)\.?|number|(jersey|shirt|uniform) ?(#|no\.?|number)?)$/i,
+  jersey: /^((player )?(#|№|(no|nr|num)\.?|number)|(jersey|shirt|uniform) ?(#|no\.?|number)?)$/i,
   fullName: /^((full|player|athlete) )?name$|^(player|athlete)$/i,
   firstName: /^(first|given)( ?name)?$/i,
   lastName: /^(last|family)( ?name)?$|^surname$/i,
@@ -12,6 +12,9 @@ const COLUMN_HEADINGS = {
 const BULLET = /^ *[•·*–-] +/;
 const LIST_NUMBER = /^ *(\d+)[.)] +/;
 const TABLE_RULE = /^[\s|:;,=_-]*$/;
+const NUMBER_ONLY = /^\s*#?\d+\s*$/;
+// The words before a number in a sentence, as in "Practice at 6".
+const SENTENCE_FRAGMENT = / (at|by|for|from|have|in|is|of|on|the|to|until)$/;
 const MIN_NUMBERED_LIST_LENGTH = 3;
 
 /** Splits "7 Riley, 12 Jordan" into one line a player. Any other line is returned whole. */
@@ -22,6 +25,23 @@ function splitInlineList(line) {
     return jerseys.length === 1 && name !== '';
   };
   return items.length > 1 && !line.includes('\t') && items.every(isPlayer) ? items : [line];
+}
+
+/** A table copied from a web page has one cell a line. Joins the lines from each number to the next. */
+function joinStackedCells(lines) {
+  const isStacked =
+    NUMBER_ONLY.test(lines[0]) && lines.filter(line => NUMBER_ONLY.test(line)).length > 1;
+  if (!isStacked) {
+    return lines;
+  }
+  const rows = [];
+  for (const line of lines) {
+    if (parsePlayerLine(line).jerseys.length > 0 || rows.length === 0) {
+      rows.push([]);
+    }
+    rows.at(-1).push(line);
+  }
+  return rows.map(cells => cells.join('\t'));
 }
 
 /** Removes "1.", "2.", "3." when they count the lines, since they are then no jersey numbers. */
@@ -77,6 +97,9 @@ function findProblem({jerseys, name}, namesByJersey) {
   if (name === '') {
     return 'No name';
   }
+  if (SENTENCE_FRAGMENT.test(name)) {
+    return 'This doesn’t look like a player';
+  }
   if (name.length > MAX_NAME_LENGTH) {
     return `The name is longer than ${MAX_NAME_LENGTH} characters`;
   }
@@ -100,7 +123,7 @@ export function parseRoster(text, existingPlayers = []) {
   const columns = headingLine && parseHeadings(headingLine);
   const playerLines = columns
     ? lines.filter(line => line !== headingLine)
-    : lines.flatMap(splitInlineList);
+    : joinStackedCells(lines).flatMap(splitInlineList);
 
   const namesByJersey = new Map(existingPlayers.map(player => [player.jersey, player.name]));
   const players = [];

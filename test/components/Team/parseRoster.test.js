@@ -13,6 +13,9 @@ test.each([
   '#7 Riley Okafor (OH)',
   '#7 - Riley Okafor - Outside hitter',
   '7. Riley Okafor outside hitter',
+  '7-Riley Okafor OH',
+  '7 OH Riley Okafor',
+  '7 Riley Okafor OH 5-10 Jr',
   '07,Riley Okafor,oh',
   '7;Riley;Okafor;OH',
   'Riley,Okafor,7,OH',
@@ -49,6 +52,13 @@ test('takes columns from a heading row', () => {
   expect(parseRoster(text)).toMatchObject({players: [RILEY], rejectedLines: []});
 });
 
+test('reads a table that was copied as one cell a line', () => {
+  expect(parseRoster('7\nRiley Okafor\nOH\n2\nNoa Haddad').players).toEqual([
+    RILEY,
+    {jersey: 2, name: 'Noa Haddad', position: 'other'},
+  ]);
+});
+
 test('splits several players on one line', () => {
   const {players} = parseRoster('Riley #7, Jordan #12 and Sam #4');
 
@@ -72,6 +82,7 @@ test.each([
   ['Riley Okafor, 7, 11', 'More than one number. Put # before the jersey.'],
   ['#7 Riley Okafor #12 Jordan Reyes', 'More than one number. Put # before the jersey.'],
   ['100 Riley Okafor', 'Jersey numbers go from 0 to 99'],
+  ['Practice at 6 on Monday', 'This doesn’t look like a player'],
   ['7, OH', 'No name'],
 ])('rejects %j with its cause', (line, expectedProblem) => {
   expect(getProblems(line)).toEqual([expectedProblem]);
