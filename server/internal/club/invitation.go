@@ -47,35 +47,46 @@ func (s *Service) Invite(ctx context.Context, id uuid.UUID, email string, role R
 		ID: uuid.New(), ClubID: id, InviterID: database.GetUserID(ctx), Email: mail.NormalizeAddress(email), Role: role,
 		TokenHash: secret.HashToken(token), ExpiresAt: s.Clock.Now().AddDate(0, 0, invitationLifetimeDays),
 	}
+	message, err := database.Query(ctx, s.DB, func(tx *gorm.DB) (mail.Message, error) {
+		return s.composeInvitation(tx, invitation, token)
+	})
+	if err != nil {
+		return View{}, err
+	}
 	if err := s.Limiter.Consume(ctx, team.InvitationLimit, invitation.InviterID.String(), 1); err != nil {
 		return View{}, err
 	}
+	// Sending between the two transactions holds no connection, and stores no invitation that was not sent.
+	if err := s.Mail.Send(ctx, message); err != nil {
+		return View{}, err
+	}
 	return s.changeClub(ctx, id, func(tx *gorm.DB) error {
-		club, err := database.LockRow[Club](tx, "id = ?", id)
-		if err != nil {
-			return err
-		}
-		inviter, err := account.FindCurrentUser(tx)
-		if err != nil {
+		if _, err := database.LockRow[Club](tx, "id = ?", id); err != nil {
 			return err
 		}
 		if err := tx.Delete(&Invitation{}, "club_id = ? AND email = ?", id, invitation.Email).Error; err != nil {
 			return err
 		}
-		if err := tx.Create(&invitation).Error; err != nil {
-			return err
-		}
-		// Sending before the commit means that the club never lists an invitation that was not sent.
-		return s.Mail.Send(ctx, mail.Message{
-			To:      invitation.Email,
-			Subject: fmt.Sprintf("Join the staff of %s on Rallyline", club.Name),
-			Heading: "Join " + club.Name,
-			Body:    inviter.DisplayName + " invited you to the club's staff, where you can see its teams side by side.",
-			Details: []mail.Detail{{Label: "Your role", Value: roleLabels[role]}},
-			Button:  &mail.Button{Label: "Accept the invitation", URL: applink.ClubInvite.BuildURL(s.PublicURL, token)},
-			Footer:  fmt.Sprintf("Open the link on your phone. It works once, for the next %d days.", invitationLifetimeDays),
-		})
+		return tx.Create(&invitation).Error
 	})
+}
+
+// composeInvitation fails with forbidden unless the user is an admin of the club.
+func (s *Service) composeInvitation(tx *gorm.DB, invitation Invitation, token string) (mail.Message, error) {
+	club, err := database.LockRow[Club](tx, "id = ?", invitation.ClubID)
+	if err != nil {
+		return mail.Message{}, err
+	}
+	inviter, err := account.FindCurrentUser(tx)
+	return mail.Message{
+		To:      invitation.Email,
+		Subject: fmt.Sprintf("Join the staff of %s on Rallyline", club.Name),
+		Heading: "Join " + club.Name,
+		Body:    inviter.DisplayName + " invited you to the club's staff, where you can see its teams side by side.",
+		Details: []mail.Detail{{Label: "Your role", Value: roleLabels[invitation.Role]}},
+		Button:  &mail.Button{Label: "Accept the invitation", URL: applink.ClubInvite.BuildURL(s.PublicURL, token)},
+		Footer:  fmt.Sprintf("Open the link on your phone. It works once, for the next %d days.", invitationLifetimeDays),
+	}, err
 }
 
 // RevokeInvitation stops an invitation's link from working. Admins only.

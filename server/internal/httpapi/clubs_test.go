@@ -122,6 +122,13 @@ func TestClubInvitation(t *testing.T) {
 		apitest.RequireError(t, acceptAsNewUser(token), 404, "invitation_expired")
 	})
 
+	t.Run("cannot be sent by a coach", func(t *testing.T) {
+		club := server.CreateClub()
+		response := club.Coach.Post(apitest.BuildPath("clubs", club.ID, "invitations"), apitest.JSON{"email": "sam@example.com", "role": "admin"})
+		apitest.RequireError(t, response, 403, "forbidden")
+		assert.Empty(t, server.Mail.ListMessages("sam@example.com"))
+	})
+
 	t.Run("expires", func(t *testing.T) {
 		token := server.InviteClubStaff(server.CreateClub(), "priya@example.com", "coach")
 		server.Clock.Advance(15 * 24 * time.Hour)

@@ -70,6 +70,13 @@ func TestScore(t *testing.T) {
 		assert.Equal(t, new(api.TeamSideAway), score.Server)
 	})
 
+	t.Run("keeps the points of a scorer who deletes their account", func(t *testing.T) {
+		live := startLiveMatch(t, server)
+		live.postEvents(t, "point_home")
+		apitest.RequireStatus(t, live.Parent.Delete("/me"), 204)
+		assert.Equal(t, 1, apitest.Decode[api.Score](t, live.Coach.PostScoreEvent(live.matchID, 2, "point_away"), 201).PointsHome)
+	})
+
 	t.Run("corrects video time from the capture time of the file", func(t *testing.T) {
 		live := startLiveMatch(t, server)
 		apitest.RequireStatus(t, live.Parent.PostScoreEvent(live.matchID, 1, "point_home", apitest.JSON{"tsMs": 70_000}), 201)

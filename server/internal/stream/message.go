@@ -42,7 +42,7 @@ func composeMessage(pending pendingMail, publicURL string, now time.Time) mail.M
 		Body:    text.body,
 		Details: []mail.Detail{{Label: "Match", Value: title}},
 		Button:  &mail.Button{Label: text.buttonLabel, URL: teamURL},
-		Footer:  fmt.Sprintf("You get this as a member of %s. You can turn stream emails off in the app, under Profile.", pending.TeamName),
+		Footer:  fmt.Sprintf("You get this as a member of %s. To stop, turn off Stream emails in Account settings.", pending.TeamName),
 	}
 	if pending.Kind == mailStarted {
 		return message
