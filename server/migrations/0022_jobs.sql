@@ -94,6 +94,11 @@ BEGIN
   ELSIF target.status <> 'failed' THEN
     RETURN target.status = 'processing';
   END IF;
+  -- Such a match keeps its chunks, so files that were unreadable get another try.
+  IF target.has_missing_parts OR target.is_video_truncated OR (target.status = 'failed' AND NOT target.is_retryable) THEN
+    DELETE FROM camera_files USING sessions WHERE sessions.id = session_id AND match_id = target.id;
+    UPDATE sessions SET published_byte_count = NULL WHERE match_id = target.id;
+  END IF;
   PERFORM start_processing(target.id);
   RETURN true;
 END $$;

@@ -33,16 +33,14 @@ var (
 	ErrTooLong          = &InvalidVideoError{"This video is longer than 3 hours. Trim it or split it into two matches."}
 )
 
-// ffmpeg's exit code does not say whether the file or the machine is at fault; only its messages do.
-var (
-	machineFaultPattern = regexp.MustCompile(`No space left|quota exceeded|Input/output error|Cannot allocate|` +
-		`Too many open files|No such fil|Unknown encoder`)
-	fileFaultPattern = regexp.MustCompile(`Invalid data found|Invalid argument|End of file|patches welcome|` +
-		`Error while decoding|Decode error rate`)
-)
+// machineFaultPattern matches the messages of failures that are not the file's fault. ffmpeg's exit code does not
+// tell them apart, and a damaged file can produce almost any other message.
+var machineFaultPattern = regexp.MustCompile(`No space left|quota exceeded|Input/output error|Stale file|Read-only file|` +
+	`Permission denied|No such file|Too many open files|temporarily unavailable|shared libraries|` +
+	`Unknown encoder|No such filter|Unrecognized option|Option .*not found`)
 
-// classifyError turns a commandError that shows the file to be at fault into an *InvalidVideoError. Any other
-// error stays as it is, and so is retried.
+// classifyError turns the failure of a command that read a video into an *InvalidVideoError, unless a signal or
+// the machine caused it.
 func classifyError(err error) error {
 	const interruptedExitCode = 255
 	failure, ok := errors.AsType[*commandError](err)
@@ -53,10 +51,8 @@ func classifyError(err error) error {
 	// A low score means that only the file's extension suggested an MP4.
 	case strings.Contains(failure.stderr, "moov atom not found") && !strings.Contains(failure.stderr, "low score"):
 		return ErrUnfinished
-	case fileFaultPattern.MatchString(failure.stderr):
-		return ErrUnreadable
 	default:
-		return err
+		return ErrUnreadable
 	}
 }
 

@@ -31,16 +31,24 @@ func WritePlayableCopy(
 	if sumDurations(sources) > MaxDuration.Seconds() {
 		return PlayableVideo{}, ErrTooLong
 	}
-	video := PlayableVideo{
-		IsTruncated:     slices.ContainsFunc(sources, source.isTruncated),
-		HasMissingParts: len(sources) < len(sourcePaths),
-	}
+	var video PlayableVideo
 	if len(sources) == 1 {
-		video.DurationMs, err = convertToMs(sources[0].duration), sources[0].writeMP4(ctx, outputPath, reportProgress)
+		video, err = sources[0].writeMP4(ctx, outputPath, reportProgress)
 	} else {
-		video.DurationMs, err = joinSources(ctx, sources, outputPath, reportProgress)
+		video, err = joinSources(ctx, sources, outputPath, reportProgress)
 	}
+	video.HasMissingParts = len(sources) < len(sourcePaths)
 	return video, err
+}
+
+// measureOutput compares a written video with what it should hold, because ffmpeg takes a read error for the end of
+// its input.
+func measureOutput(ctx context.Context, path string, expected PlayableVideo) (PlayableVideo, error) {
+	written, err := Probe(ctx, path)
+	if isCutShort(written.DurationMs, expected.DurationMs) {
+		return PlayableVideo{DurationMs: written.DurationMs, IsTruncated: true}, err
+	}
+	return expected, err
 }
 
 func openValidSources(ctx context.Context, paths []string) ([]source, error) {
@@ -71,16 +79,20 @@ func sumDurations(sources []source) (seconds float64) {
 	return seconds
 }
 
-func (s source) writeMP4(ctx context.Context, outputPath string, reportProgress func(float64)) error {
+func (s source) writeMP4(ctx context.Context, outputPath string, reportProgress func(float64)) (PlayableVideo, error) {
 	videoArguments := copyVideoArguments
 	// Some players ignore the full-range flag, and then clip shadows and highlights.
 	if !s.isPlayable() || s.isFullRange() {
 		videoArguments = s.buildTranscodeArguments(s.getTranscodedGeometry(), s.getTranscodedFrameRate())
 	}
-	return s.convert(ctx, func(audio *stream) []string {
+	err := s.convert(ctx, func(audio *stream) []string {
 		return slices.Concat(buildMapArguments(&s.video), videoArguments, s.buildAudioArguments(audio),
 			noMetadataArguments, buildMP4Arguments(outputPath))
 	}, reportProgress)
+	if err != nil {
+		return PlayableVideo{}, err
+	}
+	return measureOutput(ctx, outputPath, PlayableVideo{DurationMs: convertToMs(s.duration), IsTruncated: s.isTruncated()})
 }
 
 func (s source) buildAudioArguments(audio *stream) []string {
@@ -97,7 +109,7 @@ func (s source) buildAudioArguments(audio *stream) []string {
 
 func joinSources(
 	ctx context.Context, sources []source, outputPath string, reportProgress func(float64),
-) (durationMs int, err error) {
+) (PlayableVideo, error) {
 	// The longest file sets the format, so that a short clip in portrait does not shrink the match.
 	longest := slices.MaxFunc(sources, func(a, b source) int { return a.DurationMs - b.DurationMs })
 	geometry := longest.getGeometry()
@@ -108,6 +120,7 @@ func joinSources(
 		geometry = longest.getTranscodedGeometry()
 	}
 
+	var video PlayableVideo
 	segmentPaths := make([]string, len(sources))
 	for index, source := range sources {
 		segmentPaths[index] = fmt.Sprintf("%s.%d.ts", outputPath, index)
@@ -116,12 +129,22 @@ func joinSources(
 		if needsTranscoding {
 			videoArguments = source.buildTranscodeArguments(geometry, longest.getTranscodedFrameRate())
 		}
-		durationMs, err = source.writeSegment(ctx, segmentPaths[index], durationMs, videoArguments, func(fraction float64) {
+		reportFileProgress := func(fraction float64) {
 			reportProgress((sumDurations(sources[:index]) + fraction*source.duration) / sumDurations(sources))
-		})
-		if err != nil {
-			return 0, err
 		}
+		segment, err := source.writeSegment(ctx, segmentPaths[index], Segment{StartMs: video.DurationMs}, videoArguments, reportFileProgress)
+		if err != nil {
+			return PlayableVideo{}, err
+		}
+		video.addSegment(segment)
 	}
-	return durationMs, joinSegments(ctx, segmentPaths, outputPath, copyVideoArguments, geometry.Rotation)
+	if err := concatenateSegments(ctx, segmentPaths, outputPath, copyVideoArguments, geometry.Rotation); err != nil {
+		return PlayableVideo{}, err
+	}
+	return measureOutput(ctx, outputPath, video)
+}
+
+func (v *PlayableVideo) addSegment(segment Segment) {
+	v.DurationMs = segment.EndMs
+	v.IsTruncated = v.IsTruncated || segment.IsTruncated
 }

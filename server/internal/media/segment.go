@@ -39,7 +39,11 @@ func WriteSegment(ctx context.Context, sourcePath, outputPath string, previous *
 	if err != nil {
 		return Segment{}, err
 	}
-	segment := Segment{IsTruncated: source.isTruncated(), ParameterSetHash: source.video.ExtradataHash}
+	// A camera writes more than a frame a second, so the timestamps of this file are corrupt.
+	if source.duration > float64(source.frameCount+1) {
+		return Segment{}, ErrUnreadable
+	}
+	segment := Segment{ParameterSetHash: source.video.ExtradataHash}
 	switch {
 	case previous != nil:
 		segment.Geometry, segment.StartMs = previous.Geometry, previous.EndMs
@@ -54,25 +58,26 @@ func WriteSegment(ctx context.Context, sourcePath, outputPath string, previous *
 		videoArguments = source.buildTranscodeArguments(segment.Geometry, "30")
 		segment.ParameterSetHash = transcodedParameterSets
 	}
-	segment.EndMs, err = source.writeSegment(ctx, outputPath, segment.StartMs, videoArguments, func(float64) {})
-	return segment, err
+	return source.writeSegment(ctx, outputPath, segment, videoArguments, func(float64) {})
 }
 
 func (s source) canCopyToSegment(geometry Geometry) bool {
 	return s.isPlayable() && !s.hasHiddenFrames && s.getGeometry() == geometry
 }
 
+// writeSegment writes the source from segment.StartMs on, and returns segment with EndMs and IsTruncated set.
 func (s source) writeSegment(
-	ctx context.Context, outputPath string, startMs int, videoArguments []string, reportProgress func(float64),
-) (endMs int, err error) {
-	// Rounding to the AAC frame recovers the exact time from startMs, so millisecond errors do not add up.
-	startFrame := math.Round(float64(startMs) / 1000 / aacFrameDuration)
+	ctx context.Context, outputPath string, segment Segment, videoArguments []string, reportProgress func(float64),
+) (Segment, error) {
+	// Rounding to the AAC frame recovers the exact time from StartMs, so millisecond errors do not add up.
+	startFrame := math.Round(float64(segment.StartMs) / 1000 / aacFrameDuration)
 	frameCount := max(2, math.Round(s.duration/aacFrameDuration))
+	segment.EndMs = convertToMs((startFrame + frameCount) * aacFrameDuration)
 	// The encoder's priming frame takes the place of the first frame.
 	audioFilter := fmt.Sprintf("%s,apad,atrim=start_sample=%d:end_sample=%d",
 		alignAudioFilter, aacFrameSampleCount, int(frameCount)*aacFrameSampleCount)
 
-	err = s.convert(ctx, func(audio *stream) []string {
+	err := s.convert(ctx, func(audio *stream) []string {
 		streams := slices.Concat(
 			[]string{"-f", "lavfi", "-i", "anullsrc=r=48000"}, buildMapArguments(&s.video), []string{"-map", "1:a"})
 		if audio != nil {
@@ -84,21 +89,45 @@ func (s source) writeSegment(
 				"-muxdelay", "0", "-mpegts_flags", "+initial_discontinuity", "-f", "mpegts", "file:" + outputPath,
 			})
 	}, reportProgress)
-	return convertToMs((startFrame + frameCount) * aacFrameDuration), err
+	if err != nil {
+		return Segment{}, err
+	}
+
+	// ffmpeg copies corrupt timestamps without complaint, and one such segment would break the whole video.
+	written, err := Probe(ctx, outputPath)
+	if err != nil {
+		return Segment{}, err
+	}
+	writtenStartMs := convertToMs(written.video.StartTime - timestampOrigin)
+	writtenEndMs := writtenStartMs + written.DurationMs
+	if writtenStartMs < segment.StartMs-durationToleranceMs || writtenEndMs > segment.EndMs+durationToleranceMs {
+		return Segment{}, ErrUnreadable
+	}
+	segment.IsTruncated = s.isTruncated() || isCutShort(writtenEndMs, segment.EndMs)
+	return segment, nil
 }
 
 // JoinSegments writes consecutive segments, stored at paths, as one MP4 on the same timeline.
-func JoinSegments(ctx context.Context, segments []Segment, paths []string, outputPath string) error {
+func JoinSegments(ctx context.Context, segments []Segment, paths []string, outputPath string) (PlayableVideo, error) {
 	first := segments[0]
-	if !slices.ContainsFunc(segments, func(s Segment) bool { return s.ParameterSetHash != first.ParameterSetHash }) {
-		return joinSegments(ctx, paths, outputPath, copyVideoArguments, first.Rotation)
-	}
+	videoArguments, rotation := copyVideoArguments, first.Rotation
 	// An MP4 track declares one decoder configuration, and hardware decoders may ignore later ones.
-	filter := "fps=30,scale=out_range=tv,format=yuv420p" + strings.Repeat(",transpose=clock", first.Rotation/90)
-	return joinSegments(ctx, paths, outputPath, append([]string{"-vf", filter}, h264Arguments...), 0)
+	if slices.ContainsFunc(segments, func(s Segment) bool { return s.ParameterSetHash != first.ParameterSetHash }) {
+		filter := "scale=out_range=tv,format=yuv420p" + strings.Repeat(",transpose=clock", rotation/90)
+		keepTimestamps := []string{"-fps_mode", "vfr", "-enc_time_base:v", "1:90000"}
+		videoArguments, rotation = slices.Concat([]string{"-vf", filter}, keepTimestamps, h264Arguments), 0
+	}
+	if err := concatenateSegments(ctx, paths, outputPath, videoArguments, rotation); err != nil {
+		return PlayableVideo{}, err
+	}
+	var video PlayableVideo
+	for _, segment := range segments {
+		video.addSegment(segment)
+	}
+	return measureOutput(ctx, outputPath, video)
 }
 
-func joinSegments(ctx context.Context, paths []string, outputPath string, videoArguments []string, rotation int) error {
+func concatenateSegments(ctx context.Context, paths []string, outputPath string, videoArguments []string, rotation int) error {
 	listPath := outputPath + PartListExtension
 	if err := WritePartList(listPath, paths); err != nil {
 		return err

@@ -1,9 +1,12 @@
 package media_test
 
 import (
+	"errors"
 	"fmt"
 	"math"
+	"math/rand/v2"
 	"path/filepath"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -33,6 +36,42 @@ func TestResumeAtAnotherResolutionKeepsTheFirstSize(t *testing.T) {
 	assert.Equal(t, media.Geometry{Width: 128, Height: 72}, segments[1].Geometry)
 	expected := []mediatest.MarkerRun{{Marker: 1, FrameCount: 30}, {Marker: 2, FrameCount: 30}}
 	assert.Equal(t, expected, mediatest.ReadMarkers(t, outputPath))
+}
+
+func TestDamagedFileNeverStopsARecording(t *testing.T) {
+	t.Parallel()
+	random := rand.New(rand.NewPCG(1, 2))
+	intactPath := mediatest.WriteClip(t, mediatest.Clip{Marker: 1, FrameCount: 30})
+	directory := t.TempDir()
+	paths := []string{filepath.Join(directory, "intact.ts"), filepath.Join(directory, "damaged.ts")}
+	intact, err := media.WriteSegment(t.Context(), intactPath, paths[0], nil)
+	require.NoError(t, err)
+
+	for _, layout := range []string{"+faststart", "+frag_keyframe+empty_moov"} {
+		original := mustReadFile(t, mediatest.WriteClip(t, mediatest.Clip{Marker: 2, FrameCount: 60, Arguments: []string{"-movflags", layout}}))
+		for range 5 {
+			content := slices.Clone(original[:len(original)/2+random.IntN(len(original)/2)])
+			for range random.IntN(20) {
+				content[random.IntN(len(content))] = byte(random.Uint32())
+			}
+
+			damaged, err := media.WriteSegment(t.Context(), mustWriteFile(t, "chunk", content), paths[1], &intact)
+
+			if _, isInvalid := errors.AsType[*media.InvalidVideoError](err); !isInvalid && assert.NoError(t, err) {
+				_, err := media.JoinSegments(t.Context(), []media.Segment{intact, damaged}, paths, filepath.Join(directory, "final.mp4"))
+				assert.NoError(t, err)
+			}
+		}
+	}
+}
+
+func TestCameraFileWithATimestampJumpIsRejected(t *testing.T) {
+	t.Parallel()
+	path := mediatest.WriteClip(t, mediatest.Clip{FrameCount: 30, Arguments: []string{"-vf", "setpts=PTS+gt(N\\,20)*600/TB", "-fps_mode", "vfr"}})
+
+	_, err := media.WriteSegment(t.Context(), path, filepath.Join(t.TempDir(), "segment.ts"), nil)
+
+	assert.ErrorIs(t, err, media.ErrUnreadable)
 }
 
 func TestAudioOfUnequalLengthDoesNotDrift(t *testing.T) {
@@ -86,6 +125,8 @@ func mustRecord(t testing.TB, sourcePaths ...string) (outputPath string, segment
 		segments, previous = append(segments, segment), &segment
 	}
 	outputPath = filepath.Join(directory, "final.mp4")
-	require.NoError(t, media.JoinSegments(t.Context(), segments, segmentPaths, outputPath))
+	video, err := media.JoinSegments(t.Context(), segments, segmentPaths, outputPath)
+	require.NoError(t, err)
+	require.False(t, video.IsTruncated)
 	return outputPath, segments
 }

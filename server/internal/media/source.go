@@ -20,8 +20,8 @@ const (
 	maxPlayableFrameRate = 61
 )
 
-// truncationToleranceMs is how far the packets may fall short of the header in an intact file.
-const truncationToleranceMs = 1000
+// durationToleranceMs is how far two measures of an intact video's duration may differ.
+const durationToleranceMs = 1000
 
 var (
 	// threadCount is capped because every thread holds frames, which on many cores would exceed the memory limit.
@@ -63,8 +63,10 @@ func openSource(ctx context.Context, path string) (source, error) {
 }
 
 func (s source) isTruncated() bool {
-	return s.DurationMs-convertToMs(s.duration) > truncationToleranceMs
+	return isCutShort(convertToMs(s.duration), s.DurationMs)
 }
+
+func isCutShort(actualMs, expectedMs int) bool { return expectedMs-actualMs > durationToleranceMs }
 
 // isPlayable reports whether every phone and browser decodes the video stream.
 func (s source) isPlayable() bool {

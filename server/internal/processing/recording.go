@@ -111,16 +111,15 @@ func (p *Processor) joinFiles(ctx context.Context, matchID uuid.UUID, files []ca
 	if len(readableFiles) == 0 {
 		return media.PlayableVideo{}, errNothingRecorded
 	}
-	video := media.PlayableVideo{HasMissingParts: len(readableFiles) < len(files)}
 	var segments []media.Segment
 	var paths []string
 	for _, file := range readableFiles {
 		segments = append(segments, file.Segment)
 		paths = append(paths, p.Storage.GetAssetPath(matchID, storage.GetSegmentName(file.ID)))
-		video.DurationMs = file.EndMs
-		video.IsTruncated = video.IsTruncated || file.IsTruncated
 	}
-	return video, media.JoinSegments(ctx, segments, paths, outputPath)
+	video, err := media.JoinSegments(ctx, segments, paths, outputPath)
+	video.HasMissingParts = len(readableFiles) < len(files)
+	return video, err
 }
 
 func filterReadableFiles(files []capture.CameraFile) []capture.CameraFile {

@@ -54,7 +54,7 @@ func TestUploadedMatchGetsItsRallies(t *testing.T) {
 	config.RallyLimit, config.IsCondensed = 2, true
 	played := simulator.PlayMatch(config)
 	path := filepath.Join(t.TempDir(), "match.mp4")
-	require.NoError(t, render.WriteVideo(t.Context(), played, 768, path))
+	require.NoError(t, render.WriteVideo(t.Context(), played, render.Video{EndMs: played.DurationMs, Width: 768, FrameRate: 30}, path))
 
 	f.upload(readFile(t, path))
 

@@ -4,12 +4,14 @@ import (
 	"context"
 	"errors"
 	"net/http"
+	"os"
 	"path/filepath"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/analysis/observation"
@@ -106,6 +108,11 @@ func TestDamagedChunk(t *testing.T) {
 	t.Run("is left out of the video", func(t *testing.T) { requireClips(t, ready.VideoURL, 0, 2) })
 	t.Run("is reported", func(t *testing.T) { assert.Contains(t, ready.Notices, api.MatchNoticeVideoPartsMissing) })
 	t.Run("stays on disk", func(t *testing.T) { assert.Contains(t, f.listStoredFiles(), "chunks") })
+	t.Run("joins the video after a repair and a new analysis", func(t *testing.T) {
+		require.NoError(t, os.WriteFile(f.Services.Storage.GetChunkPath(f.matchID, f.sessionID, 1), createClip(t, 1), 0o600))
+		f.restartAnalysis()
+		requireClips(t, f.waitForOutcome(api.MatchStatusReady).VideoURL, 0, 1, 2)
+	})
 }
 
 func TestRecordingWithNoReadableFileFails(t *testing.T) {

@@ -44,7 +44,7 @@ func WriteClip(t testing.TB, clip Clip) string {
 	path := filepath.Join(t.TempDir(), "clip.mp4")
 	video := fmt.Sprintf("color=s=128x72:r=%d,trim=end_frame=%d,lutyuv=y=%d",
 		FrameRate, clip.FrameCount, minimumLuma+markerLumaStep*clip.Marker)
-	audio := fmt.Sprintf("sine=f=1000:r=48000:d=0.1,adelay=%d,apad,atrim=end=%dms",
+	audio := fmt.Sprintf("aevalsrc='sin(2000*PI*t)*between(1000*t-%d,0,100)/8':s=48000:d=%dms",
 		ToneStartMs, clip.FrameCount*1000/FrameRate+clip.AudioExcessMs)
 	RunFFmpeg(t, slices.Concat(
 		[]string{"-f", "lavfi", "-i", video, "-f", "lavfi", "-i", audio, "-c:v", "libx264", "-preset", "veryfast"},
