@@ -13,6 +13,9 @@ func NewPlane(size image.Point) Plane {
 	return Plane{Pixels: make([]byte, size.X*size.Y), Width: size.X, Height: size.Y}
 }
 
+// GetBounds returns the rectangle of all pixels.
+func (plane Plane) GetBounds() image.Rectangle { return image.Rect(0, 0, plane.Width, plane.Height) }
+
 // GetRow returns the pixels of row y.
 func (plane Plane) GetRow(y int) []byte {
 	return plane.Pixels[y*plane.Width:][:plane.Width]

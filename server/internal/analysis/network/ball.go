@@ -38,12 +38,16 @@ type BallDetector struct {
 	peaks                 []BallPeak
 }
 
-// NewBallDetector returns a detector for frames whose width and height are multiples of SizeMultiple.
-func (set *Set) NewBallDetector(width, height int) *BallDetector {
-	detector := &BallDetector{session: &set.ball, columnCount: width / gridStride, rowCount: height / gridStride}
+// NewBallDetector returns a detector whose input size may change between runs.
+func (set *Set) NewBallDetector() *BallDetector {
+	return &BallDetector{session: &set.ball}
+}
+
+// ResizeInput sets the size of the frames. width and height are multiples of SizeMultiple.
+func (detector *BallDetector) ResizeInput(width, height int) {
+	detector.columnCount, detector.rowCount = width/gridStride, height/gridStride
 	detector.frames.resize(1, BallWindowLength, height, width)
 	detector.grid.resize(1, BallWindowLength*ballChannelCount, detector.rowCount, detector.columnCount)
-	return detector
 }
 
 // GetInput returns the buffer of the frame at frameOffset, which the caller fills with luma samples.

@@ -46,6 +46,11 @@ func (geometry frameGeometry) toImageUnits(pixel r2.Vec) r2.Vec {
 	return geometry.frameSize.FromFractions(pixel.X/float64(geometry.graySize.X), pixel.Y/float64(geometry.graySize.Y))
 }
 
+// convertCropPoint returns the stored position of a pixel in a region of the gray frame.
+func (geometry frameGeometry) convertCropPoint(pixel r2.Vec, region image.Rectangle) r2.Vec {
+	return quantizePoint(geometry.toImageUnits(r2.Vec{X: pixel.X + float64(region.Min.X), Y: pixel.Y + float64(region.Min.Y)}))
+}
+
 // quantizeLength rounds to a quarter of a 1080p pixel. Short binary fractions take few bytes in a stored range.
 func quantizeLength(length float64) float64 {
 	return math.Round(length*8192) / 8192

@@ -1,6 +1,7 @@
 package perception
 
 import (
+	"image"
 	"math"
 
 	"rallyline/server/internal/analysis/observation"
@@ -14,12 +15,27 @@ type colorImage struct {
 	height float64
 }
 
+// fullRangeLumas maps limited-range luma to the range from 0 to 255.
+var fullRangeLumas = func() (table [256]byte) {
+	for luma := range table {
+		table[luma] = clampToByte((int32(luma) - 16) * 298)
+	}
+	return table
+}()
+
+func expandLuma(target, source []byte) {
+	target = target[:len(source)]
+	for index, luma := range source {
+		target[index] = fullRangeLumas[luma]
+	}
+}
+
 // writeRGB applies the limited-range BT.709 matrix, in units of 1/256, to one row of samples. pixels receives three bytes
 // for each. A full-range video gains a little contrast, to which the networks are indifferent.
 func writeRGB(pixels, lumas, blueChromas, redChromas []byte) {
 	blueChromas, redChromas = blueChromas[:len(lumas)], redChromas[:len(lumas)]
 	for index, sample := range lumas {
-		luma, cb, cr := (int32(sample)-16)*298, int32(blueChromas[index])-128, int32(redChromas[index])-128
+		luma, cb, cr := int32(fullRangeLumas[sample])<<8, int32(blueChromas[index])-128, int32(redChromas[index])-128
 		pixel := (*[3]byte)(pixels[3*index:])
 		pixel[0], pixel[1], pixel[2] = clampToByte(luma+459*cr), clampToByte(luma-55*cb-136*cr), clampToByte(luma+541*cb)
 	}
@@ -47,15 +63,20 @@ type rgbSampler struct {
 	lumas, blueChromas, redChromas []byte
 }
 
-// convertRows fills pixels with the rows of source from topRow on, at the resolution of its luma. Chroma is taken from
-// the nearest pixel.
-func (sampler *rgbSampler) convertRows(pixels []byte, source *colorImage, topRow int) {
-	width := source.luma.Width
-	for row := topRow; row < source.luma.Height; row++ {
+// convertRegion fills pixels with a region of source, given in pixels of its luma. Chroma comes from the nearest pixel.
+func (sampler *rgbSampler) convertRegion(pixels []byte, source *colorImage, region image.Rectangle) {
+	// step is the number of chroma pixels per luma pixel, in units of 1/65536.
+	step := source.blueChroma.Width << 16 / source.luma.Width
+	for row := region.Min.Y; row < region.Max.Y; row++ {
 		chromaRow := (2*row + 1) * source.blueChroma.Height / (2 * source.luma.Height)
-		sampler.blueChromas = appendNearest(sampler.blueChromas[:0], source.blueChroma.GetRow(chromaRow), width)
-		sampler.redChromas = appendNearest(sampler.redChromas[:0], source.redChroma.GetRow(chromaRow), width)
-		writeRGB(pixels[3*width*(row-topRow):], source.luma.GetRow(row), sampler.blueChromas, sampler.redChromas)
+		blueRow, redRow := source.blueChroma.GetRow(chromaRow), source.redChroma.GetRow(chromaRow)
+		blueChromas, redChromas := sampler.blueChromas[:0], sampler.redChromas[:0]
+		for column := region.Min.X; column < region.Max.X; column++ {
+			chromaColumn := (column*step + step/2) >> 16
+			blueChromas, redChromas = append(blueChromas, blueRow[chromaColumn]), append(redChromas, redRow[chromaColumn])
+		}
+		writeRGB(pixels[3*region.Dx()*(row-region.Min.Y):], source.luma.GetRow(row)[region.Min.X:region.Max.X], blueChromas, redChromas)
+		sampler.blueChromas, sampler.redChromas = blueChromas, redChromas
 	}
 }
 
@@ -83,15 +104,6 @@ func (sampler *rgbSampler) sampleRegion(pixels []byte, width int, source *colorI
 		sampler.redChromas = appendBilinear(sampler.redChromas[:0], source.redChroma, sampler.chromaTaps, y)
 		writeRGB(pixels[3*(row*width+firstColumn):], sampler.lumas, sampler.blueChromas, sampler.redChromas)
 	}
-}
-
-// appendNearest appends row resampled to width. Positions are in units of 1/65536 pixel.
-func appendNearest(samples, row []byte, width int) []byte {
-	step := len(row) << 16 / width
-	for column := range width {
-		samples = append(samples, row[(column*step+step/2)>>16])
-	}
-	return samples
 }
 
 // appendBilinear appends a sample for each of columns, at the fraction y of the plane's height.

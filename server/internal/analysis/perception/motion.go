@@ -105,7 +105,7 @@ func interpolateOffset(reference, current media.Plane, offset image.Point) (shif
 
 // measureCost returns the mean truncated difference between reference, moved by offset, and current, on every other row.
 func measureCost(reference, current media.Plane, offset image.Point) float64 {
-	bounds := image.Rect(0, 0, current.Width, current.Height)
+	bounds := current.GetBounds()
 	overlap := bounds.Intersect(bounds.Add(offset))
 	sum, pixelCount := 0, 0
 	for y := overlap.Min.Y + overlap.Min.Y%2; y < overlap.Max.Y; y += 2 {

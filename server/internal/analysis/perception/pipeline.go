@@ -51,7 +51,7 @@ func (pipeline *pipeline) scanBlock(reader *media.FrameReader, endIndex int) err
 	pipeline.motion.startBlock()
 	pipeline.pendingShift = r2.Vec{}
 
-	for pipeline.frameIndex < endIndex && reader.ReadFrame(pipeline.ball.getFrameBuffer(pipeline.frameIndex), pipeline.color) {
+	for pipeline.frameIndex < endIndex && reader.ReadFrame(pipeline.ball.getFrame(pipeline.frameIndex).Pixels, pipeline.color) {
 		if pipeline.frameIndex%colorFrameInterval == 0 {
 			if err := pipeline.scanColorFrame(pipeline.frameIndex); err != nil {
 				return err
@@ -59,13 +59,13 @@ func (pipeline *pipeline) scanBlock(reader *media.FrameReader, endIndex int) err
 		}
 		pipeline.frameIndex++
 		if pipeline.frameIndex%network.BallWindowLength == 0 {
-			if err := pipeline.ball.scanWindow(pipeline.frameIndex-1, pipeline.frameIndex == endIndex); err != nil {
+			if err := pipeline.ball.scanWindow(pipeline.frameIndex, pipeline.frameIndex == endIndex); err != nil {
 				return err
 			}
 		}
 	}
 	if pipeline.frameIndex%network.BallWindowLength != 0 {
-		if err := pipeline.ball.scanWindow(pipeline.frameIndex-1, true); err != nil {
+		if err := pipeline.ball.scanWindow(pipeline.frameIndex, true); err != nil {
 			return err
 		}
 	}
@@ -73,7 +73,6 @@ func (pipeline *pipeline) scanBlock(reader *media.FrameReader, endIndex int) err
 }
 
 func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
-	graySize := pipeline.geometry.graySize
 	fullPicture := colorImage{
 		luma:       pipeline.color.Luma,
 		blueChroma: pipeline.color.BlueChroma,
@@ -82,7 +81,7 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	}
 	// The gray frame is the luma already filtered down to the networks' resolution.
 	reducedPicture := fullPicture
-	reducedPicture.luma = media.Plane{Pixels: pipeline.ball.getFrameBuffer(frameIndex), Width: graySize.X, Height: graySize.Y}
+	reducedPicture.luma = pipeline.ball.getFrame(frameIndex)
 
 	shift := pipeline.geometry.toImageUnits(pipeline.motion.measureShift(reducedPicture.luma))
 	pipeline.pendingShift = r2.Add(pipeline.pendingShift, shift)
@@ -92,7 +91,8 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	if pipeline.ball.isIdle(frameIndex) && frameIndex%idlePlayerInterval != 0 {
 		return nil
 	}
-	detections, err := pipeline.player.detectPlayers(frameIndex, &reducedPicture, pipeline.court.isInStands)
+	region := pipeline.player.chooseRegion(frameIndex, pipeline.ball.previous.activeRegion)
+	detections, err := pipeline.player.detectPlayers(&reducedPicture, region, pipeline.court.isInStands)
 	if err != nil {
 		return err
 	}
@@ -105,6 +105,6 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	return pipeline.jersey.readJerseys(&fullPicture, detections, frameContext{
 		widthPixels: fullPicture.luma.Width,
 		isOnCourt:   pipeline.court.isOnCourt,
-		recentBalls: pipeline.ball.getRecentCandidates(),
+		recentBalls: pipeline.ball.recentCandidates,
 	})
 }

@@ -1,7 +1,7 @@
 package perception
 
 import (
-	"math"
+	"image"
 
 	"gonum.org/v1/gonum/spatial/r2"
 
@@ -11,11 +11,12 @@ import (
 
 const (
 	// fullSearchInterval is the number of frames between two searches of the whole frame. The searches between them
-	// skip the rows above everyone's head, which are wall, ceiling and stands.
+	// cover only the people already found and whatever moves.
 	fullSearchInterval = 20 * colorFrameInterval
-	// jumpMarginRatio is the space kept above a person, as a fraction of the height of the box.
+	// jumpMarginRatio is the space searched above a person, and sideMarginRatio that on the other sides, in box heights.
 	jumpMarginRatio = 0.6
-	// minReliableConfidence and minReliableCount select the boxes from which the searched rows follow.
+	sideMarginRatio = 0.2
+	// minReliableConfidence and minReliableCount select the boxes from which the searched region follows.
 	minReliableConfidence = 0.45
 	minReliableCount      = 4
 	// maxDetectionCount bounds the stored boxes of one frame: two teams, their benches and the officials.
@@ -27,60 +28,61 @@ type playerScanner struct {
 	geometry frameGeometry
 	detector *network.PlayerDetector
 	sampler  rgbSampler
-	// topRow is the first searched row of the gray frame.
-	topRow int
+	// peopleRegion surrounds everyone found since the last full search, in pixels of the gray frame.
+	peopleRegion image.Rectangle
 }
 
 func newPlayerScanner(networks *network.Set, geometry frameGeometry) *playerScanner {
 	return &playerScanner{geometry: geometry, detector: networks.NewPlayerDetector()}
 }
 
-// detectPlayers finds the people in picture, which has the resolution of the gray frame, except those in the stands.
-func (scanner *playerScanner) detectPlayers(frameIndex int, picture *colorImage, isInStands func(observation.Box) bool) ([]observation.PlayerDetection, error) {
-	size := scanner.geometry.graySize
-	topRow := scanner.topRow
+// chooseRegion returns the part of the gray frame to search. Motion above everyone's reach is the ball's, and is omitted.
+func (scanner *playerScanner) chooseRegion(frameIndex int, activeRegion image.Rectangle) image.Rectangle {
+	bounds := image.Rectangle{Max: scanner.geometry.graySize}
 	if frameIndex%fullSearchInterval == 0 {
-		topRow, scanner.topRow = 0, size.Y
+		scanner.peopleRegion = image.Rectangle{}
+		return bounds
 	}
-	scanner.sampler.convertRows(scanner.detector.ResizeInput(size.X, size.Y-topRow), picture, topRow)
+	region := scanner.peopleRegion.Union(activeRegion)
+	region.Min.Y = scanner.peopleRegion.Min.Y
+	return alignRegion(region, bounds)
+}
+
+// detectPlayers finds the people in region of picture, which has the resolution of the gray frame, except those in the
+// stands.
+func (scanner *playerScanner) detectPlayers(picture *colorImage, region image.Rectangle, isInStands func(observation.Box) bool) ([]observation.PlayerDetection, error) {
+	scanner.sampler.convertRegion(scanner.detector.ResizeInput(region.Dx(), region.Dy()), picture, region)
 	boxes, err := scanner.detector.Detect()
 	if err != nil {
 		return nil, err
 	}
 	detections := make([]observation.PlayerDetection, 0, min(len(boxes), maxDetectionCount))
+	reliableCount := 0
 	for _, detected := range boxes {
-		box := scanner.toImageUnits(detected.Box, topRow)
-		if !isInStands(box) && len(detections) < maxDetectionCount {
-			detections = append(detections, observation.PlayerDetection{
-				Box:        box,
-				Confidence: quantizeProbability(detected.Confidence),
-				Appearance: measureAppearance(picture, box),
-			})
+		topLeft := scanner.geometry.convertCropPoint(r2.Vec{X: detected.Box.Left, Y: detected.Box.Top}, region)
+		bottomRight := scanner.geometry.convertCropPoint(r2.Vec{X: detected.Box.Right, Y: detected.Box.Bottom}, region)
+		box := observation.Box{Left: topLeft.X, Top: topLeft.Y, Right: bottomRight.X, Bottom: bottomRight.Y}
+		if isInStands(box) || len(detections) == maxDetectionCount {
+			continue
 		}
-	}
-	scanner.topRow = min(scanner.topRow, scanner.getTopRow(detections))
-	return detections, nil
-}
-
-// getTopRow returns the highest row that any of the people could reach, or 0 when too few are visible to tell.
-func (scanner *playerScanner) getTopRow(detections []observation.PlayerDetection) int {
-	top, reliableCount := math.Inf(1), 0
-	for _, detection := range detections {
-		if detection.Confidence >= minReliableConfidence {
-			top = min(top, detection.Box.Top-jumpMarginRatio*detection.Box.Height())
+		detections = append(detections, observation.PlayerDetection{
+			Box:        box,
+			Confidence: quantizeProbability(detected.Confidence),
+			Appearance: measureAppearance(picture, box),
+		})
+		if detected.Confidence >= minReliableConfidence {
+			scanner.peopleRegion = scanner.peopleRegion.Union(getReach(detected.Box).Add(region.Min))
 			reliableCount++
 		}
 	}
 	if reliableCount < minReliableCount {
-		return 0
+		scanner.peopleRegion = picture.luma.GetBounds()
 	}
-	row := int(top / scanner.geometry.frameSize.Extent().Y * float64(scanner.geometry.graySize.Y))
-	return max(row/network.SizeMultiple, 0) * network.SizeMultiple
+	return detections, nil
 }
 
-// toImageUnits converts a box in pixels of the part of the gray frame that starts at topRow.
-func (scanner *playerScanner) toImageUnits(box observation.Box, topRow int) observation.Box {
-	topLeft := quantizePoint(scanner.geometry.toImageUnits(r2.Vec{X: box.Left, Y: box.Top + float64(topRow)}))
-	bottomRight := quantizePoint(scanner.geometry.toImageUnits(r2.Vec{X: box.Right, Y: box.Bottom + float64(topRow)}))
-	return observation.Box{Left: topLeft.X, Top: topLeft.Y, Right: bottomRight.X, Bottom: bottomRight.Y}
+// getReach returns the pixels that a person can cover by jumping or stepping aside.
+func getReach(box observation.Box) image.Rectangle {
+	margin := sideMarginRatio * box.Height()
+	return image.Rect(int(box.Left-margin), int(box.Top-jumpMarginRatio*box.Height()), int(box.Right+margin), int(box.Bottom+margin))
 }
