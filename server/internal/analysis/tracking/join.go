@@ -20,6 +20,8 @@ const (
 	maxJoinCost    = 12.0
 
 	trackletColorScale = 8.0
+	// velocityChangeDeviation, in box heights per second, makes two players who meet more likely to cross than to turn back.
+	velocityChangeDeviation = 1.2
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
 	gapCostWeight = 1.0
 	// sameNumberBonus favors a join of tracklets that show one number.
@@ -104,8 +106,9 @@ func measureJoinCost(earlier, later summary) float64 {
 		return math.Inf(1)
 	}
 	next := continuation[0]
-	velocity := r2.Scale(0.5, r2.Add(measureEndVelocity(earlier.detections), measureStartVelocity(continuation)))
-	cost := measureMotionCost(last, next, velocity) +
+	endVelocity, startVelocity := measureEndVelocity(earlier.detections), measureStartVelocity(continuation)
+	cost := measureMotionCost(last, next, r2.Scale(0.5, r2.Add(endVelocity, startVelocity))) +
+		getHeavyTailedCost((startVelocity.X-endVelocity.X)/getBoxSize(last.Box)/velocityChangeDeviation) +
 		gapCostWeight*math.Log(max(float64(next.realTimeMs-last.realTimeMs)/frameIntervalMs, 1)) +
 		earlier.appearance.Distance(later.appearance)/trackletColorScale +
 		shortTrackletCost/float64(len(earlier.detections)) + shortTrackletCost/float64(len(continuation)) -

@@ -1,7 +1,9 @@
-// Package courttest builds the court estimates that a known camera would produce, for tests and simulations.
+// Package courttest builds the observations that a known camera would produce, for tests and simulations.
 package courttest
 
 import (
+	"math"
+
 	"gonum.org/v1/gonum/spatial/r2"
 	"gonum.org/v1/gonum/spatial/r3"
 
@@ -45,4 +47,34 @@ func NewEstimate(calibration *camera.Calibration, frameSize observation.FrameSiz
 		}
 	}
 	return estimate
+}
+
+// NewCalibration returns a camera at position that looks at a point 1 m above the center of an indoor court.
+func NewCalibration(position r3.Vec, focalLength float64, frameSize observation.FrameSize) *camera.Calibration {
+	yaw, pitch := math.Atan2(-position.X, -position.Y), math.Atan2(position.Z-1, math.Hypot(position.X, position.Y))
+	calibration := &camera.Calibration{
+		Camera: camera.Camera{
+			Position:       position,
+			Orientation:    camera.NewOrientation(yaw, pitch, 0),
+			FocalLength:    focalLength,
+			PrincipalPoint: r2.Scale(0.5, frameSize.Extent()),
+		},
+		Court:      camera.NewIndoorCourt(),
+		Confidence: 1,
+	}
+	if position.X > -position.Y {
+		calibration.View = camera.SideView
+	}
+	return calibration
+}
+
+// NewDetection returns the detection of an upright person of heightMeters whose feet are at a court point.
+func NewDetection(calibration *camera.Calibration, feet r3.Vec, heightMeters float64) observation.PlayerDetection {
+	bottom, _ := calibration.Project(feet)
+	top, _ := calibration.Project(r3.Add(feet, r3.Vec{Z: heightMeters}))
+	centerX, halfWidth := (bottom.X+top.X)/2, (bottom.Y-top.Y)/6
+	return observation.PlayerDetection{
+		Box:        observation.Box{Left: centerX - halfWidth, Top: top.Y, Right: centerX + halfWidth, Bottom: bottom.Y},
+		Confidence: probability,
+	}
 }
