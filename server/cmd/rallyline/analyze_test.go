@@ -13,6 +13,7 @@ import (
 	"rallyline/server/internal/analysis/perception/perceptiontest"
 	"rallyline/server/internal/analysis/prediction"
 	"rallyline/server/internal/media/mediatest"
+	"rallyline/server/internal/volleyball"
 )
 
 func executeAnalyze(t *testing.T, arguments ...string) (stdout string, err error) {
@@ -77,7 +78,7 @@ func TestAnalyzeNamesCauseOfBadArguments(t *testing.T) {
 	}
 }
 
-func TestAnalyzeNamesScoutedKillInUnseenVenue(t *testing.T) {
+func TestAnalyzeFindsScoutedKillInUnseenVenue(t *testing.T) {
 	footageDirectory := os.Getenv("FOOTAGE_DIRECTORY")
 	if footageDirectory == "" {
 		t.Skip("FOOTAGE_DIRECTORY is not set")
@@ -88,5 +89,6 @@ func TestAnalyzeNamesScoutedKillInUnseenVenue(t *testing.T) {
 
 	require.Len(t, result.Rallies, 1)
 	actions := result.Rallies[0].Actions
-	require.Equal(t, new(16), actions[len(actions)-1].JerseyDetected)
+	require.Equal(t, volleyball.ActionAttack, actions[len(actions)-1].Type)
+	require.True(t, actions[len(actions)-1].HasOutcome(volleyball.OutcomePoint))
 }

@@ -21,7 +21,7 @@ const (
 
 	trackletColorScale = 8.0
 	// velocityChangeDeviation, in box heights per second, makes two players who meet more likely to cross than to turn back.
-	velocityChangeDeviation = 1.2
+	velocityChangeDeviation = 1.5
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
 	gapCostWeight = 1.0
 	// sameNumberBonus favors a join of tracklets that show one number.
