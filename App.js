@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {ErrorBoundary} from './components/Common/ErrorBoundary';
 import {ToastHost} from './components/Common/Toast';
 import {fontAssets} from './constants/fontAssets';
 import {colors} from './constants/theme';
@@ -26,7 +27,9 @@ export function App({services}) {
         <ServicesContext value={services}>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <UploadQueueProvider>
-              {areFontsLoaded && isSessionRestored && <RootNavigator />}
+              <ErrorBoundary onError={services.crashReports.reportError}>
+                {areFontsLoaded && isSessionRestored && <RootNavigator />}
+              </ErrorBoundary>
             </UploadQueueProvider>
           </PersistQueryClientProvider>
         </ServicesContext>

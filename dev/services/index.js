@@ -2,6 +2,7 @@ import {backgroundRefresh} from './backgroundRefresh';
 import {battery} from './battery';
 import {camera} from './camera';
 import {clipboard} from './clipboard';
+import {crashReports} from './crashReports';
 import {datePicker} from './datePicker';
 import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
@@ -21,6 +22,7 @@ export const browserServices = {
   battery,
   camera,
   clipboard,
+  crashReports,
   datePicker,
   haptics,
   keepAwake,

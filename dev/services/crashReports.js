@@ -1,0 +1,3 @@
+export const crashReports = {
+  reportError: error => window.reportError(error),
+};

@@ -1,0 +1,33 @@
+import Bugsnag from '@bugsnag/expo';
+
+// Bugsnag saves a fatal report with an asynchronous file write, which the default handler would cut short.
+const FATAL_HANDLER_DELAY_MS = 500;
+const URL_PATTERN = /\b[a-z]+:\/\/\S+/gi;
+
+// URLs carry sign-in, scorer, share and media tokens.
+function redactUrls(event) {
+  for (const error of event.errors) {
+    error.errorMessage = error.errorMessage.replace(URL_PATTERN, '[URL]');
+  }
+}
+
+export const crashReports = {
+  /** Does nothing without `apiKey`. */
+  start(apiKey) {
+    if (!apiKey) {
+      return;
+    }
+    const handleError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) =>
+      setTimeout(() => handleError(error, isFatal), FATAL_HANDLER_DELAY_MS),
+    );
+    // Request and log breadcrumbs would hold tokens and athletes' names.
+    Bugsnag.start({apiKey, enabledBreadcrumbTypes: ['state'], onError: redactUrls});
+  },
+
+  reportError(error) {
+    if (Bugsnag.isStarted()) {
+      Bugsnag.notify(error);
+    }
+  },
+};
