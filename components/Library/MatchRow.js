@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   badge: {alignSelf: 'center'},
-  retryButton: {position: 'absolute', right: 0, bottom: spacing.xs},
+  // Lies over the status row but outside the row's button, so that screen readers reach it.
+  retryButton: {position: 'absolute', right: 0, top: '50%'},
 });

@@ -1,16 +1,11 @@
-import {readFileSync} from 'node:fs';
-
-import {logIn} from '../../test/e2e/support/api.mjs';
 import {getButton, getHeading, openTab} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
-import {LOGINS_PATH} from '../scripts/processes.mjs';
+import {logInAs} from './demoClub.mjs';
 import {test} from './fixtures.mjs';
-
-const logins = JSON.parse(readFileSync(LOGINS_PATH, 'utf8'));
 
 for (const role of ['admin', 'parent']) {
   test(`the demo club as ${role}`, async ({page, saveScreenshot}) => {
-    await openApp(page, await logIn(logins[role]));
+    await openApp(page, await logInAs(role));
     await getButton(page, /^Harbor 17U Indoor/).click();
     await getHeading(page, /players$/).waitFor();
     await saveScreenshot(`${role}-roster`);
