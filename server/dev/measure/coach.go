@@ -64,6 +64,9 @@ func answerQuestion(truth *simulator.Match, rallies []volleyball.Rally, question
 	case analysis.QuestionTouch:
 		rally, action := volleyball.FindAction(rallies, *question.ActionID)
 		return correctTouch(rally, action, findTouch(truth.Rallies, *action))
+	case analysis.QuestionEnding:
+		rally := &rallies[slices.IndexFunc(rallies, func(rally volleyball.Rally) bool { return rally.ID == *question.RallyID })]
+		return correctEnding(rally, findRally(truth.Rallies, rally.StartMs, rally.EndMs))
 	case analysis.QuestionSetScore:
 		set := truth.Sets[min(*question.SetNo, len(truth.Sets))-1]
 		return correction.Correction{SetScore: &correction.SetScore{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway}}
@@ -91,4 +94,12 @@ func correctTouch(rally *volleyball.Rally, action, expected *volleyball.Action) 
 		change.Outcome = expected.Outcome
 	}
 	return correction.NewTouchEdit(rally, action, change)
+}
+
+// correctEnding states our point or error in the rally, or the opponents' when we have none.
+func correctEnding(rally, expected *volleyball.Rally) correction.Correction {
+	if expected == nil {
+		return correction.NewRallyRemoval(rally)
+	}
+	return correction.NewTouchAddition(rally, analysis.FindEnding(expected))
 }

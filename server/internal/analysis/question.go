@@ -28,6 +28,9 @@ const (
 	QuestionMissedRally QuestionKind = "missed_rally"
 	// QuestionWinner asks who won the rally. NewRallyEdit answers it.
 	QuestionWinner QuestionKind = "winner"
+	// QuestionEnding asks whether the action is the touch that decided the rally; ActionID is nil for a rally with no touch.
+	// NewTouchAddition with an outcome supplies a missing last touch, and the answers to QuestionTouch also apply.
+	QuestionEnding QuestionKind = "ending"
 	// QuestionTouch asks whether the action is right. NewTouchConfirmation, NewTouchEdit or NewTouchRemoval answers it.
 	QuestionTouch QuestionKind = "touch"
 )
@@ -52,9 +55,9 @@ const (
 	rallyWeight  = 1.5
 	// A touch that ends no rally only counts as an attempt, and the opponents' rows matter less to a coach.
 	continuingTouchWeight = 0.08
-	opponentTouchWeight   = 0.25
+	opponentTouchWeight   = 0.15
 
-	// minDoubt is the probability of an error from which a rally, a set or a touch that ends a rally is asked about.
+	// minDoubt is the probability of an error from which a rally or a set is asked about.
 	minDoubt = 0.15
 	// minCourtConfidence is the confidence under which the court is asked for.
 	minCourtConfidence = 0.4
@@ -62,9 +65,6 @@ const (
 
 func (i *interpretation) listQuestions(result Result) []Question {
 	questions := slices.Concat(i.listSetupQuestions(result), i.listSetQuestions(result.Rallies), i.listRallyQuestions(result.Rallies))
-	for index := range result.Rallies {
-		questions = append(questions, listTouchQuestions(&result.Rallies[index])...)
-	}
 	for index := range questions {
 		questions[index].Impact = evidence.RoundValue(questions[index].Impact)
 	}
@@ -140,34 +140,7 @@ func (i *interpretation) listRallyQuestions(rallies []volleyball.Rally) []Questi
 		if doubt >= minDoubt {
 			questions = append(questions, newRallyQuestion(QuestionWinner, rally, winnerWeight*doubt))
 		}
-	}
-	return questions
-}
-
-// listTouchQuestions asks about each flagged touch, and about each of our points and errors that is in doubt or has no player.
-func listTouchQuestions(rally *volleyball.Rally) []Question {
-	const leadInMs, leadOutMs = 1500, 1500
-	var questions []Question
-	for index := range rally.Actions {
-		action := &rally.Actions[index]
-		isOurs, isEnding := action.TeamSide == volleyball.Home, action.IsPointOrError()
-		doubt, weight := 1-action.Confidence, 1.0
-		if isOurs && action.Identity == (volleyball.Identity{}) {
-			doubt = 1
-		}
-		if !action.IsFlagged() && (action.IsConfirmed || !isOurs || !isEnding || doubt < minDoubt) {
-			continue
-		}
-		if !isEnding {
-			weight = continuingTouchWeight
-		}
-		if !isOurs {
-			weight *= opponentTouchWeight
-		}
-		question := newRallyQuestion(QuestionTouch, rally, weight*doubt)
-		question.ActionID = &action.ID
-		question.Span = correction.Span{StartMs: max(action.TMs-leadInMs, 0), EndMs: action.TMs + leadOutMs}
-		questions = append(questions, question)
+		questions = append(questions, listTouchQuestions(rally, &i.corrected.Rallies[index])...)
 	}
 	return questions
 }

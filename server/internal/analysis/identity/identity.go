@@ -44,7 +44,7 @@ type Rally struct {
 // Attribution says who made one touch.
 type Attribution struct {
 	Player volleyball.Identity
-	// Probability is that of Player, or of the likeliest candidate when Player is unknown.
+	// Probability is that of Player, or 0 when Player is unknown.
 	Probability float64
 	// Assists holds the other players in a block.
 	Assists []volleyball.Identity
@@ -63,35 +63,13 @@ func IdentifyPlayers(input Input) []RallyResult {
 	t.readJerseys()
 	t.addPlayerClusters()
 	for range refinementCount {
-		t.rotations = t.decodeRotations()
-		t.updatePosteriors()
+		t.fitModel().updatePosteriors()
 	}
-	t.rotations = t.decodeRotations()
 
+	final := t.fitModel()
 	results := make([]RallyResult, len(input.Rallies))
-	for rallyIndex, rally := range input.Rallies {
-		result := RallyResult{Attributions: map[int]Attribution{}, Rotation: t.rotations[rallyIndex]}
-		for _, sighting := range t.sightings[rallyIndex] {
-			for _, touchIndex := range sighting.touchIndices {
-				result.Attributions[touchIndex] = t.attributeTouch(sighting, &rally.Touches[touchIndex])
-			}
-		}
-		results[rallyIndex] = result
+	for index := range results {
+		results[index] = RallyResult{Attributions: final.attributeTouches(index), Rotation: final.rotations[index]}
 	}
 	return results
-}
-
-func (t *team) attributeTouch(toucher *sighting, touch *evidence.Touch) Attribution {
-	var attribution Attribution
-	attribution.Player, attribution.Probability = t.getIdentity(toucher)
-	if stated := touch.Constraint.Player; stated != nil && *stated == (volleyball.Identity{}) {
-		attribution = Attribution{}
-	}
-	for _, trackID := range touch.AssistTrackIDs {
-		if blocker := t.findSighting(toucher.rallyIndex, trackID); blocker != nil && blocker != toucher {
-			player, _ := t.getIdentity(blocker)
-			attribution.Assists = append(attribution.Assists, player)
-		}
-	}
-	return attribution
 }

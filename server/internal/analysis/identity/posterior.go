@@ -17,25 +17,45 @@ func (s *sighting) isSimultaneous(other *sighting) bool {
 		min(s.track.EndMs, other.track.EndMs)-max(s.track.StartMs, other.track.StartMs) > minOverlapMs
 }
 
-// updatePosteriors fits the models to the current posteriors, and replaces those with what the models give.
-func (t *team) updatePosteriors() {
-	priors, appearance, situations := t.estimatePresence(), t.fitAppearance(), t.fitSituations()
-	weights := make([][][]float64, len(t.sightings))
-	for rallyIndex, sightings := range t.sightings {
-		for _, sighting := range sightings {
-			current := floats.MulTo(make([]float64, len(t.candidates)), priors[rallyIndex], sighting.likelihood)
-			if sighting.track != nil {
-				appearance.multiplyLikelihood(current, sighting)
-			}
-			situations.multiplyLikelihood(current, sighting)
-			t.multiplyServeOrder(current, sighting)
-			t.multiplyRosterPositions(current, sighting)
-			weights[rallyIndex] = append(weights[rallyIndex], current)
-		}
+// model is what the team's current posteriors teach about its players.
+type model struct {
+	*team
+	// rotations and presence are indexed by rally.
+	rotations  []*int
+	presence   [][]float64
+	appearance *appearanceModel
+	situations situationModel
+}
+
+func (t *team) fitModel() *model {
+	fitted := &model{team: t, rotations: t.decodeRotations(), presence: t.estimatePresence(), appearance: t.fitAppearance()}
+	fitted.situations = fitted.fitSituations()
+	return fitted
+}
+
+// updatePosteriors replaces the posteriors with what the model gives, which outdates the model.
+func (m *model) updatePosteriors() {
+	weights := make([][][]float64, len(m.sightings))
+	for sighting := range m.iterateSightings() {
+		weights[sighting.rallyIndex] = append(weights[sighting.rallyIndex], m.weighCandidates(sighting))
 	}
-	for rallyIndex, sightings := range t.sightings {
+	for rallyIndex, sightings := range m.sightings {
 		assignExclusively(sightings, weights[rallyIndex])
 	}
+}
+
+func (m *model) weighCandidates(sighting *sighting) []float64 {
+	weights := floats.MulTo(make([]float64, len(m.candidates)), m.presence[sighting.rallyIndex], sighting.likelihood)
+	if sighting.track != nil {
+		m.appearance.multiplyLikelihood(weights, sighting)
+	}
+	if formation, ok := m.newFormationOccurrence(sighting); ok {
+		floats.Mul(weights, m.situations.computeLikelihood(formation))
+	}
+	for _, touchIndex := range sighting.touchIndices {
+		floats.Mul(weights, m.computeTouchLikelihood(sighting, touchIndex))
+	}
+	return weights
 }
 
 // estimatePresence returns, by rally, the probability that each candidate is on court, and for unknownPlayer the expected
@@ -89,34 +109,10 @@ func (t *team) estimatePresence() [][]float64 {
 	return priors
 }
 
-// multiplyServeOrder favors, for a sighting that serves, the player whose turn it is in a stated lineup.
-func (t *team) multiplyServeOrder(weights []float64, sighting *sighting) {
-	// A substitute serves in about one turn of eight.
-	const starterRatio = 40
-	rally := &t.Rallies[sighting.rallyIndex]
-	if lineup := t.Lineups[rally.SetNo]; len(lineup) > 0 && t.countTouches(sighting, volleyball.ActionServe) > 0 {
-		weights[t.findCandidate(volleyball.Identity{PlayerID: &lineup[rally.SideOutCount%len(lineup)]})] *= starterRatio
-	}
-}
-
-// multiplyRosterPositions favors a setter for a sighting that sets, and rules a libero out of one that attacks or blocks.
-func (t *team) multiplyRosterPositions(weights []float64, sighting *sighting) {
-	// A roster's position is a habit, and the player may have another in this match.
-	const setterRatio, liberoRatio = 8, 0.1
-	for candidate, position := range t.positions {
-		switch {
-		case position == volleyball.PositionSetter && t.countTouches(sighting, volleyball.ActionSet) > 0:
-			weights[candidate] *= setterRatio
-		case position == volleyball.PositionLibero && t.countTouches(sighting, volleyball.ActionAttack, volleyball.ActionBlock) > 0:
-			weights[candidate] *= liberoRatio
-		}
-	}
-}
-
-func (t *team) countTouches(sighting *sighting, actionTypes ...volleyball.ActionType) int {
+func (t *team) countTouches(sighting *sighting, actionType volleyball.ActionType) int {
 	count := 0
 	for _, touchIndex := range sighting.touchIndices {
-		if slices.Contains(actionTypes, t.Rallies[sighting.rallyIndex].Touches[touchIndex].Type) {
+		if t.Rallies[sighting.rallyIndex].Touches[touchIndex].Type == actionType {
 			count++
 		}
 	}

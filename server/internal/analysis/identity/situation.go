@@ -26,81 +26,84 @@ type occurrence struct {
 	position *volleyball.Point
 }
 
-// listOccurrences returns the situations that a sighting takes part in.
-func (t *team) listOccurrences(sighting *sighting) []occurrence {
-	rally := &t.Rallies[sighting.rallyIndex]
-	inRotation := situation{setNo: rally.SetNo, rotation: 1 + rally.SideOutCount%t.Discipline.PlayerCount()}
-	if rotation := t.rotations[sighting.rallyIndex]; rotation != nil {
-		inRotation = situation{rotation: *rotation}
+// getRotationSituation returns the situation that a rally shares with the others in the same rotation.
+func (m *model) getRotationSituation(rallyIndex int) situation {
+	if rotation := m.rotations[rallyIndex]; rotation != nil {
+		return situation{rotation: *rotation}
 	}
-	// Beach partners keep their sides and roles whoever serves.
-	inPlay := inRotation
-	if t.Discipline == volleyball.Beach {
-		inPlay = situation{}
-	}
+	rally := &m.Rallies[rallyIndex]
+	return situation{setNo: rally.SetNo, rotation: 1 + rally.SideOutCount%m.Discipline.PlayerCount()}
+}
 
-	var occurrences []occurrence
-	hasServed := false
-	for _, touchIndex := range sighting.touchIndices {
-		touch := &rally.Touches[touchIndex]
-		current := occurrence{situation: inPlay, sighting: sighting, position: touch.Position}
-		switch {
-		case touch.Type == volleyball.ActionServe:
-			current.situation, current.position, hasServed = inRotation, nil, true
-		case touch.Type == volleyball.ActionSet && t.Discipline == volleyball.Indoor:
-			current.situation, current.position = situation{}, nil
-		}
-		current.situation.actionType = touch.Type
-		occurrences = append(occurrences, current)
+func (m *model) newTouchOccurrence(toucher *sighting, touchIndex int) occurrence {
+	touch := &m.Rallies[toucher.rallyIndex].Touches[touchIndex]
+	current := occurrence{situation: m.getRotationSituation(toucher.rallyIndex), sighting: toucher, position: touch.Position}
+	switch {
+	case touch.Type == volleyball.ActionServe:
+		current.position = nil
+	case m.Discipline == volleyball.Beach:
+		// Beach partners keep their sides and roles whoever serves.
+		current.situation = situation{}
+	case touch.Type == volleyball.ActionSet:
+		current.situation, current.position = situation{}, nil
 	}
-	if sighting.track != nil && sighting.track.ServePosition != nil && !hasServed {
-		formation := inPlay
-		if rally.IsServing {
-			formation = inRotation
-			formation.isServing = true
-		}
-		occurrences = append(occurrences, occurrence{situation: formation, sighting: sighting, position: sighting.track.ServePosition})
+	current.situation.actionType = touch.Type
+	return current
+}
+
+// newFormationOccurrence returns where a sighting stood at the serve. ok is false for the server and where it is unknown.
+func (m *model) newFormationOccurrence(sighting *sighting) (current occurrence, ok bool) {
+	if sighting.track == nil || sighting.track.ServePosition == nil || m.countTouches(sighting, volleyball.ActionServe) > 0 {
+		return occurrence{}, false
 	}
-	return occurrences
+	current = occurrence{sighting: sighting, position: sighting.track.ServePosition}
+	isServing := m.Rallies[sighting.rallyIndex].IsServing
+	if isServing || m.Discipline == volleyball.Indoor {
+		current.situation = m.getRotationSituation(sighting.rallyIndex)
+	}
+	current.situation.isServing = isServing
+	return current, true
 }
 
 // situationModel says who is usually where in each situation.
 type situationModel struct {
-	*team
+	discipline  volleyball.Discipline
 	bySituation map[situation][]occurrence
 }
 
-func (t *team) fitSituations() situationModel {
-	model := situationModel{team: t, bySituation: map[situation][]occurrence{}}
-	for sighting := range t.iterateSightings() {
-		for _, occurrence := range t.listOccurrences(sighting) {
-			model.bySituation[occurrence.situation] = append(model.bySituation[occurrence.situation], occurrence)
+func (m *model) fitSituations() situationModel {
+	fitted := situationModel{discipline: m.Discipline, bySituation: map[situation][]occurrence{}}
+	addOccurrence := func(added occurrence) {
+		fitted.bySituation[added.situation] = append(fitted.bySituation[added.situation], added)
+	}
+	for sighting := range m.iterateSightings() {
+		if formation, ok := m.newFormationOccurrence(sighting); ok {
+			addOccurrence(formation)
+		}
+		for _, touchIndex := range sighting.touchIndices {
+			addOccurrence(m.newTouchOccurrence(sighting, touchIndex))
 		}
 	}
-	return model
+	return fitted
 }
 
-// multiplyLikelihood multiplies each candidate's weight by how often that candidate was at the sighting's spots in the
-// same situations of other rallies.
-func (m situationModel) multiplyLikelihood(weights []float64, sighting *sighting) {
+// computeLikelihood returns, for each candidate, how often they were at the spot of current in the same situation of
+// other rallies, relative to a player who never was.
+func (m situationModel) computeLikelihood(current occurrence) []float64 {
 	// priorWeight is the weight of the assumption that all players are equally likely, and exceptionShare the part of the
 	// examples that is spread in the same way.
 	const priorWeight, exceptionShare = 0.7, 0.1
-	playerCount := float64(m.Discipline.PlayerCount())
-	counts := make([]float64, len(weights))
-	for _, current := range m.listOccurrences(sighting) {
-		clear(counts)
-		for _, other := range m.bySituation[current.situation] {
-			if similarity := m.comparePositions(current.position, other.position); similarity > 0 && other.sighting.rallyIndex != sighting.rallyIndex {
-				floats.AddScaled(counts, similarity*other.sighting.getCertainty(), other.sighting.posterior)
-			}
-		}
-		// An unknown player in another rally may have been anyone.
-		spread := priorWeight + exceptionShare*floats.Sum(counts[unknownPlayer+1:])
-		for candidate := unknownPlayer + 1; candidate < len(weights); candidate++ {
-			weights[candidate] *= 1 + playerCount*counts[candidate]/spread
+	counts := make([]float64, len(current.sighting.posterior))
+	for _, other := range m.bySituation[current.situation] {
+		if similarity := m.comparePositions(current.position, other.position); similarity > 0 && other.sighting.rallyIndex != current.sighting.rallyIndex {
+			floats.AddScaled(counts, similarity*other.sighting.getCertainty(), other.sighting.posterior)
 		}
 	}
+	// An unknown player in another rally may have been anyone.
+	counts[unknownPlayer] = 0
+	floats.Scale(float64(m.discipline.PlayerCount())/(priorWeight+exceptionShare*floats.Sum(counts)), counts)
+	floats.AddConst(1, counts)
+	return counts
 }
 
 // comparePositions returns 1 for equal positions or two nil ones, and falls to 0 for distant ones.
@@ -111,8 +114,8 @@ func (m situationModel) comparePositions(first, second *volleyball.Point) float6
 	if first == nil || second == nil {
 		return 0
 	}
-	x := (first.X - second.X) * m.Discipline.CourtWidthMeters() / positionDeviationMeters
-	y := (first.Y - second.Y) * m.Discipline.CourtLengthMeters() / positionDeviationMeters
+	x := (first.X - second.X) * m.discipline.CourtWidthMeters() / positionDeviationMeters
+	y := (first.Y - second.Y) * m.discipline.CourtLengthMeters() / positionDeviationMeters
 	// A biweight kernel approximates a normal one without its cost.
 	falloff := max(1-(x*x+y*y)/5, 0)
 	return falloff * falloff

@@ -23,9 +23,8 @@ type team struct {
 	candidates []volleyball.Identity
 	// positions holds the roster positions of the first candidates. Those of the later ones, the unnamed groups, are unknown.
 	positions []volleyball.Position
-	// sightings and rotations are indexed by rally.
+	// sightings is indexed by rally.
 	sightings [][]*sighting
-	rotations []*int
 }
 
 // sighting is one player in one rally: a track, or a touch that has no track.
@@ -150,29 +149,10 @@ func (t *team) addCandidate(identity volleyball.Identity) int {
 	return len(t.candidates) - 1
 }
 
-// getIdentity returns the likeliest candidate of a sighting, if it is likely enough, and its probability.
-func (t *team) getIdentity(sighting *sighting) (volleyball.Identity, float64) {
-	best := floats.MaxIdx(sighting.posterior)
-	switch {
-	case best == unknownPlayer:
-		return volleyball.Identity{}, 0
-	case sighting.posterior[best] < minProbability:
-		return volleyball.Identity{}, sighting.posterior[best]
-	}
-	identity := t.candidates[best]
-	if sighting.track != nil {
-		// A player can have two numbers.
-		if number, ok := sighting.track.JerseyVotes.GetNumber(); ok && !t.isOtherPlayer(sighting, best) {
-			identity.JerseyDetected = &number
-		}
-	}
-	return identity, sighting.posterior[best]
-}
-
 // readJerseys sets each sighting's likelihood, and a first posterior from that alone.
 func (t *team) readJerseys() {
 	// unreadOdds is the prior odds of a player who is no candidate against any one candidate.
-	const unreadOdds = 40
+	const unreadOdds = 20
 	for sighting := range t.iterateSightings() {
 		sighting.likelihood = t.computeLikelihood(sighting)
 		sighting.posterior = slices.Clone(sighting.likelihood)
@@ -183,8 +163,8 @@ func (t *team) readJerseys() {
 
 func (t *team) computeLikelihood(sighting *sighting) []float64 {
 	// A wrong read is one of about confusableNumberCount numbers. The reads of one track repeat each other's errors, so
-	// weight beyond independentWeight counts less and less.
-	const confusableNumberCount, independentWeight = 60, 4
+	// weight beyond independentWeight counts less and less. maxRatio allows for a track that changes player.
+	const confusableNumberCount, independentWeight, maxRatio = 60, 4, 600
 	likelihood := make([]float64, len(t.candidates))
 	if sighting.statedPlayer != unknownPlayer {
 		likelihood[sighting.statedPlayer] = 1
@@ -200,8 +180,8 @@ func (t *team) computeLikelihood(sighting *sighting) []float64 {
 	for candidate, weight := range likelihood {
 		likelihood[candidate] = 1
 		if weight > 0 {
-			readOdds := math.Pow(1+weight/independentWeight, independentWeight) - 1
-			likelihood[candidate] += confusableNumberCount * readOdds * weight / (totalWeight + 1)
+			readRatio := confusableNumberCount * (math.Pow(1+weight/independentWeight, independentWeight) - 1)
+			likelihood[candidate] += min(readRatio, maxRatio) * math.Pow(weight/(totalWeight+1), 1.5)
 		}
 	}
 	return likelihood
