@@ -37,6 +37,15 @@ func newWholeMatch() *fixture { return newFixture(volleyball.Indoor, 0) }
 
 func newShortMatch() *fixture { return newFixture(volleyball.Indoor, 16) }
 
+func newMatchOfAllSets(bestOf int) *fixture {
+	for seed := uint64(0); ; seed++ {
+		f := newFixture(volleyball.Indoor, 0, func(config *simulator.Config) { config.Seed, config.Format.BestOf = seed, bestOf })
+		if len(f.truth.Sets) == bestOf {
+			return f
+		}
+	}
+}
+
 // interpretMatch adds corrections and interprets the match again, as the server does.
 func (f *fixture) interpretMatch(corrections ...correction.Correction) analysis.Result {
 	f.Corrections = append(f.Corrections, corrections...)

@@ -11,7 +11,6 @@ import (
 
 	"rallyline/server/internal/analysis"
 	"rallyline/server/internal/analysis/correction"
-	"rallyline/server/internal/simulator"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -90,10 +89,7 @@ func TestAnyCorrectionsGiveAConsistentMatchAndLeaveTheEvidenceUnchanged(t *testi
 }
 
 func BenchmarkInterpretFiveScoredSets(b *testing.B) {
-	f := newWholeMatch()
-	for seed := uint64(0); len(f.truth.Sets) < 5; seed++ {
-		f = newFixture(volleyball.Indoor, 0, func(config *simulator.Config) { config.Seed, config.Format.BestOf = seed, 5 })
-	}
+	f := newMatchOfAllSets(5)
 	f.ScoreEvents = f.truth.GenerateScoreEvents()
 	for b.Loop() {
 		f.interpretMatch()

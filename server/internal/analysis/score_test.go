@@ -98,6 +98,12 @@ func TestVideoThatEndsWithinASetLeavesItUnfinished(t *testing.T) {
 	require.Nil(t, sets[1].Winner)
 }
 
+func TestBestOfThreeMatchIsCompleteUnderTheDefaultFormat(t *testing.T) {
+	f := newMatchOfAllSets(3)
+	f.Format = volleyball.DefaultFormat(volleyball.Indoor)
+	require.Equal(t, f.truth.Sets, f.interpretMatch().Sets)
+}
+
 func TestTeamsInTheSameColorsChangeEndsByTheRules(t *testing.T) {
 	f := newFixture(volleyball.Beach, 30)
 	f.editTracks(func(track *evidence.Track) { track.Appearance = observation.Appearance{} })

@@ -24,9 +24,6 @@ type Point struct {
 // Mirror returns the same position in the opponent's view.
 func (p Point) Mirror() Point { return Point{X: 1 - p.X, Y: 1 - p.Y} }
 
-// IsInCourt reports whether p is on or inside the boundary lines.
-func (p Point) IsInCourt() bool { return p.X >= 0 && p.X <= 1 && p.Y >= 0 && p.Y <= 1 }
-
 // Zone returns the zone (1 to 9) of the viewing team's half that is nearest to p. Mirror a position in the opponent's
 // half first.
 func (p Point) Zone() int {

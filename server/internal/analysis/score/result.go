@@ -109,6 +109,20 @@ func (r *Result) clearUndecidedWinners() {
 	set.PointsAway -= clearedCounts[volleyball.Away]
 }
 
+// closeShortThirdSet recognizes a best-of-three match that was entered as the default best of five: at one set all, the
+// video ends on the very point that wins a deciding set.
+func (r *Result) closeShortThirdSet(format volleyball.Format) {
+	format.BestOf = 3
+	if len(r.Sets) != format.BestOf || toTeam(r.Sets[0].Winner) != -toTeam(r.Sets[1].Winner) {
+		return
+	}
+	set := &r.Sets[2]
+	leading, trailing := max(set.PointsHome, set.PointsAway), min(set.PointsHome, set.PointsAway)
+	if set.Winner == nil && format.IsSetComplete(set.SetNo, leading, trailing) && !format.IsSetComplete(set.SetNo, leading-1, trailing) {
+		set.Winner = volleyball.FindLeader(set.PointsHome, set.PointsAway)
+	}
+}
+
 // applyFinalScores replaces the decoded scores with those that a coach has stated. The points that a set lacks were
 // played before the video started if the video shows its end, so they are added to each of its rallies.
 func (r *Result) applyFinalScores(finalScores map[int]volleyball.SetScore) {

@@ -120,6 +120,7 @@ func (d *decoder) decode() Result {
 	result.addPosteriors(graph.IteratePosteriors(end), steps)
 	result.Rallies = result.Rallies[:len(d.Rallies)]
 	result.clearUndecidedWinners()
+	result.closeShortThirdSet(d.Format)
 	result.applyFinalScores(d.FinalScores)
 	return result
 }
