@@ -86,7 +86,8 @@ func (d *decoder) enterSegment(index int, previous []hypothesis) []hypothesis {
 	contacts := d.findStartContacts(segment)
 	densities := getCollisionDensities(contacts)
 	context := d.getMatchContext(segment.arc.StartTime)
-	touches := newTouchScores(contacts, context.getTouchScore()+math.Log(segment.arc.Probability/densities.getDeadBallDensity()))
+	ballProbability := segment.arc.Probability * segment.getFreeZoneProbability()
+	touches := newTouchScores(contacts, context.getTouchScore()+math.Log(ballProbability/densities.getDeadBallDensity()))
 	beam := d.newBeam(index)
 
 	var unseenScore float64

@@ -1,9 +1,13 @@
 package play
 
 import (
+	"rallyline/server/internal/analysis/ballistic"
 	"rallyline/server/internal/analysis/balltrack"
 	"rallyline/server/internal/analysis/camera"
 )
+
+// freeZoneWidth is the distance in metres beyond the lines within which the ball is played.
+const freeZoneWidth = 3
 
 // FindRallies returns the ball of the filmed court, and its rallies with their most probable actions.
 func FindRallies(input Input) Result {
@@ -35,19 +39,31 @@ func (s *scene) findSegments() []*TrajectorySegment {
 // weighArc lowers the weight of an arc that lies beyond this court's free zone. It reports whether the arc is certainly
 // a ball above the players of this court.
 func (s *scene) weighArc(arc *balltrack.Arc) (isHigh bool) {
-	const freeZoneWidth, minWeight, headHeight, minDuration = 3, 0.3, 2, 0.5
+	const minWeight, headHeight, minDuration = 0.3, 2, 0.5
 	time := (arc.FirstTime() + arc.LastTime()) / 2
 	calibration := s.getCalibration(time)
 	if calibration == nil {
 		return false
 	}
 	motion := fitMotion(arc, calibration)
-	deviation, _ := motion.GetDeviations(time)
-	position := newVectorMeasurement(motion.GetPosition(time), deviation)
+	position := measurePosition(&motion, time)
 	isHigh = arc.Weight == 1 && float64(len(arc.Points))*balltrack.FrameInterval > minDuration &&
 		position.z.value > headHeight && getCourtProbability(position, calibration.Court, 0) > 0.8
 	arc.Weight *= min(minWeight+getCourtProbability(position, calibration.Court, freeZoneWidth), 1)
 	return isHigh
+}
+
+// getFreeZoneProbability returns the probability that the segment starts or ends at this court, rather than the next.
+func (segment *TrajectorySegment) getFreeZoneProbability() (probability float64) {
+	for _, time := range [...]float64{segment.arc.StartTime, segment.arc.LastTime()} {
+		probability = max(probability, getCourtProbability(measurePosition(&segment.Estimate, time), segment.calibration.Court, freeZoneWidth))
+	}
+	return probability
+}
+
+func measurePosition(motion *ballistic.Estimate, time float64) vectorMeasurement {
+	deviation, _ := motion.GetDeviations(time)
+	return newVectorMeasurement(motion.GetPosition(time), deviation)
 }
 
 // getCourtProbability returns the probability that position is above the court or within margin of it.

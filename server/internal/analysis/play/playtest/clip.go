@@ -74,7 +74,7 @@ func (pattern GapPattern) convertTime(timeMs int) (convertedMs int, isKept bool)
 	return timeMs - periodCount*pattern.DurationMs - min(phaseMs, pattern.DurationMs), phaseMs >= pattern.DurationMs
 }
 
-// ApplyToObservations returns the observations of the shortened video.
+// ApplyToObservations returns the balls, players and gaps of the shortened video.
 func (pattern GapPattern) ApplyToObservations(source *observation.Range) *observation.Range {
 	result := &observation.Range{FrameSize: source.FrameSize}
 	result.EndMs, _ = pattern.convertTime(source.EndMs)
@@ -88,11 +88,6 @@ func (pattern GapPattern) ApplyToObservations(source *observation.Range) *observ
 		if frame.TimeMs, isKept = pattern.convertTime(frame.TimeMs); isKept {
 			result.PlayerFrames = append(result.PlayerFrames, frame)
 		}
-	}
-	for _, estimate := range source.Courts {
-		estimate.StartMs, _ = pattern.convertTime(estimate.StartMs)
-		estimate.EndMs, _ = pattern.convertTime(estimate.EndMs)
-		result.Courts = append(result.Courts, estimate)
 	}
 	for timeMs := pattern.OffsetMs; timeMs < source.EndMs; timeMs += pattern.PeriodMs {
 		cutMs, _ := pattern.convertTime(timeMs)
