@@ -40,6 +40,9 @@ func (arc *Arc) FirstTime() float64 { return arc.Points[0].Time() }
 // LastTime returns the time of the last point.
 func (arc *Arc) LastTime() float64 { return arc.Points[len(arc.Points)-1].Time() }
 
+// MeasureScale returns the image units per metre that the ball's size implies, or 0 when the points have no radius.
+func (arc *Arc) MeasureScale() float64 { return measureScale(arc.Points) }
+
 // FindArcs returns every plausible arc, ordered by FirstTime. Arcs may overlap and share points.
 func FindArcs(recording *Recording) []*Arc {
 	const batchPointCount = 4096
@@ -67,15 +70,15 @@ func (recording *Recording) growArcs(centers []*Point) []*Arc {
 	return arcs
 }
 
-// appendPlausibleArcs appends arc if a chain could gain from it. An arc of strong points with an implausible motion has
-// often grown across a contact, so its parts are candidates too.
+// appendPlausibleArcs appends the parts of arc from which a chain could gain. Only an arc of strong points is worth
+// searching for a contact that it grew across.
 func appendPlausibleArcs(arcs []*Arc, arc *Arc) []*Arc {
 	var pointScore float64
 	for _, point := range arc.Points {
 		pointScore += point.score
 	}
 	parts := []*Arc{arc}
-	if arc.Weight < 1 && pointScore > 4*arcCost {
+	if pointScore > 4*arcCost {
 		parts = splitArc(arc)
 	}
 	for _, part := range parts {

@@ -1,6 +1,7 @@
 package balltrack
 
 import (
+	"cmp"
 	"math"
 
 	"gonum.org/v1/gonum/spatial/r2"
@@ -34,12 +35,8 @@ type Curve struct {
 
 // newCurve returns the prior of a curve through points, with its reference time at points[referenceIndex].
 func newCurve(points []*Point, referenceIndex int) Curve {
-	const minScale = 1.0 / 50
-	var radiusSum float64
-	for _, point := range points {
-		radiusSum += point.Radius
-	}
-	scale := max(radiusSum/float64(len(points))/BallRadius, minScale)
+	const minScale, typicalScale = 1.0 / 50, 1.0 / 21
+	scale := max(cmp.Or(measureScale(points), typicalScale), minScale)
 	mean := ballistic.Motion{Position: r3.Vec{Z: 1}, Acceleration: r3.Vec{Y: Gravity * scale, Z: 0.08}}
 	deviation := ballistic.Motion{
 		Position:     r3.Vec{X: scale, Y: scale},
@@ -48,6 +45,14 @@ func newCurve(points []*Point, referenceIndex int) Curve {
 	}
 	reference := points[referenceIndex]
 	return Curve{ballistic.NewEstimate(reference.Time(), mean, deviation), reference.Position, scale}
+}
+
+func measureScale(points []*Point) float64 {
+	var radiusSum float64
+	for _, point := range points {
+		radiusSum += point.Radius
+	}
+	return radiusSum / float64(len(points)) / BallRadius
 }
 
 func fitCurve(points []*Point) Curve {

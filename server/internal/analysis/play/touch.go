@@ -70,7 +70,11 @@ func (t *technique) getLikelihood(contact *Contact, sample *contactSample, half 
 	volume := 2 * t.halfWidth * t.depth.getWidth() * t.height.getWidth()
 	targetDensity := newSymmetricInterval(t.targetHalfWidth).getDensity(sample.target.x) *
 		t.targetDepth.getDensity(getDepth(sample.target.y, half, court))
+	if t.actionType == volleyball.ActionPass || t.actionType == volleyball.ActionSet {
+		// Only a hit can be cut short, by the block or the net.
+		probability *= interval{t.duration.low / 2, 2 * maxFlightDuration}.getProbability(measurement{contact.flightDuration, 0.1})
+	}
 	// The squared duration converts a density over targets to one over horizontal velocities.
-	duration := min(max(contact.flightDuration, t.duration.low), t.duration.high)
+	duration := t.duration.clamp(contact.flightDuration)
 	return probability / volume * t.verticalSpeed.getDensity(sample.velocity.z) * targetDensity * duration * duration
 }

@@ -71,6 +71,13 @@ func fitMotion(arc *balltrack.Arc, calibration *camera.Calibration) ballistic.Es
 				refined.ObservePosition(time, axis, r3.Dot(axis, observed), deviation*deviation)
 			}
 		}
+		if scale := arc.MeasureScale(); scale > 0 {
+			// The ball's size gives its depth roughly, which matters for a motion too short to show gravity.
+			forward, depth := calibration.Orientation.Forward, calibration.FocalLength/scale
+			const relativeDeviation = 0.2
+			deviation := relativeDeviation * depth
+			refined.ObservePosition(middleTime, forward, r3.Dot(forward, calibration.Position)+depth, deviation*deviation)
+		}
 		estimate = refined
 		_, velocityDeviation := estimate.GetDeviations(middleTime)
 		speed = r3.Norm(estimate.GetVelocity(middleTime)) + 1.5*r3.Norm(velocityDeviation)

@@ -16,11 +16,8 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// These stand in for the values that a labelled track omits. The radius is in image units.
-const (
-	reviewedConfidence = 0.9
-	typicalBallRadius  = 0.005
-)
+// reviewedConfidence stands in for the confidence that a reviewed track omits.
+const reviewedConfidence = 0.9
 
 // LabelledTrack is a ball track with labelled touches (Ball, Events) or labelled rallies (Detections, Rallies).
 type LabelledTrack struct {
@@ -87,7 +84,7 @@ func (track *LabelledTrack) BuildInput() play.Input {
 		observations.EndMs = max(observations.EndMs, interval[1])
 	}
 	addBall := func(timeMs, x, y, confidence float64) {
-		ball := observation.BallCandidate{TimeMs: int(timeMs), Position: frameSize.FromFractions(x, y), Radius: typicalBallRadius, Confidence: confidence}
+		ball := observation.BallCandidate{TimeMs: int(timeMs), Position: frameSize.FromFractions(x, y), Confidence: confidence}
 		observations.Balls = append(observations.Balls, ball)
 	}
 	for _, row := range track.Ball {
