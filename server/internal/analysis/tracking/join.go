@@ -13,13 +13,12 @@ const (
 	// frameIntervalMs is the time between two player frames during play.
 	frameIntervalMs = 200
 	// maxOverlapMs allows for the frames in which one person has two boxes, one ending a tracklet and one starting the next.
-	maxOverlapMs = 400.0
-	maxJoinGapMs = 3000.0
+	maxOverlapMs = 400
+	maxJoinGapMs = 4000
 	// Joining runs in rounds with a rising cost limit, so that doubtful joins are judged on longer tracklets.
-	joinRoundCount = 3
-	maxJoinCost    = 12.0
+	joinRoundCount = 5
+	maxJoinCost    = 10.0
 
-	trackletColorScale = 8.0
 	// velocityChangeDeviation, in box heights per second, makes two players who meet more likely to cross than to turn back.
 	velocityChangeDeviation = 1.5
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
@@ -40,12 +39,47 @@ type join struct {
 	cost                     float64
 }
 
-// joinTracklets merges the tracklets of each person. Argument and result are ordered by start time.
+// joinTracklets merges the tracklets of each person. tracklets are ordered by start time.
 func joinTracklets(tracklets []*tracklet, scene *scene) []*tracklet {
-	for round := range joinRoundCount {
-		tracklets = applyJoins(tracklets, listJoins(tracklets, scene, maxJoinCost*float64(round+2)/(joinRoundCount+1)))
+	// Tracklets of weak detections would bridge different people, so they only fill the holes that remain at the end.
+	var confident, weak []*tracklet
+	for _, tracklet := range tracklets {
+		if tracklet.hasConfidentDetection() {
+			confident = append(confident, tracklet)
+		} else {
+			weak = append(weak, tracklet)
+		}
 	}
-	return tracklets
+	for round := range joinRoundCount {
+		confident = applyJoins(confident, listJoins(confident, scene, maxJoinCost*float64(round+3)/(joinRoundCount+2)))
+	}
+	attachWeakTracklets(confident, weak)
+	return confident
+}
+
+// attachWeakTracklets merges each of weak into the one of tracklets that it continues best, if any. A player who jumps
+// or dives is often detected only weakly. Both slices are ordered by start time.
+func attachWeakTracklets(tracklets, weak []*tracklet) {
+	var active []*tracklet
+	for _, candidate := range weak {
+		first := candidate.getFirst()
+		for ; len(tracklets) > 0 && tracklets[0].getFirst().timeMs < first.timeMs; tracklets = tracklets[1:] {
+			active = append(active, tracklets[0])
+		}
+		active = slices.DeleteFunc(active, func(tracklet *tracklet) bool {
+			return tracklet.getLast().realTimeMs < first.realTimeMs-maxLinkIntervalMs
+		})
+		var best *tracklet
+		bestCost := maxLinkCost
+		for _, tracklet := range active {
+			if cost := measureLinkCost(tracklet.detections[:tracklet.findIndex(first.timeMs)], first); cost < bestCost && tracklet.isCompatible(candidate) {
+				best, bestCost = tracklet, cost
+			}
+		}
+		if best != nil {
+			best.merge(candidate)
+		}
+	}
 }
 
 // applyJoins applies, in order, the joins that put no person in two places and give no person two numbers.
@@ -86,9 +120,9 @@ func listJoins(tracklets []*tracklet, scene *scene, maxCost float64) []join {
 	var joins []join
 	for earlierIndex, earlier := range summaries {
 		endMs := earlier.getLast().realTimeMs
-		minStartMs := max(endMs-int(maxOverlapMs), earlier.getFirst().realTimeMs+1)
+		minStartMs := max(endMs-maxOverlapMs, earlier.getFirst().realTimeMs+1)
 		laterIndex := sort.Search(len(tracklets), func(index int) bool { return tracklets[index].getFirst().realTimeMs >= minStartMs })
-		for ; laterIndex < len(tracklets) && tracklets[laterIndex].getFirst().realTimeMs <= endMs+int(maxJoinGapMs); laterIndex++ {
+		for ; laterIndex < len(tracklets) && tracklets[laterIndex].getFirst().realTimeMs <= endMs+maxJoinGapMs; laterIndex++ {
 			if cost := measureJoinCost(earlier, summaries[laterIndex]); cost < maxCost {
 				joins = append(joins, join{earlierIndex, laterIndex, cost})
 			}
@@ -110,7 +144,7 @@ func measureJoinCost(earlier, later summary) float64 {
 	cost := measureMotionCost(last, next, r2.Scale(0.5, r2.Add(endVelocity, startVelocity))) +
 		getHeavyTailedCost((startVelocity.X-endVelocity.X)/getBoxSize(last.Box)/velocityChangeDeviation) +
 		gapCostWeight*math.Log(max(float64(next.realTimeMs-last.realTimeMs)/frameIntervalMs, 1)) +
-		earlier.appearance.Distance(later.appearance)/trackletColorScale +
+		earlier.appearance.Distance(later.appearance)/colorScale +
 		shortTrackletCost/float64(len(earlier.detections)) + shortTrackletCost/float64(len(continuation)) -
 		sameNumberBonus*float64(compareNumbers(earlier.votes, later.votes))
 	if earlier.netOffset*later.netOffset < 0 {

@@ -10,10 +10,10 @@ import (
 
 // Costs are negative log likelihoods, up to a constant. Distances are in box heights.
 const (
-	maxLinkCost       = 7
+	maxLinkCost       = 7.5
 	maxLinkIntervalMs = 1000
 	// minLinkMargin is how much cheaper than every rival a link must be. Closer calls are left to joinTracklets.
-	minLinkMargin = 1.2
+	minLinkMargin = 0.8
 
 	// The position error of a prediction grows from the box noise with the time ahead.
 	boxDeviation                 = 0.05
@@ -22,7 +22,8 @@ const (
 	logHeightDeviation           = 0.09
 	// velocityTimeConstant is the time in seconds over which a player keeps a direction.
 	velocityTimeConstant = 0.6
-	detectionColorScale  = 10
+	// colorScale is the color difference that costs 1.
+	colorScale = 8
 )
 
 // linkFrames returns the runs of detections whose links between consecutive frames are unambiguous, by start time.
@@ -97,7 +98,7 @@ func measureLinkCost(run []detection, next detection) float64 {
 	if next.realTimeMs-last.realTimeMs > maxLinkIntervalMs || isOutOfReach(last, next) {
 		return math.Inf(1)
 	}
-	return measureMotionCost(last, next, measureEndVelocity(run)) + last.Appearance.Distance(next.Appearance)/detectionColorScale -
+	return measureMotionCost(last, next, measureEndVelocity(run)) + last.Appearance.Distance(next.Appearance)/colorScale -
 		math.Log(last.Confidence*next.Confidence)
 }
 

@@ -22,7 +22,7 @@ func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*T
 		startIndex := 0
 		for _, endIndex := range scene.findHalfChanges(samples) {
 			part := newTracklet(joined.detections[startIndex:endIndex])
-			if partSamples := samples[startIndex:endIndex]; part.isReliable() && scene.isPlayer(partSamples) {
+			if partSamples := samples[startIndex:endIndex]; len(partSamples) >= minDetectionCount && scene.isPlayer(partSamples) {
 				tracks = append(tracks, &Track{
 					Samples:      partSamples,
 					Appearance:   part.measureAppearance(),

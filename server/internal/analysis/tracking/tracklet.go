@@ -11,8 +11,8 @@ import (
 const (
 	minDetectionCount = 3
 	// minPeakConfidence is what the best detection of a real person reaches.
-	minPeakConfidence   = 0.45
-	maxDuplicateCount   = 2.0
+	minPeakConfidence   = 0.5
+	maxDuplicateCount   = 2
 	minDuplicateOverlap = 0.5
 )
 
@@ -54,7 +54,7 @@ func (tracklet *tracklet) isCompatible(other *tracklet) bool {
 			continue
 		}
 		sharedCount++
-		if float64(sharedCount) > maxDuplicateCount || own.Box.IntersectionArea(candidate.Box) < minDuplicateOverlap*min(own.Box.Area(), candidate.Box.Area()) {
+		if sharedCount > maxDuplicateCount || own.Box.IntersectionArea(candidate.Box) < minDuplicateOverlap*min(own.Box.Area(), candidate.Box.Area()) {
 			return false
 		}
 	}
@@ -85,9 +85,8 @@ func (tracklet *tracklet) getFirst() detection { return tracklet.detections[0] }
 
 func (tracklet *tracklet) getLast() detection { return tracklet.detections[len(tracklet.detections)-1] }
 
-func (tracklet *tracklet) isReliable() bool {
-	return len(tracklet.detections) >= minDetectionCount &&
-		slices.ContainsFunc(tracklet.detections, func(detection detection) bool { return detection.Confidence >= minPeakConfidence })
+func (tracklet *tracklet) hasConfidentDetection() bool {
+	return slices.ContainsFunc(tracklet.detections, func(detection detection) bool { return detection.Confidence >= minPeakConfidence })
 }
 
 func getMedianColor(detections []detection, getColor func(observation.Appearance) observation.Color) observation.Color {
