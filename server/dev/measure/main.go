@@ -29,17 +29,18 @@ func main() {
 	cacheDirectory := flag.String("cache", "", "directory that keeps each match's evidence, for runs that change only the interpretation")
 	flag.Parse()
 
-	var figures report
+	reports := make([]report, *matchCount)
 	var group errgroup.Group
 	group.SetLimit(runtime.GOMAXPROCS(0))
-	for seed := *firstSeed; seed < *firstSeed+*matchCount; seed++ {
+	for index := range *matchCount {
 		group.Go(func() error {
+			seed := *firstSeed + index
 			config := simulator.NewConfig([]volleyball.Discipline{volleyball.Indoor, volleyball.Beach}[seed%2], seed)
 			config.HasWarmUp = true
 			truth := simulator.PlayMatch(config)
 			detected, err := detectEvidence(truth, *cacheDirectory)
 			if err == nil {
-				measureMatch(&figures, truth, detected, *questionCount)
+				measureMatch(&reports[index], truth, detected, *questionCount)
 			}
 			return err
 		})
@@ -48,7 +49,13 @@ func main() {
 		fmt.Fprintln(os.Stderr, "measure:", err)
 		os.Exit(1)
 	}
-	figures.printFigures(os.Stdout)
+	var total report
+	for _, report := range reports {
+		for _, figure := range report.figures {
+			total.addFigure(figure)
+		}
+	}
+	total.printFigures(os.Stdout)
 }
 
 func detectEvidence(truth *simulator.Match, cacheDirectory string) (*evidence.Match, error) {

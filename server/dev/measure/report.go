@@ -5,7 +5,6 @@ import (
 	"io"
 	"reflect"
 	"slices"
-	"sync"
 
 	"rallyline/server/internal/analysis"
 	"rallyline/server/internal/simulator"
@@ -15,27 +14,29 @@ import (
 const touchToleranceMs = 250
 
 // report counts how often each named statement holds.
-type report struct {
-	mutex   sync.Mutex
-	figures []figure
-}
+type report struct{ figures []figure }
 
 type figure struct {
 	name                 string
 	trueCount, caseCount int
 }
 
-func (r *report) addCase(name string, isTrue bool) {
-	r.mutex.Lock()
-	defer r.mutex.Unlock()
-	index := slices.IndexFunc(r.figures, func(figure figure) bool { return figure.name == name })
+func (r *report) addFigure(added figure) {
+	index := slices.IndexFunc(r.figures, func(figure figure) bool { return figure.name == added.name })
 	if index < 0 {
-		index, r.figures = len(r.figures), append(r.figures, figure{name: name})
+		r.figures = append(r.figures, added)
+		return
 	}
-	r.figures[index].caseCount++
+	r.figures[index].trueCount += added.trueCount
+	r.figures[index].caseCount += added.caseCount
+}
+
+func (r *report) addCase(name string, isTrue bool) {
+	added := figure{name: name, caseCount: 1}
 	if isTrue {
-		r.figures[index].trueCount++
+		added.trueCount = 1
 	}
+	r.addFigure(added)
 }
 
 func (r *report) printFigures(output io.Writer) {
@@ -83,10 +84,16 @@ func (r *report) compareTouches(truth *simulator.Match, result analysis.Result) 
 				r.addCase("jersey precision", isSameNumber)
 			}
 			if expected.TeamSide == volleyball.Away && *expected.JerseyDetected == 7 {
-				r.addCase("touches of their #7 that do not count for our #7", !isSameNumber || actual.PlayerID == nil || actual.Type != expected.Type)
+				r.addCase("touches of their #7 that do not count for our #7", !isSameNumber || actual.PlayerID == nil || isOurSevensTouch(truth, *actual))
 			}
 		}
 	}
+}
+
+// isOurSevensTouch reports whether our #7 did make action, as when one #7 blocks the other.
+func isOurSevensTouch(truth *simulator.Match, action volleyball.Action) bool {
+	expected := findTouch(truth.Rallies, action)
+	return expected != nil && reflect.DeepEqual(expected.PlayerID, action.PlayerID)
 }
 
 // compareEndings checks our kills, aces, blocks and errors in both directions.

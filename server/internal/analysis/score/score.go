@@ -114,7 +114,11 @@ func (d *decoder) decode() Result {
 	steps = append(steps, d.planUnfilmedPoints(len(d.Rallies))...)
 	steps = append(steps, plannedStep{step: d.endVideo, rallyIndex: len(d.Rallies)})
 
-	graph, end := searchSteps(state{setNo: 1, homeHalf: d.Ends.DefaultHalf}, steps)
+	beamWidth := float64(defaultBeamWidth)
+	if len(d.FinalScores) > 0 {
+		beamWidth = finalScoreBeamWidth
+	}
+	graph, end := searchSteps(state{setNo: 1, homeHalf: d.Ends.DefaultHalf}, steps, beamWidth)
 	result := d.readPath(graph.FindBestPath(end), steps)
 	result.Cost = -graph.GetTotalScore(end)
 	result.addPosteriors(graph.IteratePosteriors(end), steps)

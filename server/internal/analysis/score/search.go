@@ -6,8 +6,9 @@ import (
 	"rallyline/server/internal/analysis/lattice"
 )
 
-// beamWidth is how much more than the best path a path may cost and still be extended.
-const beamWidth = 20
+// A beam width is how much more than the best path a path may cost and still be extended. A stated final score can
+// require several improbable decisions long before the set ends.
+const defaultBeamWidth, finalScoreBeamWidth = 13, 20
 
 // emitFunc reports a transition to next.
 type emitFunc func(next state, event event, cost float64)
@@ -23,7 +24,7 @@ type transition struct {
 }
 
 // searchSteps returns the lattice of the probable paths from initial through steps, and the node at which they end.
-func searchSteps(initial state, steps []plannedStep) (*lattice.Lattice[transition], lattice.Node) {
+func searchSteps(initial state, steps []plannedStep, beamWidth float64) (*lattice.Lattice[transition], lattice.Node) {
 	type hypothesis struct {
 		state state
 		node  lattice.Node

@@ -193,18 +193,15 @@ func (d *decoder) newSetBoundaryStep(isBreak bool, isSetStart *bool, overrideCos
 			continueCost = earlyBreakCost
 		}
 
-		if continueCost < endCost+beamWidth {
-			emit(current, event{}, continueCost)
-			emit(current.changeEnds(), event{}, continueCost+unscheduledChangeCost)
+		emit(current, event{}, continueCost)
+		emit(current.changeEnds(), event{}, continueCost+unscheduledChangeCost)
+
+		next, setEnd := current.openNextSet(winner), event{kind: setEndEvent, winner: winner}
+		emit(next.changeEnds(), setEnd, endCost)
+		if d.Discipline == volleyball.Indoor && !d.Format.IsDecidingSet(int(next.setNo)) {
+			endCost += keptEndsCost
 		}
-		if endCost < continueCost+beamWidth {
-			next, setEnd := current.openNextSet(winner), event{kind: setEndEvent, winner: winner}
-			emit(next.changeEnds(), setEnd, endCost)
-			if d.Discipline == volleyball.Indoor && !d.Format.IsDecidingSet(int(next.setNo)) {
-				endCost += keptEndsCost
-			}
-			emit(next, setEnd, endCost)
-		}
+		emit(next, setEnd, endCost)
 	}
 }
 
