@@ -88,9 +88,11 @@ func summarizeRally(input play.Input, source play.Rally, calibration *camera.Cal
 			Half:         track.Half,
 			StartMs:      max(track.StartMs(), source.StartMs),
 			EndMs:        min(track.EndMs(), source.EndMs),
-			Appearance:   track.Appearance,
 			HeightMeters: RoundValue(track.HeightMeters),
-			JerseyVotes:  track.JerseyVotes,
+		}
+		summary.Appearance, summary.JerseyVotes = track.DescribePeriod(input.Observations.PlayerFrames, source.StartMs, source.EndMs)
+		for number, weight := range summary.JerseyVotes {
+			summary.JerseyVotes[number] = RoundValue(weight)
 		}
 		if sample, ok := track.GetSample(source.StartMs); ok && sample.HasPosition && source.IsStartVisible {
 			summary.ServePosition = toPoint(&sample.Position, track.Half)
