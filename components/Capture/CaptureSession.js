@@ -85,7 +85,7 @@ export function CaptureSession({upload, header}) {
   return (
     <View style={styles.screen}>
       <StatusBar hidden={!isUpright} />
-      {(!isUpright || state === 'capturing') && (
+      {direction !== null && (!isUpright || state === 'capturing') && (
         <CameraPreview
           key={`${direction}-${recorder.cameraKey}`}
           isMuted={isMuted}
