@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useMatches} from '../../services/api/matches';
 import {useTeam} from '../../services/api/teams';
 import {setActiveTeamId} from '../../stores/activeTeam';
+import {ErrorState} from '../Common/ErrorState';
 import {NavigationBar} from '../Common/NavigationBar';
 import {QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
@@ -31,9 +32,14 @@ export function TeamLinkScreen({navigation, route}) {
 
   return (
     <Screen isFlat header={<NavigationBar title={teamQuery.data?.name} />}>
-      <QueryView query={teamQuery} subject="This team" skeleton={<LiveViewerSkeleton />}>
-        {() => <LiveViewerSkeleton />}
-      </QueryView>
+      {/* The server answers 404 for a team that the user has not joined. */}
+      {teamQuery.error?.status === 404 ? (
+        <ErrorState error={{status: 403}} />
+      ) : (
+        <QueryView query={teamQuery} subject="This team" skeleton={<LiveViewerSkeleton />}>
+          {() => <LiveViewerSkeleton />}
+        </QueryView>
+      )}
     </Screen>
   );
 }
