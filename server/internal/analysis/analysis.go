@@ -82,19 +82,28 @@ func (i *interpretation) identifyPlayers() {
 			ClusterNamespace: i.MatchID,
 		}
 		if side == volleyball.Home {
-			input.Roster, input.Lineups = i.roster, i.corrected.Lineups
+			input.IsHome, input.Roster, input.Lineups = true, i.roster, i.corrected.Lineups
 		}
 		i.identified[side] = identity.IdentifyPlayers(input)
 	}
 }
 
+// listRallyCandidates returns the indices of the candidates that are rallies.
+func (i *interpretation) listRallyCandidates() []int {
+	var indices []int
+	for index, decoded := range i.decoded.Rallies {
+		if decoded.IsRally {
+			indices = append(indices, index)
+		}
+	}
+	return indices
+}
+
 // listTeamRallies returns the decoded rallies as side played them.
 func (i *interpretation) listTeamRallies(side volleyball.TeamSide) []identity.Rally {
 	var rallies []identity.Rally
-	for index, decoded := range i.decoded.Rallies {
-		if !decoded.IsRally {
-			continue
-		}
+	for _, index := range i.listRallyCandidates() {
+		decoded := i.decoded.Rallies[index]
 		rally := identity.Rally{
 			Rally:        &i.corrected.Rallies[index],
 			Half:         decoded.HomeHalf,

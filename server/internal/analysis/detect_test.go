@@ -1,6 +1,7 @@
 package analysis_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -9,6 +10,7 @@ import (
 	"rallyline/server/internal/analysis"
 	"rallyline/server/internal/analysis/correction"
 	"rallyline/server/internal/analysis/court"
+	"rallyline/server/internal/analysis/observation"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -17,6 +19,21 @@ func TestNoisyObservationsGiveTheRalliesAndTheirServers(t *testing.T) {
 	f.Evidence = analysis.Detect(f.truth.Observe(), volleyball.Indoor, nil).Evidence
 	getServer := func(rally volleyball.Rally) *volleyball.TeamSide { return rally.Server }
 	require.Equal(t, mapEach(f.truth.Rallies, getServer), mapEach(f.interpretMatch().Rallies, getServer))
+}
+
+func TestServeWithAnUnseenBallIsFoundFromTheFormation(t *testing.T) {
+	f := newFixture(volleyball.Indoor, 14)
+	expected := f.truth.Rallies[slices.IndexFunc(f.truth.Rallies, func(rally volleyball.Rally) bool { return len(rally.Actions) == 1 })]
+	observations := f.truth.Observe()
+	observations.Balls = slices.DeleteFunc(observations.Balls, func(ball observation.BallCandidate) bool {
+		return ball.TimeMs > expected.StartMs-3000 && ball.TimeMs < expected.EndMs+3000
+	})
+	f.Evidence = analysis.Detect(observations, volleyball.Indoor, nil).Evidence
+
+	actual := f.interpretMatch().Rallies[expected.Index]
+
+	require.InDelta(t, expected.StartMs, actual.StartMs, 1000)
+	require.Equal(t, expected.Winner, actual.Winner)
 }
 
 func TestStatedCourtReplacesAMissingOne(t *testing.T) {

@@ -134,3 +134,13 @@ func TestNamingEachGroupGivesThePlayersTheirTouches(t *testing.T) {
 	require.Empty(t, result.UnnamedPlayers)
 	require.Greater(t, measurePlayerAccuracy(f.truth.Rallies, result.Rallies), 0.98)
 }
+
+func TestGroupNamedOnTheWrongSideGivesOurPlayerNoOpposingTouch(t *testing.T) {
+	f := newFixture(volleyball.Beach, 5, startHomeFar)
+	provisional := f.interpretMatch()
+	f.interpretMatch(correction.NewClusterNaming(provisional.Rallies, *provisional.UnnamedPlayers[0].ClusterID, f.Roster[0].ID))
+
+	result := f.interpretMatch(correction.Correction{HomeEnd: &correction.HomeEnd{End: volleyball.EndFar}})
+
+	require.NotContains(t, listPlayerIDs(result.Rallies), &f.Roster[0].ID)
+}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/analysis/correction"
 	"rallyline/server/internal/analysis/evidence"
 	"rallyline/server/internal/volleyball"
@@ -59,12 +60,15 @@ const (
 
 	// minDoubt is the probability of an error from which a rally or a set is asked about.
 	minDoubt = 0.15
+	// conflictDoubt is the probability of an error where the score contradicts clear video.
+	conflictDoubt = 0.5
 	// minCourtConfidence is the confidence under which the court is asked for.
 	minCourtConfidence = 0.4
 )
 
 func (i *interpretation) listQuestions(result Result) []Question {
-	questions := slices.Concat(i.listSetupQuestions(result), i.listSetQuestions(result.Rallies), i.listRallyQuestions(result.Rallies))
+	questions := slices.Concat(i.listSetupQuestions(result), i.listSetQuestions(result.Rallies),
+		i.listPauseQuestions(), i.listRallyQuestions(result.Rallies))
 	for index := range questions {
 		questions[index].Impact = evidence.RoundValue(questions[index].Impact)
 	}
@@ -99,7 +103,7 @@ func (i *interpretation) listSetQuestions(rallies []volleyball.Rally) []Question
 		// The last set of a video counts as played out once a team is within three points of its target.
 		isNearlyComplete := max(set.PointsHome, set.PointsAway)+3 >= i.Format.Target(set.SetNo)
 		if set.IsInferred || set.Winner == nil {
-			doubt = max(doubt, 0.5)
+			doubt = max(doubt, conflictDoubt)
 		}
 		lastIndex, _ := slices.BinarySearchFunc(rallies, set.SetNo+1, func(rally volleyball.Rally, setNo int) int { return rally.SetNo - setNo })
 		if doubt >= minDoubt && lastIndex > 0 && (set.Winner != nil || isNearlyComplete) {
@@ -111,25 +115,32 @@ func (i *interpretation) listSetQuestions(rallies []volleyball.Rally) []Question
 	return questions
 }
 
-func (i *interpretation) listRallyQuestions(rallies []volleyball.Rally) []Question {
+// listPauseQuestions asks about the pauses that may hold a rally, and about the rejected candidates that may be one.
+func (i *interpretation) listPauseQuestions() []Question {
+	const clearConfidence, clearTouchCount = 0.95, 4
 	var questions []Question
-	var pauseStartMs, rallyIndex int
 	for index, decoded := range i.decoded.Rallies {
-		candidate := correction.Span{StartMs: i.corrected.Rallies[index].StartMs, EndMs: i.corrected.Rallies[index].EndMs}
-		if doubt := min(decoded.MissedPointProbability, 1); doubt >= minDoubt {
-			pause := correction.Span{StartMs: pauseStartMs, EndMs: candidate.StartMs}
+		candidate := &i.corrected.Rallies[index]
+		if doubt := min(decoded.MissedPointCount, 1); doubt >= minDoubt && index > 0 && !candidate.Constraint.HasNoMissedRally {
+			pause := correction.Span{StartMs: i.corrected.Rallies[index-1].EndMs, EndMs: candidate.StartMs}
 			questions = append(questions, Question{Kind: QuestionMissedRally, Span: pause, Impact: rallyWeight * doubt})
 		}
-		pauseStartMs = candidate.EndMs
-		if !decoded.IsRally {
-			if decoded.RallyProbability >= minDoubt {
-				questions = append(questions, Question{Kind: QuestionRally, Span: candidate, Impact: rallyWeight * decoded.RallyProbability})
-			}
-			continue
+		doubt := decoded.RallyProbability
+		if candidate.Confidence >= clearConfidence && len(candidate.Touches) >= clearTouchCount {
+			doubt = max(doubt, conflictDoubt)
 		}
+		if !decoded.IsRally && doubt >= minDoubt {
+			span := correction.Span{StartMs: candidate.StartMs, EndMs: candidate.EndMs}
+			questions = append(questions, Question{Kind: QuestionRally, Span: span, Impact: rallyWeight * doubt})
+		}
+	}
+	return questions
+}
 
-		rally := &rallies[rallyIndex]
-		rallyIndex++
+func (i *interpretation) listRallyQuestions(rallies []volleyball.Rally) []Question {
+	var questions []Question
+	for index, candidateIndex := range i.listRallyCandidates() {
+		rally, source, decoded := &rallies[index], &i.corrected.Rallies[candidateIndex], i.decoded.Rallies[candidateIndex]
 		if doubt := 1 - decoded.RallyProbability; doubt >= minDoubt {
 			questions = append(questions, newRallyQuestion(QuestionRally, rally, rallyWeight*doubt))
 		}
@@ -137,10 +148,21 @@ func (i *interpretation) listRallyQuestions(rallies []volleyball.Rally) []Questi
 		if rally.Winner != nil && *rally.Winner == volleyball.Home {
 			doubt = 1 - doubt
 		}
-		if doubt >= minDoubt {
+		if index+1 < len(rallies) && isServedByLoser(rally, &rallies[index+1]) {
+			doubt = max(doubt, conflictDoubt)
+		}
+		if doubt >= minDoubt && source.Constraint.WinnerHalf == camera.UnknownHalf {
 			questions = append(questions, newRallyQuestion(QuestionWinner, rally, winnerWeight*doubt))
 		}
-		questions = append(questions, listTouchQuestions(rally, &i.corrected.Rallies[index])...)
+		questions = append(questions, listTouchQuestions(rally, source)...)
 	}
 	return questions
+}
+
+// isServedByLoser reports whether the video shows the loser of rally serving the very next point.
+func isServedByLoser(rally, next *volleyball.Rally) bool {
+	isNextPoint := next.SetNo == rally.SetNo && next.PointsHome+next.PointsAway == rally.PointsHome+rally.PointsAway+1
+	return isNextPoint && rally.Winner != nil && slices.ContainsFunc(next.Actions, func(action volleyball.Action) bool {
+		return action.Type == volleyball.ActionServe && action.TeamSide != *rally.Winner && !action.IsFlagged()
+	})
 }

@@ -77,3 +77,22 @@ func TestPauseMarkedAsDowntimeIsNotAskedAboutAgain(t *testing.T) {
 
 	require.NotContains(t, mapEach(questions, func(question analysis.Question) correction.Span { return question.Span }), pause)
 }
+
+func TestScorersPointThatTheNextServeContradictsIsAskedAbout(t *testing.T) {
+	f := newShortMatch()
+	tapped := slices.Clone(f.truth.Rallies)
+	tapped[5].Winner = new(tapped[5].Winner.Opponent())
+	f.ScoreEvents = tapPoints(tapped)
+
+	questions := filterQuestions(f.interpretMatch(), analysis.QuestionWinner)
+
+	require.Len(t, questions, 1)
+	require.Equal(t, tapped[5].StartMs, questions[0].StartMs)
+}
+
+func TestClearRallyThatTheScorerSkippedIsAskedAbout(t *testing.T) {
+	f := newShortMatch()
+	skipped := f.truth.Rallies[5]
+	f.ScoreEvents = slices.Delete(tapPoints(f.truth.Rallies), skipped.Index, skipped.Index+1)
+	require.Equal(t, skipped.StartMs, filterQuestions(f.interpretMatch(), analysis.QuestionRally)[0].StartMs)
+}

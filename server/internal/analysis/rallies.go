@@ -9,11 +9,8 @@ import (
 // buildRallies returns the records of the decoded rallies, without ids.
 func (i *interpretation) buildRallies() []volleyball.Rally {
 	rallies := []volleyball.Rally{}
-	for candidateIndex, decoded := range i.decoded.Rallies {
-		if !decoded.IsRally {
-			continue
-		}
-		source, index := &i.corrected.Rallies[candidateIndex], len(rallies)
+	for index, candidateIndex := range i.listRallyCandidates() {
+		source, decoded := &i.corrected.Rallies[candidateIndex], i.decoded.Rallies[candidateIndex]
 		rally := volleyball.Rally{
 			Index:        index,
 			StartMs:      source.StartMs,

@@ -48,7 +48,7 @@ func Apply(rallies []evidence.Rally, corrections []Correction) *Result {
 	for _, correction := range corrections {
 		result.applyCorrection(correction)
 	}
-	result.markCheckedGaps()
+	result.markCheckedPauses()
 	return result
 }
 

@@ -152,12 +152,15 @@ func (r *Result) markDowntime(span Span) {
 	r.Rallies = slices.DeleteFunc(r.Rallies, func(rally evidence.Rally) bool { return span.containsMidpoint(rally.StartMs, rally.EndMs) })
 }
 
-// markCheckedGaps sets HasNoMissedRally on each rally that stated downtime leads up to.
-func (r *Result) markCheckedGaps() {
+// markCheckedPauses sets HasNoMissedRally on each rally that follows stated downtime.
+func (r *Result) markCheckedPauses() {
+	var pause Span
 	for index := range r.Rallies {
 		rally := &r.Rallies[index]
+		pause.EndMs = rally.StartMs
 		rally.Constraint.HasNoMissedRally = slices.ContainsFunc(r.downtime, func(span Span) bool {
-			return span.containsMidpoint(rally.StartMs-lastFlightMs, rally.StartMs)
+			return pause.containsMidpoint(span.StartMs, span.EndMs)
 		})
+		pause.StartMs = rally.EndMs
 	}
 }

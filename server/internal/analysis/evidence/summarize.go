@@ -23,7 +23,7 @@ func Summarize(input play.Input, rallies []play.Rally) *Match {
 		FrameSize:      frameSize,
 		IsCameraMoving: isCameraMoving(input.Observations.PlayerFrames),
 	}
-	for _, rally := range rallies {
+	for _, rally := range addUnseenServes(input, rallies) {
 		calibration := input.Timeline.GetCalibration(rally.StartMs)
 		if match.Court == nil && calibration != nil {
 			match.Court = NewCourt(calibration, frameSize, rally.StartMs)

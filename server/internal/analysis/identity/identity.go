@@ -24,6 +24,7 @@ const (
 type Input struct {
 	Discipline volleyball.Discipline
 	Rallies    []Rally
+	IsHome     bool
 	// Roster and Lineups are empty for the opponents. Lineups holds the players in positions 1 to 6, by set number.
 	Roster  []volleyball.RosterPlayer
 	Lineups map[int][]uuid.UUID

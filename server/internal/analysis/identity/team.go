@@ -94,8 +94,9 @@ func (t *team) iterateSightings() iter.Seq[*sighting] {
 func (t *team) addTouch(rallyIndex, touchIndex int) {
 	touch := &t.Rallies[rallyIndex].Touches[touchIndex]
 	statedPlayer := unknownPlayer
-	if touch.Constraint.Player != nil {
-		statedPlayer = t.addCandidate(*touch.Constraint.Player)
+	// A roster player may have been stated while this team was provisionally ours.
+	if stated := touch.Constraint.Player; stated != nil && (t.IsHome || stated.PlayerID == nil) {
+		statedPlayer = t.addCandidate(*stated)
 	}
 	var toucher *sighting
 	if touch.TrackID != nil {

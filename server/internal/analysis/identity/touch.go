@@ -5,11 +5,19 @@ import (
 
 	"gonum.org/v1/gonum/floats"
 
+	"rallyline/server/internal/analysis/evidence"
 	"rallyline/server/internal/volleyball"
 )
 
-// wrongTrackProbability is that of a touch whose track follows a neighbor of the player who made it.
-const wrongTrackProbability = 0.08
+// getWrongTrackProbability returns the probability that track follows a neighbor of the player who made touch.
+func getWrongTrackProbability(touch *evidence.Touch, track *evidence.Track) float64 {
+	// A server who seems to stand in the court may be in the air, or be a teammate whom the true server hides.
+	const maxServerY = 0.07
+	if touch.Type == volleyball.ActionServe && track.ServePosition != nil && track.ServePosition.Y > maxServerY {
+		return 0.28
+	}
+	return 0.08
+}
 
 // computeTouchLikelihood returns how well each candidate fits a touch, whatever its track: by who usually makes it, by
 // the serve order of a stated lineup, and by the roster's positions.
@@ -77,9 +85,11 @@ func (t *team) isSuccessivePair(rallyIndex, firstIndex int) bool {
 }
 
 func (m *model) computeTouchPosterior(toucher *sighting, touchIndex int) []float64 {
-	if toucher.track == nil || m.Rallies[toucher.rallyIndex].Touches[touchIndex].Constraint.Player != nil {
+	touch := &m.Rallies[toucher.rallyIndex].Touches[touchIndex]
+	if toucher.track == nil || touch.Constraint.Player != nil {
 		return toucher.posterior
 	}
+	wrongTrackProbability := getWrongTrackProbability(touch, toucher.track)
 	// The track's posterior already includes this touch's likelihood, which must count only once.
 	likelihood, presence := m.computeTouchLikelihood(toucher, touchIndex), m.presence[toucher.rallyIndex]
 	posterior := floats.DivTo(make([]float64, len(likelihood)), toucher.posterior, likelihood)

@@ -57,8 +57,8 @@ func (r *Result) addPosteriors(posteriors iter.Seq2[transition, float64], steps 
 			if transition.from.getHalf(event.server) == rally.HomeHalf {
 				homeServeProbabilities[index] += probability
 			}
-		case missedPointEvent:
-			rally.MissedPointProbability += probability
+		case missedPointEvent, scoredPointEvent:
+			rally.MissedPointCount += probability
 		case setEndEvent, videoEndEvent:
 			for setIndex, set := range r.Sets {
 				if set.Winner = nil; set.SetScore == transition.from.getScore() {

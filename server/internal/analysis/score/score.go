@@ -64,8 +64,8 @@ type Rally struct {
 
 	RallyProbability   float64
 	HomeWinProbability float64
-	// MissedPointProbability is that of an undetected rally between the previous candidate and this one.
-	MissedPointProbability float64
+	// MissedPointCount is the expected number of points with no candidate between the previous candidate and this one.
+	MissedPointCount float64
 }
 
 // Set is the decision on one set.
@@ -141,7 +141,7 @@ func (d *decoder) planUnfilmedPoints(index int) []plannedStep {
 
 // planPause returns the steps of the pause before the candidate at index.
 func (d *decoder) planPause(index int) []plannedStep {
-	constraint, scored, isBreak := d.Rallies[index].Constraint, d.scoring[index], d.timing.isBreak(index)
+	constraint, scored, isBreak := d.Rallies[index].Constraint, d.scoring[index], d.timing.isBreak(d.timing.pausesBefore[index])
 	isSetStart, overrideCost := scored.isSetStart, float64(overrideScorerCost)
 	if constraint.IsSetStart != nil {
 		isSetStart, overrideCost = constraint.IsSetStart, math.Inf(1)

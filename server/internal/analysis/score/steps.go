@@ -17,8 +17,9 @@ const (
 	// missedPointCost is that of a point for a given team in a rally that was not detected.
 	missedPointCost    = 5.3
 	maxMissedPointCost = 9
-	// practiceServeCost is that of discarding a candidate of at most two touches before the first point of a set.
-	practiceServeCost = 1.5
+	// practiceCost is that of discarding, before the first point of a set, a candidate that has at most two touches or
+	// that a break follows.
+	practiceCost = 1.5
 	// earlyBreakCost is that of a timeout before earlyPointCount points have been played.
 	earlyBreakCost  = 3.5
 	earlyPointCount = 5
@@ -119,8 +120,8 @@ func (d *decoder) newRallyStep(index int) step {
 	rally, scored := &d.Rallies[index], d.scoring[index]
 	serveLogOdds := toLogOdds(rally.NearServeProbability, maxServeLogOdds)
 	landingLogOdds := toLogOdds(rally.NearWinProbability, maxLandingLogOdds)
-	rallyLogOdds := clampMagnitude(
-		toLogOdds(rally.Confidence, maxServeLogOdds)+d.timing.getRallyLogOdds(index, getDuration(rally)), maxRallyLogOdds)
+	rallyLogOdds := d.timing.getRallyLogOdds(index, rally)
+	canBePractice := d.timing.isKnown() && scored.winner == noTeam && (len(rally.Touches) <= 2 || d.timing.isBreak(d.timing.pausesAfter[index]))
 	switch {
 	case scored.winner != noTeam || rally.Constraint.IsRally:
 		rallyLogOdds = overrideScorerCost
@@ -131,8 +132,8 @@ func (d *decoder) newRallyStep(index int) step {
 	return func(current state, emit emitFunc) {
 		if !rally.Constraint.IsRally {
 			cost := getChoiceCost(-rallyLogOdds)
-			if current.getPointCount() == 0 && len(rally.Touches) <= 2 && scored.winner == noTeam && d.timing.isKnown() {
-				cost = min(cost, practiceServeCost)
+			if current.getPointCount() == 0 && canBePractice {
+				cost = min(cost, practiceCost)
 			}
 			emit(current, event{}, cost)
 		}

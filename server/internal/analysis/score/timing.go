@@ -31,8 +31,14 @@ type timing struct {
 	regular, doubled distuv.Normal
 }
 
+// newTiming learns the rhythm from the confident candidates, then again from those that are probable in that rhythm.
 func newTiming(rallies []evidence.Rally) *timing {
-	t := &timing{pausesBefore: make([]float64, len(rallies)+1), pausesAfter: make([]float64, len(rallies))}
+	first := fitTiming(rallies, func(index int) bool { return rallies[index].Confidence >= 0.5 })
+	return fitTiming(rallies, func(index int) bool { return first.getRallyLogOdds(index, &rallies[index]) >= 0 })
+}
+
+func fitTiming(rallies []evidence.Rally, isProbable func(index int) bool) *timing {
+	t := &timing{pausesBefore: make([]float64, len(rallies)), pausesAfter: make([]float64, len(rallies))}
 	getPause := func(first, second int) float64 {
 		pauseMs := rallies[second].StartMs + rallies[second].OmittedMs - rallies[first].EndMs - rallies[first].OmittedMs
 		return max(float64(pauseMs)/1000, 0.1)
@@ -40,7 +46,7 @@ func newTiming(rallies []evidence.Rally) *timing {
 	var probable []int
 	var logPauses, durations []float64
 	for index, rally := range rallies {
-		if rally.Confidence >= 0.5 || rally.Constraint.IsRally {
+		if isProbable(index) || rally.Constraint.IsRally {
 			if len(probable) > 0 {
 				logPauses = append(logPauses, math.Log(getPause(probable[len(probable)-1], index)))
 			}
@@ -56,11 +62,11 @@ func newTiming(rallies []evidence.Rally) *timing {
 	t.regular = distuv.Normal{Mu: median, Sigma: max(median-findQuantile(logPauses, 0.16), minPauseDeviation)}
 	t.doubled = distuv.Normal{Mu: math.Log(2*math.Exp(median) + findQuantile(durations, 0.25)), Sigma: t.regular.Sigma}
 	for index := range rallies {
-		position, isProbable := slices.BinarySearch(probable, index)
+		position, isListed := slices.BinarySearch(probable, index)
 		if position > 0 {
 			t.pausesBefore[index] = getPause(probable[position-1], index)
 		}
-		if isProbable {
+		if isListed {
 			position++
 		}
 		if position < len(probable) {
@@ -87,8 +93,13 @@ func getDensity(typical distuv.Normal, pause float64) float64 {
 	return regularPauseShare*typical.Prob(math.Log(pause)) + outlierDensity
 }
 
-// getRallyLogOdds returns how much better the rhythm fits with the candidate at index than without it.
-func (t *timing) getRallyLogOdds(index int, duration float64) float64 {
+// getRallyLogOdds returns the log odds that rally, the candidate at index, is a rally.
+func (t *timing) getRallyLogOdds(index int, rally *evidence.Rally) float64 {
+	return clampMagnitude(toLogOdds(rally.Confidence, maxServeLogOdds)+t.getRhythmLogOdds(index, getDuration(rally)), maxRallyLogOdds)
+}
+
+// getRhythmLogOdds returns how much better the rhythm fits with the candidate at index than without it.
+func (t *timing) getRhythmLogOdds(index int, duration float64) float64 {
 	// falsePauseDensity is the density of the pause before a false rally, which can lie anywhere.
 	const falsePauseDensity, maxLogOdds = 0.4, 3.5
 	before, after := t.pausesBefore[index], t.pausesAfter[index]
@@ -108,9 +119,9 @@ func (t *timing) getMissLogOdds(index int) float64 {
 	return math.Log(getDensity(t.doubled, t.pausesBefore[index]) / getDensity(t.regular, t.pausesBefore[index]))
 }
 
-// isBreak reports whether the pause before the candidate at index is long enough for a timeout or a set interval.
-func (t *timing) isBreak(index int) bool {
-	return t.pausesBefore[index] > 0 && math.Log(t.pausesBefore[index]) > t.regular.Mu+3.5*t.regular.Sigma
+// isBreak reports whether pause is long enough for a timeout or a set interval.
+func (t *timing) isBreak(pause float64) bool {
+	return pause > 0 && math.Log(pause) > t.regular.Mu+3.5*t.regular.Sigma
 }
 
 func clampMagnitude(value, limit float64) float64 { return min(max(value, -limit), limit) }
