@@ -27,7 +27,6 @@ export function SeekBar({playback, durationSec, leading, children}) {
   return (
     <>
       <View style={styles.slider}>
-        {' '}
         <ScrubArea
           label="Video position"
           valueText={formatDuration(positionSec)}
