@@ -2,40 +2,57 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {Card} from '../Common/Card';
-import {Divider} from '../Common/Divider';
 import {TeamCrest} from '../Common/TeamCrest';
 import {Text} from '../Common/Text';
 
-/** The sets won by each team of a match's `summary`, above the score of each set. */
+/** Returns the sets won, or the points when the video ends within the first set. */
+function getMainScore({setsHome, setsAway, sets, isFinal}) {
+  if (sets.length === 1 && sets[0].winner === null) {
+    return {
+      caption: 'Points',
+      scoreHome: sets[0].pointsHome,
+      scoreAway: sets[0].pointsAway,
+      sets: [],
+    };
+  }
+  return {caption: isFinal ? 'Final' : 'Sets', scoreHome: setsHome, scoreAway: setsAway, sets};
+}
+
+/** The result in a match's `summary`, above the score of each set. */
 export function MatchScoreCard({summary}) {
-  const {home, away, setsHome, setsAway, sets, isFinal} = summary;
-  const caption = isFinal ? 'Final' : 'Sets';
+  const {home, away} = summary;
+  const {caption, scoreHome, scoreAway, sets} = getMainScore(summary);
   return (
     <Card variant="feature" edgeColors={[colors.home, colors.away]} style={styles.card}>
       <View
         accessible
-        aria-label={`${caption}: ${home.name} ${setsHome}, ${away.name} ${setsAway}`}
+        aria-label={`${caption}: ${home.name} ${scoreHome}, ${away.name} ${scoreAway}`}
         style={styles.row}>
         <Team name={home.name} side="home" />
         <View style={styles.score}>
-          <Text variant="score" color={setsHome < setsAway ? colors.textMuted : colors.textPrimary}>
-            {setsHome}
+          <Text
+            variant="score"
+            color={scoreHome < scoreAway ? colors.textMuted : colors.textPrimary}>
+            {scoreHome}
           </Text>
           <Text variant="label" color={colors.textSecondary}>
             {caption}
           </Text>
-          <Text variant="score" color={setsAway < setsHome ? colors.textMuted : colors.textPrimary}>
-            {setsAway}
+          <Text
+            variant="score"
+            color={scoreAway < scoreHome ? colors.textMuted : colors.textPrimary}>
+            {scoreAway}
           </Text>
         </View>
         <Team name={away.name} side="away" />
       </View>
-      <Divider />
-      <View style={styles.row}>
-        {sets.map(set => (
-          <SetScore key={set.setNo} set={set} />
-        ))}
-      </View>
+      {sets.length > 0 && (
+        <View style={[styles.row, styles.sets]}>
+          {sets.map(set => (
+            <SetScore key={set.setNo} set={set} />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
@@ -76,6 +93,7 @@ function SetScore({set: {setNo, pointsHome, pointsAway, winner}}) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   row: {flexDirection: 'row'},
+  sets: {paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border},
   column: {flex: 1, alignItems: 'center'},
   team: {gap: spacing.sm},
   score: {flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.md},

@@ -10,7 +10,7 @@ import {useLayoutWidth} from './useLayoutWidth';
 const MARK_RADIUS_METERS = 0.16;
 const MAX_TAP_DISTANCE = 10;
 // With more routes than this, balls kept in play lose their lines so that the others stay readable.
-const MAX_FULL_ROUTE_COUNT = 40;
+const MAX_FULL_ROUTE_COUNT = 20;
 
 const LINE_PROPS = {
   point: {strokeWidth: 0.05, strokeOpacity: 0.7},

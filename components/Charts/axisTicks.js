@@ -1,5 +1,5 @@
 const STEP_MULTIPLES = [1, 2, 5, 10];
-const MAX_INTERVAL_COUNT = 3;
+const MAX_INTERVAL_COUNT = 4;
 
 /** Returns evenly spaced round values that span `values`, at least `minStep` apart. */
 export function getAxisTicks(values, minStep) {

@@ -9,7 +9,7 @@ export function UnlocatedNote({count, noun}) {
   }
   return (
     <Text variant="caption" color={colors.textMuted}>
-      The court leaves out {formatCount(count, noun)} that the video couldn’t place.
+      The court leaves out {formatCount(count, noun)} with no known position.
     </Text>
   );
 }

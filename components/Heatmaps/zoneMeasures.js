@@ -2,6 +2,8 @@ import {formatEfficiency, formatPercent} from '../Stats/statFormats';
 
 // An efficiency at or above this gets the brightest color, whatever the other zones have.
 const EXCELLENT_EFFICIENCY = 0.4;
+// A zone with fewer attempts stays darker, so that one lucky swing does not dominate the map.
+const FULL_COLOR_ATTEMPT_COUNT = 8;
 
 const SHARE = {
   formatValue: zone => formatPercent(zone.share),
@@ -23,6 +25,7 @@ export const ZONE_MEASURES = {
     noun: 'attempt',
     titlePrefix: 'Attacks from',
     formatValue: zone => formatEfficiency(zone.efficiency),
-    getIntensity: zone => zone.efficiency / EXCELLENT_EFFICIENCY,
+    getIntensity: ({efficiency, attempts}) =>
+      Math.min(efficiency / EXCELLENT_EFFICIENCY, attempts / FULL_COLOR_ATTEMPT_COUNT),
   },
 };

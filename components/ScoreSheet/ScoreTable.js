@@ -1,3 +1,4 @@
+import {LinearGradient} from 'expo-linear-gradient';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
@@ -13,6 +14,7 @@ import {getNextSort, SCORE_COLUMNS, sortRows} from './scoreColumns';
 
 const NAME_COLUMN_WIDTH = 130;
 const ROW_HEIGHT = 46;
+const HINT_WIDTH = 20;
 const MAX_FONT_SCALE = 1.3;
 
 /**
@@ -120,9 +122,27 @@ export function ScoreTable({
             <View style={[totalsStyle, styles.values]}>{renderValues(team.totals)}</View>
           </View>
         </Animated.ScrollView>
+        <ScrollHint scrollX={scrollX} />
       </View>
       {footer}
     </ScrollView>
+  );
+}
+
+/** Fades the table's right edge until it has been scrolled, to show that more columns follow. */
+function ScrollHint({scrollX}) {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - scrollX.get() / HINT_WIDTH),
+  }));
+  return (
+    <Animated.View style={[styles.hint, fadeStyle]}>
+      <LinearGradient
+        colors={[withOpacity(colors.background, 0), colors.background]}
+        start={{x: 0, y: 0}}
+        end={{x: 1, y: 0}}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
   );
 }
 
@@ -135,5 +155,13 @@ const styles = StyleSheet.create({
   values: {paddingRight: spacing.sm},
   stripe: {backgroundColor: colors.surface},
   totals: {borderTopWidth: 1},
+  hint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: HINT_WIDTH,
+    pointerEvents: 'none',
+  },
   stale: {opacity: 0.5, pointerEvents: 'none'},
 });

@@ -1,18 +1,14 @@
-import {readFileSync} from 'node:fs';
-
-import {createTeam, logIn} from '../../test/e2e/support/api.mjs';
+import {createTeam} from '../../test/e2e/support/api.mjs';
 import {getButton, getHeading, getOption, openTab} from '../../test/e2e/support/controls.mjs';
-import {expect, openApp} from '../../test/e2e/support/fixtures.mjs';
+import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addPlayer} from '../../test/e2e/support/membership.mjs';
 import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
+import {findDemoVideo, logInAs} from './demoClub.mjs';
 import {test} from './fixtures.mjs';
 
-const logins = JSON.parse(readFileSync(new URL('../logins.json', import.meta.url)));
-
 async function openDemoMatch(page, discipline) {
-  const admin = await logIn(logins.admin);
-  const {items} = await admin.get('/matches?status=ready');
-  const match = items.find(item => item.discipline === discipline && item.videoUrl);
+  const admin = await logInAs('admin');
+  const match = await findDemoVideo(admin, discipline);
   await openApp(page, admin, `/match/${match.id}`);
 }
 
@@ -22,7 +18,6 @@ const scrollToTop = locator =>
 /** Clicks `control` and waits for the map that it requests. */
 async function loadHeatmap(page, control) {
   await Promise.all([page.waitForResponse(/\/heatmap\?/), control.click()]);
-  await expect(page.getByLabel('Loading')).toHaveCount(0);
 }
 
 test('summary and score sheet', async ({page, saveScreenshot}) => {
@@ -79,7 +74,7 @@ test('beach heatmaps', async ({page, saveScreenshot}) => {
 });
 
 test('team analytics and club figures', async ({page, saveScreenshot}) => {
-  await openApp(page, await logIn(logins.admin));
+  await openApp(page, await logInAs('admin'));
   await openTab(page, 'Profile');
   await page.getByRole('button', {name: 'Club dashboard'}).click();
   await page.getByLabel('Club record').waitFor();

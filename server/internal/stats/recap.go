@@ -80,7 +80,7 @@ func describeComeback(summary *Summary) *sentence {
 	if largestDeficit < minimumComeback {
 		return nil
 	}
-	return &sentence{summary.Home.Name + " came from ", fmt.Sprintf("%d points down", largestDeficit), " to win " + formatSetName(setNo) + "."}
+	return &sentence{"In " + formatSetName(setNo) + ", " + summary.Home.Name + " came from ", fmt.Sprintf("%d points down", largestDeficit), " to win."}
 }
 
 func describeLongestRun(match *Match) *sentence {
@@ -102,7 +102,7 @@ func describeLongestRun(match *Match) *sentence {
 	if longestLength < minimumRunLength {
 		return nil
 	}
-	return &sentence{match.TeamName + " won ", fmt.Sprintf("%d points in a row", longestLength), " in " + formatSetName(setNo) + "."}
+	return &sentence{"In " + formatSetName(setNo) + ", " + match.TeamName + " won ", fmt.Sprintf("%d points in a row", longestLength), "."}
 }
 
 func describeAttackLeader(summary *Summary) *sentence {

@@ -45,13 +45,13 @@ func TestRecapStatesTheResult(t *testing.T) {
 func TestRecapMentionsAComeback(t *testing.T) {
 	match := statstest.NewMatch(slices.Concat(repeatRally("away serve point", 3), repeatRally("home serve point", 5))...)
 	setWinners(match, volleyball.Home)
-	assert.Contains(t, getRecapText(match), "Harbor came from 3 points down to win the first set.")
+	assert.Contains(t, getRecapText(match), "In the first set, Harbor came from 3 points down to win.")
 }
 
 func TestRunEndsAtAnOpposingPoint(t *testing.T) {
 	match := statstest.NewMatch(slices.Concat(
 		repeatRally("home serve point", 4), repeatRally("home serve error", 1), repeatRally("home serve point", 2))...)
-	assert.Contains(t, getRecapText(match), "Harbor won 4 points in a row in the first set.")
+	assert.Contains(t, getRecapText(match), "In the first set, Harbor won 4 points in a row.")
 }
 
 func TestMomentumFollowsTheLead(t *testing.T) {
