@@ -473,6 +473,76 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Heatmap'}
         default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/highlights:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getMatchHighlights
+      summary: Get the automatic highlights of a match, or of one player in it
+      parameters:
+        - {name: playerId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The best moments, in time order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MatchMoments'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/highlights:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listHighlights
+      summary: List the automatic highlights of a team's matches, or of one player in them
+      parameters:
+        - {name: playerId, in: query, schema: {type: string, format: uuid}}
+        - {name: cursor, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: A few matches that have video, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MatchMomentsList'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/moments:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMoments
+      summary: List the team's touches that a reel can be built from
+      parameters:
+        - {name: matchId, in: query, schema: {type: string, format: uuid}}
+        - {name: playerId, in: query, schema: {type: string, format: uuid}}
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/ActionType'}}
+        - {name: outcome, in: query, schema: {type: string, enum: [point, error, continue]}}
+        - {name: cursor, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: A few matches that have video, newest first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MatchMomentsList'}
+        default: {$ref: '#/components/responses/Error'}
+  /stills/{token}/{name}:
+    get:
+      operationId: getStill
+      summary: Download the frame of a touch, cropped to 16:9 around its player
+      description: Take the URL from a moment. The token's user must still be a member of the team.
+      tags: [manual]
+      security: []
+      x-timeout-seconds: 60
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string, maxLength: 200}}
+        - name: name
+          in: path
+          required: true
+          schema: {type: string, pattern: '^[0-9a-f-]{36}\.jpg$'}
+      responses:
+        '200':
+          description: The picture
+          content:
+            image/jpeg: {}
+        default: {$ref: '#/components/responses/Error'}
   /sign-in/{target}:
     get:
       operationId: getSignInPage
@@ -925,6 +995,64 @@ paths:
         '204':
           description: Erased.
         default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/playlists:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listPlaylists
+      summary: List a match's playlists
+      responses:
+        '200':
+          description: The saved playlists, newest first, then the ready-made ones that have clips.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Playlist'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createPlaylist
+      summary: Save a playlist (staff)
+      description: 409 `too_many_playlists` when the match has 50.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewPlaylist'}
+      responses:
+        '201':
+          description: The playlist
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Playlist'}
+        default: {$ref: '#/components/responses/Error'}
+  /playlists/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updatePlaylist
+      summary: Rename a saved playlist, or replace and reorder its rallies (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PlaylistUpdate'}
+      responses:
+        '200':
+          description: The playlist
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Playlist'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deletePlaylist
+      summary: Delete a saved playlist (staff)
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
   /matches/{id}/rallies:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -942,6 +1070,150 @@ paths:
                 properties:
                   items: {type: array, items: {$ref: '#/components/schemas/Rally'}}
                   nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+  /reels:
+    get:
+      operationId: listReels
+      summary: List reels, newest first
+      description: Staff see all of a team's reels. A confirmed player or parent sees their athlete's.
+      parameters:
+        - {name: playerId, in: query, schema: {type: string, format: uuid}}
+        - {name: isOwn, in: query, description: Only the caller's own., schema: {type: boolean}}
+        - {name: cursor, in: query, schema: {type: string, format: date-time}}
+      responses:
+        '200':
+          description: One page of reels
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReelList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createReel
+      summary: Create a draft (staff; a confirmed player or parent, from their athlete's touches)
+      description: 409 `too_many_reels` when the caller has 200 in the team.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReelInput'}
+      responses:
+        '201':
+          description: The reel
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reel'}
+        default: {$ref: '#/components/responses/Error'}
+  /reels/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getReel
+      summary: Get a reel
+      responses:
+        '200':
+          description: The reel
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reel'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: saveReel
+      summary: Create a reel, or replace one (its owner or staff)
+      description: A replaced reel loses its video and is a draft again.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReelInput'}
+      responses:
+        '200':
+          description: The reel
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reel'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteReel
+      summary: Delete a reel with its video (its owner or staff)
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
+  /reels/{id}/clips:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listReelClips
+      summary: List a reel's clips, in order and as trimmed
+      responses:
+        '200':
+          description: Every clip
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Moment'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+  /reels/{id}/render:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: renderReel
+      summary: Render a draft, or retry a failed reel (its owner or staff)
+      description: Changes nothing while the reel is rendering or ready. 409 `no_clips` when it has lost
+        every clip.
+      responses:
+        '202':
+          description: The reel
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reel'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/reels:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMatchReels
+      summary: List the reels that would lose clips if the match were deleted
+      responses:
+        '200':
+          description: Every such reel that the caller can see
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/MatchReel'}}
+                  nextCursor: {type: string, nullable: true}
+        default: {$ref: '#/components/responses/Error'}
+  /reel-media/{token}/{name}:
+    get:
+      operationId: getReelMedia
+      summary: Download a reel's current video or poster
+      description: Take the URL from a reel. The token's user must still be able to see the reel.
+      tags: [manual]
+      security: []
+      x-timeout-seconds: 14400
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string, maxLength: 200}}
+        - name: name
+          in: path
+          required: true
+          schema: {type: string, pattern: '^[0-9a-f-]{36}\.(mp4|jpg)$'}
+        - {name: Range, in: header, schema: {type: string}}
+      responses:
+        '200':
+          description: The whole file
+          content:
+            '*/*': {}
+        '206':
+          description: The requested byte range
+          content:
+            '*/*': {}
+        '416': {description: The range lies outside the file}
         default: {$ref: '#/components/responses/Error'}
   /scorer/join:
     post:
@@ -1749,6 +2021,33 @@ components:
         share: {type: number, nullable: true, description: Of the attempts in the same list.}
         efficiency: {type: number, nullable: true}
         inRate: {type: number, nullable: true}
+    Moment:
+      description: A clip with its picture and the limits within which it can be trimmed.
+      x-go-type: highlight.Moment
+      x-go-type-import: {path: rallyline/server/internal/highlight}
+      allOf:
+        - $ref: '#/components/schemas/Clip'
+        - type: object
+          required: [minStartMs, maxEndMs, thumbnailUrl]
+          properties:
+            minStartMs: {type: integer}
+            maxEndMs: {type: integer}
+            thumbnailUrl: {type: string, nullable: true, description: Null for a rally with no known touch.}
+    MatchMoments:
+      type: object
+      required: [matchId, opponent, date, thumbnailUrl, clips]
+      properties:
+        matchId: {type: string, format: uuid}
+        opponent: {type: string}
+        date: {type: string, format: date-time}
+        thumbnailUrl: {type: string, nullable: true}
+        clips: {type: array, items: {$ref: '#/components/schemas/Moment'}}
+    MatchMomentsList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MatchMoments'}}
+        nextCursor: {type: string, format: uuid, nullable: true}
     MatchSummary:
       type: object
       x-go-type: stats.Summary
@@ -2129,6 +2428,40 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Player'}}
         nextCursor: {type: string, nullable: true}
+    Playlist:
+      type: object
+      x-go-type: highlight.Playlist
+      x-go-type-import: {path: rallyline/server/internal/highlight}
+      required: [id, matchId, kind, name, rallyIds, clips]
+      properties:
+        id: {type: string, format: uuid}
+        matchId: {type: string, format: uuid}
+        kind:
+          type: string
+          description: All but `saved` are ready-made. `allRallies` is the match without its downtime.
+          enum: [saved, allRallies, kills, aces, blocks, longRallies]
+        name: {type: string}
+        rallyIds: {type: array, items: {type: string, format: uuid}}
+        clips: {type: array, items: {$ref: '#/components/schemas/Moment'}}
+    PlaylistName: {type: string, minLength: 1, maxLength: 80}
+    PlaylistRallies:
+      type: array
+      minItems: 1
+      maxItems: 400
+      uniqueItems: true
+      items: {type: string, format: uuid}
+    NewPlaylist:
+      type: object
+      required: [name, rallyIds]
+      properties:
+        id: {type: string, format: uuid}
+        name: {$ref: '#/components/schemas/PlaylistName'}
+        rallyIds: {$ref: '#/components/schemas/PlaylistRallies'}
+    PlaylistUpdate:
+      type: object
+      properties:
+        name: {$ref: '#/components/schemas/PlaylistName'}
+        rallyIds: {$ref: '#/components/schemas/PlaylistRallies'}
     Rally:
       type: object
       description: A null value is unknown and counts in no statistic.
@@ -2320,6 +2653,98 @@ components:
         - sideOuts
         - serveRallies
         - breakPoints
+    ReelOrientation:
+      type: string
+      description: '`landscape` is 1280×720. `portrait` is 720×1280, cropped to follow the play.'
+      enum: [landscape, portrait]
+    ReelStatus:
+      type: string
+      enum: [draft, rendering, ready, failed]
+    Reel:
+      type: object
+      required:
+        - id
+        - teamId
+        - ownerId
+        - playerId
+        - title
+        - orientation
+        - hasTitleCard
+        - hasMarker
+        - actionIds
+        - clipCount
+        - durationSec
+        - status
+        - progress
+        - assetId
+        - videoUrl
+        - posterUrl
+        - thumbnailUrl
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        teamId: {type: string, format: uuid}
+        ownerId: {type: string, format: uuid}
+        playerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The athlete who made every touch of the reel. It appears in their profile.
+        title: {type: string}
+        orientation: {$ref: '#/components/schemas/ReelOrientation'}
+        hasTitleCard: {type: boolean}
+        hasMarker: {type: boolean}
+        actionIds:
+          type: array
+          description: In order. Clips of whole rallies have none.
+          items: {type: string, format: uuid}
+        clipCount: {type: integer}
+        durationSec: {type: integer, description: 'Of the video, or until it is ready, of the clips.'}
+        status: {$ref: '#/components/schemas/ReelStatus'}
+        progress: {type: number, minimum: 0, maximum: 1}
+        assetId: {type: string, format: uuid, nullable: true}
+        videoUrl: {type: string, nullable: true, description: An MP4 of H.264 and AAC.}
+        posterUrl: {type: string, nullable: true, description: The video's first frame.}
+        thumbnailUrl: {type: string, nullable: true, description: The picture of the first clip.}
+        createdAt: {type: string, format: date-time}
+    ReelList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Reel'}}
+        nextCursor: {type: string, format: date-time, nullable: true}
+    MatchReel:
+      type: object
+      required: [reel, matchClipCount]
+      properties:
+        reel: {$ref: '#/components/schemas/Reel'}
+        matchClipCount: {type: integer, description: How many of its clips are from the match.}
+    ReelInput:
+      type: object
+      description: |
+        Needs either `actionIds` or `clips`, all from one team and together at most 90 minutes.
+        404 `clip_not_found` when a touch or rally no longer exists.
+      required: [title]
+      properties:
+        id: {type: string, format: uuid, description: Ignored by PUT.}
+        title: {type: string, minLength: 1, maxLength: 80}
+        actionIds: {type: array, maxItems: 400, items: {type: string, format: uuid}}
+        clips: {type: array, maxItems: 400, items: {$ref: '#/components/schemas/ReelClipInput'}}
+        orientation: {$ref: '#/components/schemas/ReelOrientation'}
+        hasTitleCard: {type: boolean, default: true}
+        hasMarker:
+          type: boolean
+          default: false
+          description: Pauses at each touch with a spotlight on its player.
+    ReelClipInput:
+      type: object
+      description: The bounds default to the moment's, and must be at least a second apart and within its
+        limits.
+      required: [id]
+      properties:
+        id: {type: string, format: uuid, description: 'A touch, or a whole rally.'}
+        startMs: {type: integer, minimum: 0, maximum: 86400000}
+        endMs: {type: integer, minimum: 0, maximum: 86400000}
     ScoreEventType:
       type: string
       enum: [point_home, point_away, undo, set_end]

@@ -1,12 +1,20 @@
 package application
 
 import (
+	"runtime"
+
+	"golang.org/x/sync/semaphore"
+
 	"rallyline/server/internal/account"
 	"rallyline/server/internal/analytics"
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/club"
 	"rallyline/server/internal/match"
+	"rallyline/server/internal/mediatoken"
+	"rallyline/server/internal/playlist"
+	"rallyline/server/internal/reel"
 	"rallyline/server/internal/score"
+	"rallyline/server/internal/still"
 	"rallyline/server/internal/storage"
 	"rallyline/server/internal/stream"
 	"rallyline/server/internal/team"
@@ -25,6 +33,9 @@ type Services struct {
 	Analytics *analytics.Service
 	Scores    *score.Service
 	Streams   *stream.Service
+	Stills    *still.Service
+	Reels     *reel.Service
+	Playlists *playlist.Service
 }
 
 func newServices(shared *Infrastructure) (*Services, error) {
@@ -44,14 +55,19 @@ func newServices(shared *Infrastructure) (*Services, error) {
 	services.Clubs = &club.Service{
 		DB: shared.DB, Clock: shared.Clock, Mail: shared.Mail, Limiter: shared.Limiter, PublicURL: settings.PublicURL,
 	}
-	services.Matches = &match.Service{
-		DB: shared.DB, Clock: shared.Clock, PublicURL: settings.PublicURL, Secret: []byte(settings.JWTSecret),
-	}
+	mediaTokens := mediatoken.Signer{Clock: shared.Clock, Secret: []byte(settings.JWTSecret)}
+	services.Matches = &match.Service{DB: shared.DB, Clock: shared.Clock, PublicURL: settings.PublicURL, Tokens: mediaTokens}
 	services.Capture = &capture.Service{DB: shared.DB, Clock: shared.Clock, Storage: store}
 	services.Analytics = &analytics.Service{DB: shared.DB}
 	services.Scores = &score.Service{DB: shared.DB, Clock: shared.Clock}
 	services.Streams = &stream.Service{
 		DB: shared.DB, Clock: shared.Clock, Mail: shared.Mail, Limiter: shared.Limiter, PublicURL: settings.PublicURL,
 	}
+	services.Stills = &still.Service{
+		DB: shared.DB, Storage: store, Tokens: mediaTokens, PublicURL: settings.PublicURL,
+		Decoders: semaphore.NewWeighted(int64(max(2, runtime.GOMAXPROCS(0)/2))),
+	}
+	services.Reels = &reel.Service{DB: shared.DB, Limiter: shared.Limiter, Tokens: mediaTokens, PublicURL: settings.PublicURL}
+	services.Playlists = &playlist.Service{DB: shared.DB}
 	return services, nil
 }

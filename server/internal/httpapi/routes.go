@@ -11,4 +11,5 @@ func (s *Server) registerRoutes(router fiber.Router) {
 	api.RegisterHandlers(router, api.NewStrictHandler(s, nil))
 	s.registerLinkRoutes(router)
 	s.registerVideoRoutes(router)
+	s.registerReelRoutes(router)
 }

@@ -15,7 +15,8 @@ import (
 // Kind names what a job does with its subject. Migrations request some kinds by these names.
 type Kind string
 
-// The kinds of job. The subject is an analysis range for the two that observe, and otherwise a match.
+// The kinds of job. The subject is an analysis range for the two that observe, a reel for the last three, and otherwise
+// a match.
 const (
 	PackageRecording  Kind = "package_recording"
 	PrepareUpload     Kind = "prepare_upload"
@@ -23,6 +24,9 @@ const (
 	ObserveVideoRange Kind = "observe_video_range"
 	InterpretMatch    Kind = "interpret_match"
 	RemoveUnusedFiles Kind = "remove_unused_files"
+	RenderReel        Kind = "render_reel"
+	RenderLongReel    Kind = "render_long_reel"
+	RemoveReelFiles   Kind = "remove_reel_files"
 )
 
 // ErrSuperseded means that the job was cancelled, or handed to another worker.

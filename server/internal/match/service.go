@@ -10,6 +10,7 @@ import (
 
 	"rallyline/server/internal/apperror"
 	"rallyline/server/internal/database"
+	"rallyline/server/internal/mediatoken"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -23,8 +24,7 @@ type Service struct {
 	DB        *database.DB
 	Clock     clockwork.Clock
 	PublicURL string
-	// Secret signs media URLs.
-	Secret []byte
+	Tokens    mediatoken.Signer
 }
 
 // Details is a match with what screens show of its team and session.

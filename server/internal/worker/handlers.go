@@ -19,6 +19,8 @@ const (
 	liveAnalysisQueue queue = "live-analysis"
 	analysisQueue     queue = "analysis"
 	resultQueue       queue = "result"
+	reelQueue         queue = "reel"
+	longReelQueue     queue = "long-reel"
 )
 
 // pool is a set of goroutines that serves only its own queues, so that a backlog elsewhere cannot delay them.
@@ -36,6 +38,9 @@ func listPools() []pool {
 		{queues: []queue{uploadQueue}, concurrency: max(2, coreCount/2)},
 		{queues: []queue{liveAnalysisQueue, analysisQueue}, concurrency: coreCount},
 		{queues: []queue{resultQueue}, concurrency: max(2, coreCount/2)},
+		// One reel uses up to four cores. Exporting a whole match takes minutes, which must not hold up a short reel.
+		{queues: []queue{reelQueue}, concurrency: max(2, coreCount/4)},
+		{queues: []queue{longReelQueue}, concurrency: max(1, coreCount/8)},
 	}
 }
 
@@ -67,5 +72,12 @@ func newHandlers(processor *processing.Processor) map[job.Kind]handler {
 			queue: resultQueue, timeout: 30 * time.Minute, run: processor.InterpretMatch, recordFailure: processing.RecordFailure,
 		},
 		job.RemoveUnusedFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveUnusedFiles},
+		job.RenderReel: {
+			queue: reelQueue, timeout: time.Hour, run: processor.RenderReel, recordFailure: processing.RecordReelFailure,
+		},
+		job.RenderLongReel: {
+			queue: longReelQueue, timeout: 6 * time.Hour, run: processor.RenderReel, recordFailure: processing.RecordReelFailure,
+		},
+		job.RemoveReelFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveReelFiles},
 	}
 }

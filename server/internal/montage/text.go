@@ -1,0 +1,104 @@
+package montage
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"github.com/fogleman/gg"
+	"golang.org/x/image/font"
+	"golang.org/x/image/font/gofont/gobold"
+	"golang.org/x/image/font/opentype"
+	"golang.org/x/text/unicode/norm"
+
+	"rallyline/server/internal/brand"
+)
+
+const (
+	minFontSize  = 10
+	fontSizeStep = 2
+	// lineHeight and baselineOffset are multiples of the font size.
+	lineHeight     = 1.12
+	baselineOffset = 0.9
+)
+
+type textStyle struct {
+	// fontName is an asset of package brand.
+	fontName string
+	maxSize  float64
+}
+
+// textBlock is text broken into lines.
+type textBlock struct {
+	lines    []string
+	face     font.Face
+	fontSize float64
+}
+
+func (b textBlock) getHeight() float64 { return float64(len(b.lines)) * lineHeight * b.fontSize }
+
+func (b textBlock) draw(layer *gg.Context, hexColor string, left, top float64) {
+	layer.SetFontFace(b.face)
+	layer.SetHexColor(hexColor)
+	for index, line := range b.lines {
+		layer.DrawString(line, left, top+(float64(index)*lineHeight+baselineOffset)*b.fontSize)
+	}
+}
+
+// layOutText wraps text at the largest font size at which it fits maxWidth and maxHeight.
+func layOutText(text string, style textStyle, maxWidth, maxHeight float64) (block textBlock, err error) {
+	typeface, text, err := selectFont(style.fontName, norm.NFC.String(text))
+	if err != nil {
+		return block, err
+	}
+	ruler := gg.NewContext(1, 1)
+	isTooWide := func(line string) bool {
+		width, _ := ruler.MeasureString(line)
+		return width > maxWidth
+	}
+	for size := style.maxSize; size >= minFontSize; size -= fontSizeStep {
+		face, err := opentype.NewFace(typeface, &opentype.FaceOptions{Size: size, DPI: 72})
+		if err != nil {
+			return block, err
+		}
+		ruler.SetFontFace(face)
+		block = textBlock{lines: ruler.WordWrap(text, maxWidth), face: face, fontSize: size}
+		if block.getHeight() <= maxHeight && !slices.ContainsFunc(block.lines, isTooWide) {
+			break
+		}
+	}
+	return block, nil
+}
+
+// selectFont returns the brand's font, or the Go font if that draws more of text, as it does Greek and Cyrillic.
+// drawableText is text without the characters that the font lacks, such as emoji.
+func selectFont(fontName, text string) (selected *opentype.Font, drawableText string, err error) {
+	brandFont, err := brand.ReadAsset(fontName)
+	if err != nil {
+		return nil, "", err
+	}
+	for _, data := range [][]byte{brandFont, gobold.TTF} {
+		candidate, err := opentype.Parse(data)
+		if err != nil {
+			return nil, "", err
+		}
+		kept := removeMissingGlyphs(candidate, text)
+		if selected == nil || utf8.RuneCountInString(kept) > utf8.RuneCountInString(drawableText) {
+			selected, drawableText = candidate, kept
+		}
+	}
+	return selected, drawableText, nil
+}
+
+func removeMissingGlyphs(typeface *opentype.Font, text string) string {
+	return strings.Map(func(character rune) rune {
+		if index, err := typeface.GlyphIndex(nil, character); character == '\n' || err == nil && index != 0 {
+			return character
+		}
+		if unicode.IsSpace(character) {
+			return ' '
+		}
+		return -1
+	}, text)
+}
