@@ -8,6 +8,7 @@ import (
 	"context"
 	"fmt"
 	"runtime"
+	"slices"
 	"sync"
 
 	"golang.org/x/sync/errgroup"
@@ -130,6 +131,11 @@ func (observer *Observer) ObserveFile(ctx context.Context, path string, onProgre
 	}
 	if err := group.Wait(); err != nil {
 		return nil, err
+	}
+	// A truncated file ends before its header says, which leaves the later ranges empty.
+	parts = slices.DeleteFunc(parts, func(part *observation.Range) bool { return part.EndMs == part.StartMs })
+	if len(parts) == 0 {
+		return nil, media.ErrUnfinished
 	}
 	return observation.Merge(parts...), nil
 }

@@ -4,7 +4,6 @@ import (
 	"math"
 	"slices"
 
-	"gonum.org/v1/gonum/spatial/r2"
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/analysis/camera"
@@ -22,12 +21,6 @@ const (
 	// maxAirborneMs is the duration of a jump.
 	maxAirborneMs   = 800
 	frameEdgeMargin = 0.005
-
-	// minOnCourtRatio is the share of a track that a player, unlike a coach at the sideline, spends inside the lines.
-	minOnCourtRatio = 0.3
-	// Someone who moves less than minTravel box heights in maxStationaryMs is an official, a spectator or a post.
-	minTravel       = 0.25
-	maxStationaryMs = 10_000
 )
 
 // scene relates boxes to the court.
@@ -124,28 +117,6 @@ func filterWindows(samples []Sample, values []float64, reduce func([]float64) fl
 		filtered[index] = reduce(values[startIndex:endIndex])
 	}
 	return filtered
-}
-
-// isPlayer reports whether a person moves, and spends time on the court or in a service zone.
-func (scene *scene) isPlayer(samples []Sample) bool {
-	onCourtCount := 0
-	for _, sample := range samples {
-		if !sample.HasPosition || math.Abs(sample.Position.X) <= scene.timeline.GetCalibration(sample.TimeMs).Court.HalfWidth {
-			onCourtCount++
-		}
-	}
-	isStationary := samples[len(samples)-1].TimeMs-samples[0].TimeMs > maxStationaryMs && measureTravel(samples) < minTravel
-	return !isStationary && float64(onCourtCount) >= minOnCourtRatio*float64(len(samples))
-}
-
-// measureTravel returns the extent of the box centers in box heights, without the outermost twentieth on each side.
-func measureTravel(samples []Sample) float64 {
-	xs, ys, heights := make([]float64, len(samples)), make([]float64, len(samples)), make([]float64, len(samples))
-	for index, sample := range samples {
-		xs[index], ys[index], heights[index] = sample.Box.Center().X, sample.Box.Center().Y, sample.Box.Height()
-	}
-	extent := r2.Vec{X: getQuantile(xs, 0.95) - getQuantile(xs, 0.05), Y: getQuantile(ys, 0.95) - getQuantile(ys, 0.05)}
-	return r2.Norm(extent) / getQuantile(heights, 0.5)
 }
 
 // measureHeight returns the standing height in metres, or 0 without a calibration.

@@ -48,7 +48,7 @@ func (track *Track) EndMs() int { return track.Samples[len(track.Samples)-1].Tim
 // GetSample returns the interpolated sample at timeMs. ok is false when the player was not seen near that time.
 func (track *Track) GetSample(timeMs int) (sample Sample, ok bool) {
 	samples := track.Samples
-	nextIndex := sort.Search(len(samples), func(index int) bool { return samples[index].TimeMs >= timeMs })
+	nextIndex := findSampleIndex(samples, timeMs)
 	previous, next := samples[max(nextIndex-1, 0)], samples[min(nextIndex, len(samples)-1)]
 	if intervalMs := next.TimeMs - previous.TimeMs; intervalMs > 0 && intervalMs <= maxInterpolationMs {
 		ratio := float64(timeMs-previous.TimeMs) / float64(intervalMs)
@@ -66,6 +66,11 @@ func (track *Track) GetSample(timeMs int) (sample Sample, ok bool) {
 		}
 	}
 	return Sample{}, false
+}
+
+// findSampleIndex returns the index of the first sample at or after timeMs.
+func findSampleIndex(samples []Sample, timeMs int) int {
+	return sort.Search(len(samples), func(index int) bool { return samples[index].TimeMs >= timeMs })
 }
 
 // SelectTracks returns the tracks that may have a sample between startMs and endMs.

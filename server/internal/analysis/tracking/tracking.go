@@ -19,18 +19,9 @@ func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*T
 	var tracks []*Track
 	for _, joined := range joinTracklets(linkFrames(scene.listCandidates(observations)), scene) {
 		samples := scene.locateSamples(joined.detections)
-		startIndex := 0
-		for _, endIndex := range scene.findHalfChanges(samples) {
-			part := newTracklet(joined.detections[startIndex:endIndex])
-			if partSamples := samples[startIndex:endIndex]; len(partSamples) >= minDetectionCount && scene.isPlayer(partSamples) {
-				tracks = append(tracks, &Track{
-					Samples:      partSamples,
-					Appearance:   part.measureAppearance(),
-					HeightMeters: scene.measureHeight(partSamples),
-					JerseyVotes:  part.votes,
-				})
-			}
-			startIndex = endIndex
+		for _, playing := range scene.listPlayingSpans(samples) {
+			start, end := playing.startIndex, playing.endIndex
+			tracks = scene.appendTracks(tracks, joined.detections[start:end], samples[start:end])
 		}
 	}
 	slices.SortStableFunc(tracks, func(first, second *Track) int { return cmp.Compare(first.StartMs(), second.StartMs()) })
@@ -38,5 +29,23 @@ func BuildTracks(observations *observation.Range, timeline camera.Timeline) []*T
 		track.ID = index
 	}
 	scene.assignHalves(tracks)
+	return tracks
+}
+
+// appendTracks adds a track for each half in which one person plays. detections and samples are parallel.
+func (scene *scene) appendTracks(tracks []*Track, detections []detection, samples []Sample) []*Track {
+	startIndex := 0
+	for _, endIndex := range scene.findHalfChanges(samples) {
+		if partSamples := samples[startIndex:endIndex]; len(partSamples) >= minDetectionCount && scene.isPlayer(partSamples) {
+			part := newTracklet(detections[startIndex:endIndex])
+			tracks = append(tracks, &Track{
+				Samples:      partSamples,
+				Appearance:   part.measureAppearance(),
+				HeightMeters: scene.measureHeight(partSamples),
+				JerseyVotes:  part.votes,
+			})
+		}
+		startIndex = endIndex
+	}
 	return tracks
 }
