@@ -44,8 +44,9 @@ func (session *session) load(name, inputName string, outputNames ...string) erro
 	}
 	defer func() { _ = options.Destroy() }()
 	// With one thread the runtime creates no pool, so nothing spins. Parallelism comes from independent time ranges.
-	if err := errors.Join(options.SetIntraOpNumThreads(1), options.SetInterOpNumThreads(1)); err != nil {
-		return fmt.Errorf("set thread counts of the %s network: %w", name, err)
+	// A memory pattern is cached for each input shape, and these shapes change with every crop.
+	if err := errors.Join(options.SetIntraOpNumThreads(1), options.SetInterOpNumThreads(1), options.SetMemPattern(false)); err != nil {
+		return fmt.Errorf("set options of the %s network: %w", name, err)
 	}
 	session.handle, err = ort.NewDynamicAdvancedSessionWithONNXData(model, []string{inputName}, outputNames, options)
 	if err != nil {
