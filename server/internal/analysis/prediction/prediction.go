@@ -3,6 +3,7 @@ package prediction
 
 import (
 	"math"
+	"slices"
 
 	"rallyline/server/internal/analysis"
 	"rallyline/server/internal/analysis/camera"
@@ -81,8 +82,7 @@ func newRally(rally volleyball.Rally) Rally {
 func findLongestCalibration(timeline camera.Timeline, endMs int) *camera.Calibration {
 	var longest *camera.Calibration
 	longestMs := 0
-	for index := len(timeline.Segments) - 1; index >= 0; index-- {
-		segment := timeline.Segments[index]
+	for _, segment := range slices.Backward(timeline.Segments) {
 		if durationMs := endMs - segment.StartMs; segment.Calibration != nil && durationMs >= longestMs {
 			longest, longestMs = segment.Calibration, durationMs
 		}
