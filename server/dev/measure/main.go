@@ -24,7 +24,7 @@ import (
 
 func main() {
 	matchCount := flag.Uint64("matches", 20, "number of matches")
-	firstSeed := flag.Uint64("seed", 100, "seed of the first match")
+	firstSeed := flag.Uint64("seed", 200, "seed of the first match")
 	questionCount := flag.Int("questions", 30, "number of review questions to answer, or 0 to skip the review")
 	cacheDirectory := flag.String("cache", "", "directory that keeps each match's evidence, for runs that change only the interpretation")
 	flag.Parse()

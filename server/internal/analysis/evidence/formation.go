@@ -18,7 +18,7 @@ const (
 	serveSeparationMs = 4000
 	unseenServeMs     = 1500
 	// unseenServeConfidence keeps the candidate out of the match unless the rhythm or the score calls for it.
-	unseenServeConfidence = 0.12
+	unseenServeConfidence = 0.3
 )
 
 // addUnseenServes adds a candidate wherever the teams lined up and a player left the service zone, but no ball was
@@ -39,25 +39,29 @@ func addUnseenServes(input play.Input, rallies []play.Rally) []play.Rally {
 	return rallies
 }
 
-// findServiceZoneExits returns the last sample of each stay behind an end line from which the player entered the court.
+// findServiceZoneExits returns the last sample of each stay behind an end line.
 func findServiceZoneExits(track *tracking.Track, timeline camera.Timeline) []tracking.Sample {
-	// entryDepthMeters exceeds the noise of a position.
-	const entryDepthMeters = 1
+	// Both depths are measured into the court, and differ by more than the noise of a position.
+	const maxStayDepthMeters, minExitDepthMeters = 0.2, 1.2
 	var exits, stay []tracking.Sample
+	endStay := func() {
+		if last := len(stay) - 1; last > 0 && stay[last].TimeMs-stay[0].TimeMs >= minServeWaitMs {
+			exits = append(exits, stay[last])
+		}
+		stay = nil
+	}
 	for _, sample := range track.Samples {
 		calibration := timeline.GetCalibration(sample.TimeMs)
 		if !sample.HasPosition || calibration == nil || math.Abs(sample.Position.X) > calibration.Court.HalfWidth {
 			continue
 		}
-		if distanceBehind := math.Abs(sample.Position.Y) - calibration.Court.HalfLength; distanceBehind > 0 {
+		if depth := calibration.Court.HalfLength - math.Abs(sample.Position.Y); depth < maxStayDepthMeters {
 			stay = append(stay, sample)
-		} else if distanceBehind < -entryDepthMeters && len(stay) > 0 {
-			if last := stay[len(stay)-1]; last.TimeMs-stay[0].TimeMs >= minServeWaitMs {
-				exits = append(exits, last)
-			}
-			stay = nil
+		} else if depth > minExitDepthMeters {
+			endStay()
 		}
 	}
+	endStay()
 	return exits
 }
 

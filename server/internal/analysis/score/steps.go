@@ -17,8 +17,8 @@ const (
 	// missedPointCost is that of a point for a given team in a rally that was not detected.
 	missedPointCost    = 5.3
 	maxMissedPointCost = 9
-	// practiceCost is that of discarding, before the first point of a set, a candidate that has at most two touches or
-	// that a break follows.
+	// practiceCost is that of discarding, before the first point of a set, a candidate that a break follows, or a
+	// lone serve out of rhythm.
 	practiceCost = 1.5
 	// earlyBreakCost is that of a timeout before earlyPointCount points have been played.
 	earlyBreakCost  = 3.5
@@ -121,7 +121,8 @@ func (d *decoder) newRallyStep(index int) step {
 	serveLogOdds := toLogOdds(rally.NearServeProbability, maxServeLogOdds)
 	landingLogOdds := toLogOdds(rally.NearWinProbability, maxLandingLogOdds)
 	rallyLogOdds := d.timing.getRallyLogOdds(index, rally)
-	canBePractice := d.timing.isKnown() && scored.winner == noTeam && (len(rally.Touches) <= 2 || d.timing.isBreak(d.timing.pausesAfter[index]))
+	pause := d.timing.pausesAfter[index]
+	canBePractice := scored.winner == noTeam && pause > 0 && (d.timing.isBreak(pause) || len(rally.Touches) <= 2 && !d.timing.isRegular(pause))
 	switch {
 	case scored.winner != noTeam || rally.Constraint.IsRally:
 		rallyLogOdds = overrideScorerCost

@@ -103,8 +103,11 @@ func (t *timing) getRhythmLogOdds(index int, duration float64) float64 {
 	// falsePauseDensity is the density of the pause before a false rally, which can lie anywhere.
 	const falsePauseDensity, maxLogOdds = 0.4, 3.5
 	before, after := t.pausesBefore[index], t.pausesAfter[index]
-	if before == 0 || after == 0 {
+	if before == 0 && after == 0 {
 		return 0
+	}
+	if before == 0 || after == 0 {
+		return clampMagnitude(math.Log(getDensity(t.regular, before+after)/falsePauseDensity), maxLogOdds)
 	}
 	ratio := getDensity(t.regular, before) * getDensity(t.regular, after) /
 		(getDensity(t.regular, before+duration+after) * falsePauseDensity)
@@ -117,6 +120,10 @@ func (t *timing) getMissLogOdds(index int) float64 {
 		return 0
 	}
 	return math.Log(getDensity(t.doubled, t.pausesBefore[index]) / getDensity(t.regular, t.pausesBefore[index]))
+}
+
+func (t *timing) isRegular(pause float64) bool {
+	return math.Abs(math.Log(pause)-t.regular.Mu) < 2.5*t.regular.Sigma
 }
 
 // isBreak reports whether pause is long enough for a timeout or a set interval.
