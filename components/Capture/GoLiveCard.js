@@ -16,7 +16,7 @@ export function GoLiveCard({caption, disabled, onPress}) {
       disabled={disabled}
       onPress={onPress}
       style={styles.card}>
-      <CourtIllustration width="62%" style={styles.court} />
+      <CourtIllustration width="58%" style={styles.court} />
       <View aria-hidden style={styles.icons}>
         <Icon name="access-point" size={30} color={colors.danger} />
         <View style={styles.score}>

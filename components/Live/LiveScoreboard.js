@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../../constants/theme';
+import {colors, scaleSize, spacing} from '../../constants/theme';
 import {findLeader} from '../../services/score/computeScoreboard';
 import {Card} from '../Common/Card';
 import {Divider} from '../Common/Divider';
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   team: {flex: 1},
   name: {paddingLeft: 10},
   serving: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  set: {minWidth: 28, textAlign: 'center'},
-  points: {minWidth: 70, textAlign: 'right'},
+  set: {minWidth: scaleSize(28), textAlign: 'center'},
+  points: {minWidth: scaleSize(72), textAlign: 'right'},
 });

@@ -1,6 +1,6 @@
 import {
   installScriptedCamera,
-  openCamera,
+  chooseVideoSource,
   rotatePhone,
   startCamera,
 } from '../../test/e2e/support/camera.mjs';
@@ -52,7 +52,7 @@ test('upload', async ({page, context, saveScreenshot}) => {
 
 test('record', async ({page, saveScreenshot}) => {
   await page.evaluate(() => (globalThis.batteryLevel = 0.14));
-  await openCamera(page, 'Record');
+  await chooseVideoSource(page, 'Record');
   await page.getByText('Turn your phone sideways').waitFor();
   await saveScreenshot('record-rotation-hint');
   await rotatePhone(page);

@@ -56,9 +56,10 @@ test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
   await pressButton(page, /^Watch/);
   await saveScreenshot('live-starting');
 
-  await sendLiveFiles(coach, session, 8);
-  await page.getByRole('button', {name: 'Pause'}).waitFor();
-  await pressButton(page, 'Pause');
+  await sendLiveFiles(coach, session, 3);
+  // The controls stay on screen while the video is paused.
+  await page.waitForFunction(() => globalThis.document.querySelector('video')?.played.length);
+  await page.locator('video').evaluate(video => video.pause());
   await saveScreenshot('live-viewer');
   await pressButton(page, 'Fullscreen');
   await rotatePhone(page);

@@ -1,7 +1,8 @@
 import {
+  encodeCameraFile,
   installScriptedCamera,
   listFilesInFinalVideo,
-  openCamera,
+  chooseVideoSource,
   startCamera,
 } from './support/camera.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
@@ -110,9 +111,34 @@ test('Discard after a force-close removes the match', async ({page, coach}) => {
   await expect.poll(countMatches).toBe(0);
 });
 
+test('two picked files survive a restart and are joined in the chosen order', async ({
+  page,
+  context,
+  coach,
+}) => {
+  await context.route(`${process.env.STACK_API_URL}/sessions/**`, route => route.abort());
+  await chooseVideoSource(page, 'Upload video');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: 'Files'}).click();
+  const files = [0, 1].map(index => ({
+    name: `set${index}.mp4`,
+    mimeType: 'video/mp4',
+    buffer: encodeCameraFile(index, 2),
+  }));
+  await (await fileChooser).setFiles(files);
+  await page.getByRole('button', {name: 'Move set1.mp4 up'}).click();
+  await page.getByRole('button', {name: /^Upload .* MB/}).click();
+  await expect(page.getByRole('heading', {name: 'vs Eastlake'})).toBeVisible();
+
+  await page.goto('/');
+  await context.unrouteAll();
+
+  expect(await listFilesInFinalVideo(coach)).toEqual([1, 1, 0, 0]);
+});
+
 test('a denied microphone offers Settings and keeps upload available', async ({page}) => {
   await page.evaluate(() => (globalThis.deniedPermissions = ['microphone']));
-  await openCamera(page, 'Record');
+  await chooseVideoSource(page, 'Record');
   await expect(page.getByText('Microphone access is off')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Open Settings'})).toBeVisible();
 

@@ -8,7 +8,7 @@ export function createCanvasRecorder(canvas) {
   let mediaRecorder;
 
   function record({maxDurationSec, onProgress}) {
-    const uri = `camera/${crypto.randomUUID()}`;
+    const uri = `camera/${Date.now()}-${crypto.randomUUID()}`;
     const capturedAt = Date.now();
     const recorder = new MediaRecorder(stream, {
       mimeType: 'video/mp4',

@@ -6,7 +6,7 @@ import {writeBlob} from '../blobStorage';
  */
 export function createScriptedRecorder(controls) {
   async function record({onProgress}) {
-    const uri = `camera/${crypto.randomUUID()}`;
+    const uri = `camera/${Date.now()}-${crypto.randomUUID()}`;
     let file = {uri, capturedAt: Date.now(), durationMs: 0, sizeBytes: 0};
     await writeBlob(uri, new Blob());
     return new Promise(resolve => {

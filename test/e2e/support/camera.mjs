@@ -54,8 +54,8 @@ export async function installScriptedCamera(page) {
   return {writeOpenFile, recordFiles};
 }
 
-/** Goes from a tab to the camera of a new match against Eastlake. `source` is Record or Go Live. */
-export async function openCamera(page, source) {
+/** Opens New match from a tab, names Eastlake and presses the button `source`. */
+export async function chooseVideoSource(page, source) {
   await page.getByRole('button', {name: 'New match'}).last().click();
   await page.getByLabel('Opponent').fill('Eastlake');
   await page.getByRole('button', {name: source}).click();
@@ -67,7 +67,7 @@ export function rotatePhone(page) {
 }
 
 export async function startCamera(page, source) {
-  await openCamera(page, source);
+  await chooseVideoSource(page, source);
   await expect(page.getByText('Turn your phone sideways')).toBeVisible();
   await rotatePhone(page);
   await page.getByRole('button', {name: source}).click();
