@@ -5,7 +5,7 @@ const BACKGROUND_COLOR = '#010914';
 const PHOTOS_PERMISSION = 'Rallyline uploads the match videos that you pick.';
 
 // The first segment of each link that the server issues.
-const LINK_SEGMENTS = ['sign-in', 'join', 'club-invite', 'team', 'scorer'];
+const LINK_SEGMENTS = ['sign-in', 'join', 'club-invite', 'team', 'scorer', 's'];
 
 /** Returns the host whose links open the app, or null for a development server without HTTPS. */
 function getLinkHost() {
