@@ -67,7 +67,7 @@ func SelectChain(recording *Recording, arcs []*Arc) []ChainArc {
 func accumulateScores(arc *Arc) []float64 {
 	scores := make([]float64, len(arc.Points)+1)
 	for index, point := range arc.Points {
-		score := arc.Weight*point.score - min(arc.getSquaredResidual(point), maxSquaredDistance)/4
+		score := arc.Weight*point.score - distanceWeight*min(arc.getSquaredResidual(point), maxSquaredDistance)
 		scores[index+1] = scores[index] + score
 	}
 	return scores

@@ -78,7 +78,7 @@ func evaluateJunction(earlier, later *Arc, time float64) Junction {
 		time:      time,
 		score:     maxJunctionScore - distanceCost - math.Log(math.Sqrt(determinant)/contactVariance),
 		Distance:  distance,
-		Deviation: max(distance/math.Sqrt(squaredDistance+1e-9), contactDeviation),
+		Deviation: max(distance/math.Sqrt(squaredDistance+math.SmallestNonzeroFloat64), contactDeviation),
 	}
 }
 

@@ -46,11 +46,16 @@ func (densities collisionDensities) getRallyEndDensity() float64 {
 // getCollisionDensities evaluates the hypotheses for the contact that starts one segment.
 func getCollisionDensities(contacts []*Contact) (densities collisionDensities) {
 	for _, contact := range contacts {
-		var density float64
+		var handling, floor float64
 		for index := range contact.samples {
-			density += contact.samples[index].weight * getHandlingDensity(&contact.samples[index])
+			sample := &contact.samples[index]
+			handling += sample.weight * getHandlingDensity(sample)
+			if contact.incoming == nil {
+				floor += sample.weight * getUnseenBounceDensity(sample)
+			}
 		}
-		densities.handling = max(densities.handling, contact.occlusionProbability*density)
+		densities.handling = max(densities.handling, contact.occlusionProbability*handling)
+		densities.floor = max(densities.floor, contact.occlusionProbability*floor)
 	}
 	contact := contacts[0]
 	if contact.incoming == nil {
@@ -81,6 +86,12 @@ func getFloorDensity(sample *contactSample, incoming vectorMeasurement) float64 
 	horizontalDensity = 0.85*horizontalDensity + 0.15*getBoxDensity(sample.velocity, 9, 9)
 	return getAreaDensity(sample.position) * floorHeight.getDensity(sample.position.z) * horizontalDensity *
 		getReboundDensity(incoming.z, sample.velocity.z, restitution, 0.1)
+}
+
+// getUnseenBounceDensity is getFloorDensity for an unknown incoming velocity.
+func getUnseenBounceDensity(sample *contactSample) float64 {
+	return getAreaDensity(sample.position) * floorHeight.getDensity(sample.position.z) *
+		getBoxDensity(sample.velocity, 4, 8) * interval{2, 9}.getDensity(sample.velocity.z)
 }
 
 func getNetDensity(sample *contactSample, incoming vectorMeasurement, court camera.Court) float64 {

@@ -41,7 +41,7 @@ func (s *scene) newContact(time float64, incoming, outgoing *TrajectorySegment) 
 	segment := contact.getSegment()
 	contact.imagePosition, _ = segment.calibration.Project(segment.GetPosition(time))
 
-	minSpacing, maxStandardError := 0.7, 3.7
+	const minSpacing, maxStandardError = 0.7, 3.7
 	estimate := segment.estimateRange(time)
 	rangeDeviation := math.Sqrt(estimate.variance)
 	spacing := max(0.9*rangeDeviation, minSpacing)

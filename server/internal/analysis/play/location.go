@@ -85,9 +85,9 @@ func measureContactHeight(touch event) *float64 {
 	return nil
 }
 
-// measureSpeedKmh returns the speed at which the ball left touch for next, or nil when it is uncertain by more than 15%.
+// measureSpeedKmh returns the speed at which the ball left touch for next, or nil when it is uncertain by more than 20%.
 func measureSpeedKmh(touch, next event) *float64 {
-	const maxRelativeDeviation, kmhPerMeterPerSecond = 0.15, 3.6
+	const maxRelativeDeviation, kmhPerMeterPerSecond = 0.2, 3.6
 	if touch.contact.outgoing == nil || touch.state.technique.hasBlock || !touch.state.technique.isCrossing {
 		return nil
 	}
@@ -99,8 +99,11 @@ func measureSpeedKmh(touch, next event) *float64 {
 			segment.ObservePosition(end.contact.time, ray, r3.Dot(ray, position.getValue()), position.getRangeVariance())
 		}
 	}
-	speed := r3.Norm(segment.GetVelocity(touch.contact.time))
-	if _, deviation := segment.GetDeviations(touch.contact.time); !segment.isCalibrated || r3.Norm(deviation) > maxRelativeDeviation*speed {
+	velocity := segment.GetVelocity(touch.contact.time)
+	speed := r3.Norm(velocity)
+	_, deviation := segment.GetDeviations(touch.contact.time)
+	speedDeviation := r3.Norm(r3.Vec{X: velocity.X * deviation.X, Y: velocity.Y * deviation.Y, Z: velocity.Z * deviation.Z}) / speed
+	if !segment.isCalibrated || speedDeviation > maxRelativeDeviation*speed {
 		return nil
 	}
 	return new(speed * kmhPerMeterPerSecond)

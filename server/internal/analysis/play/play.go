@@ -1,7 +1,6 @@
 package play
 
 import (
-	"rallyline/server/internal/analysis/ballistic"
 	"rallyline/server/internal/analysis/balltrack"
 	"rallyline/server/internal/analysis/camera"
 )
@@ -39,7 +38,7 @@ func (s *scene) findSegments() []*TrajectorySegment {
 // weighArc lowers the weight of an arc that lies beyond this court's free zone. It reports whether the arc is certainly
 // a ball above the players of this court.
 func (s *scene) weighArc(arc *balltrack.Arc) (isHigh bool) {
-	const minWeight, headHeight, minDuration = 0.3, 2, 0.5
+	const minWeight, headHeight, minDuration, minCourtProbability = 0.3, 2, 0.5, 0.8
 	time := (arc.FirstTime() + arc.LastTime()) / 2
 	calibration := s.getCalibration(time)
 	if calibration == nil {
@@ -48,7 +47,7 @@ func (s *scene) weighArc(arc *balltrack.Arc) (isHigh bool) {
 	motion := fitMotion(arc, calibration)
 	position := measurePosition(&motion, time)
 	isHigh = arc.Weight == 1 && float64(len(arc.Points))*balltrack.FrameInterval > minDuration &&
-		position.z.value > headHeight && getCourtProbability(position, calibration.Court, 0) > 0.8
+		position.z.value > headHeight && getCourtProbability(position, calibration.Court, 0) > minCourtProbability
 	arc.Weight *= min(minWeight+getCourtProbability(position, calibration.Court, freeZoneWidth), 1)
 	return isHigh
 }
@@ -59,11 +58,6 @@ func (segment *TrajectorySegment) getFreeZoneProbability() (probability float64)
 		probability = max(probability, getCourtProbability(measurePosition(&segment.Estimate, time), segment.calibration.Court, freeZoneWidth))
 	}
 	return probability
-}
-
-func measurePosition(motion *ballistic.Estimate, time float64) vectorMeasurement {
-	deviation, _ := motion.GetDeviations(time)
-	return newVectorMeasurement(motion.GetPosition(time), deviation)
 }
 
 // getCourtProbability returns the probability that position is above the court or within margin of it.
