@@ -149,9 +149,8 @@ func (d *decoder) addDeadBall(source hypothesis, index int, contact *Contact, sc
 	if source.state.technique == tossTechnique {
 		return
 	}
-	if contact.time < d.recording.Duration() {
-		score += math.Log(source.state.getEndProbability())
-	}
+	deadProbability, cutProbability := d.getEndProbabilities(source.state, contact)
+	score += math.Log(deadProbability + cutProbability)
 	label := event{deadBallEvent, contact, source.state}
 	d.graph.AddEdge(source.node, d.deadNodes[index], score+math.Log(shortDowntimeProbability), label)
 	for index < len(d.segments) && d.segments[index].arc.StartTime < contact.time+minDowntime {

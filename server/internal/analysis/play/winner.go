@@ -5,6 +5,9 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
+// unseenFaultProbability is the share of rallies that a fault decides against the ball, such as a net touch.
+const unseenFaultProbability = 0.04
+
 // getStopProbability returns the probability that sample lies on the floor or in the net.
 func getStopProbability(sample *contactSample, court camera.Court) float64 {
 	const obstacleProbability = 0.01
@@ -31,17 +34,26 @@ func findLanding(contacts []*Contact) (landing *Contact, bestProbability float64
 	return landing, bestProbability
 }
 
+// getEndProbabilities returns the probability that the ball of state is dead at landing, and the probability that the
+// video ends before landing while the rally continues.
+func (s *scene) getEndProbabilities(state *playState, landing *Contact) (deadProbability, cutProbability float64) {
+	// Most recordings are stopped after the point.
+	const midRallyStopProbability = 0.3
+	deadProbability = state.getEndProbability()
+	if landing.time >= s.recording.Duration() {
+		cutProbability = (1 - deadProbability) * midRallyStopProbability
+	}
+	return deadProbability, cutProbability
+}
+
 // getWinProbability returns the probability that the team in half wins a rally that ends with deadBall. It is 0 for any
 // other kind of event.
 func (s *scene) getWinProbability(deadBall event, half camera.Half) float64 {
 	if deadBall.kind != deadBallEvent {
 		return 0
 	}
-	probability := getLastTouchWinProbability(deadBall)
-	if deadBall.contact.time > s.recording.Duration() {
-		// The video ends with the ball in the air, so the rally may have continued.
-		probability = 0.5 + (probability-0.5)*deadBall.state.getEndProbability()
-	}
+	deadProbability, cutProbability := s.getEndProbabilities(deadBall.state, deadBall.contact)
+	probability := (deadProbability*getLastTouchWinProbability(deadBall) + cutProbability/2) / (deadProbability + cutProbability)
 	if half == deadBall.state.getLastHalf() {
 		return probability
 	}
@@ -52,7 +64,7 @@ func (s *scene) getWinProbability(deadBall event, half camera.Half) float64 {
 func getLastTouchWinProbability(deadBall event) float64 {
 	state, landing := deadBall.state, deadBall.contact
 	if state.ballHalf == state.getLastHalf() {
-		return 0.03
+		return unseenFaultProbability
 	}
 	// inPrior is the share of untouched balls that land in, and outWinProbability that of balls out after an unseen touch.
 	inPrior, outWinProbability := 0.35, 0.05
@@ -69,5 +81,5 @@ func getLastTouchWinProbability(deadBall event) float64 {
 			interval{netDepth.high, court.HalfLength + ballRadius}.getProbability(position.y.scale(float64(state.ballHalf)))
 		inProbability = inPrior * measured / (inPrior*measured + (1-inPrior)*(1-measured))
 	}
-	return 0.95*inProbability + outWinProbability*(1-inProbability)
+	return (1-unseenFaultProbability)*inProbability + outWinProbability*(1-inProbability)
 }
