@@ -159,6 +159,9 @@ func TestFootageConfidenceIsCalibrated(t *testing.T) {
 		}
 	}
 	for _, bin := range bins {
+		if bin.count == 0 {
+			continue
+		}
 		t.Logf("%.0f of %.0f are correct at a mean confidence of %.2f", bin.correctCount, bin.count, bin.confidenceSum/bin.count)
 		// The standard deviation of a binomial count is at most half the square root of count.
 		assert.InDelta(t, bin.confidenceSum, bin.correctCount, math.Sqrt(bin.count))

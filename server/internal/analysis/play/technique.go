@@ -118,7 +118,7 @@ var rallyTechniques = []*technique{
 		// Spike.
 		actionType: volleyball.ActionAttack, priors: priors{0.012, 0.005, 0.03, 0.34}, isCrossing: true, endProbability: 0.35,
 		halfWidth: 4.7, depth: interval{0.2, 3}, height: interval{2.3, 3.4}, verticalSpeed: interval{-10, 2},
-		targetHalfWidth: 4.8, targetDepth: interval{-9.5, 0}, duration: interval{0.2, 0.8},
+		targetHalfWidth: 5.5, targetDepth: interval{-10.5, 0}, duration: interval{0.2, 0.8},
 	},
 	{
 		// Off-speed attack.
@@ -141,7 +141,7 @@ var rallyTechniques = []*technique{
 	{
 		// Attack off the block.
 		actionType: volleyball.ActionAttack, priors: priors{0.003, 0.002, 0.008, 0.12}, isCrossing: true, hasBlock: true, endProbability: 0.4,
-		halfWidth: 4.7, depth: interval{0, 1.3}, height: interval{2.3, 3.4}, verticalSpeed: interval{-4, 8},
+		halfWidth: 4.7, depth: interval{0, 1.3}, height: interval{2.3, 3.4}, verticalSpeed: interval{0, 8},
 		targetHalfWidth: 6, targetDepth: interval{-9, 0}, duration: interval{0.5, 1.9},
 	},
 	{
