@@ -38,7 +38,7 @@ func (s *scene) findSegments() []*TrajectorySegment {
 // weighArc lowers the weight of an arc that lies beyond this court's free zone. It reports whether the arc is certainly
 // a ball above the players of this court.
 func (s *scene) weighArc(arc *balltrack.Arc) (isHigh bool) {
-	const minWeight, headHeight, minDuration, minCourtProbability = 0.3, 2, 0.5, 0.8
+	const minWeight, minDuration, minCourtProbability = 0.3, 0.5, 0.8
 	time := (arc.FirstTime() + arc.LastTime()) / 2
 	calibration := s.getCalibration(time)
 	if calibration == nil {

@@ -14,6 +14,7 @@ import (
 // Lengths are in metres and times in seconds of real time.
 const (
 	ballRadius = balltrack.BallRadius
+	headHeight = 2
 	// maxFlightDuration is that of a ball that rises about 12 m.
 	maxFlightDuration = 3.2
 )

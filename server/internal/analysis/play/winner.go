@@ -19,14 +19,18 @@ func getStopProbability(sample *contactSample, court camera.Court) float64 {
 
 // findLanding returns the contact at which an untouched ball most probably stopped.
 func findLanding(contacts []*Contact) (landing *Contact, bestProbability float64) {
-	// A low ball among the players is often lost for good.
-	const lostBallProbability = 0.3
+	segment, minOcclusionProbability := contacts[0].incoming, 0.0
+	if segment.GetPosition(segment.arc.LastTime()).Z < headHeight {
+		// A low ball among the players is often not detected again.
+		minOcclusionProbability = 0.3
+	}
 	for _, contact := range contacts {
 		var probability float64
 		for index := range contact.samples {
 			sample := &contact.samples[index]
-			probability += max(contact.occlusionProbability, lostBallProbability) * sample.weight * getStopProbability(sample, contact.incoming.calibration.Court)
+			probability += sample.weight * getStopProbability(sample, segment.calibration.Court)
 		}
+		probability *= max(contact.occlusionProbability, minOcclusionProbability)
 		if landing == nil || probability > bestProbability {
 			landing, bestProbability = contact, probability
 		}
