@@ -42,7 +42,7 @@ func (recording *Recording) scorePoints() {
 	grid.counts = make([]int32, grid.rowCount*columnCount)
 	addFrame := func(frameIndex int, increment int32) {
 		for _, point := range recording.getPoints(frameIndex, frameIndex+1) {
-			grid.counts[grid.getCellIndex(point.Position, 0)] += increment
+			grid.counts[grid.getCellIndex(point.Candidate.Position, 0)] += increment
 		}
 	}
 	for frameIndex := -maxClutterOffset; frameIndex < len(recording.frames); frameIndex++ {
@@ -51,7 +51,7 @@ func (recording *Recording) scorePoints() {
 		addFrame(frameIndex-minClutterOffset, 1)
 		addFrame(frameIndex-maxClutterOffset, -1)
 		for _, point := range recording.getPoints(frameIndex, frameIndex+1) {
-			point.score = 0.7 + 3.5*point.Confidence - 0.6*math.Log1p(float64(grid.countNear(point.Position))/4)
+			point.score = 0.7 + 3.5*point.Candidate.Confidence - 0.6*math.Log1p(float64(grid.countNear(point.Candidate.Position))/4)
 		}
 	}
 }

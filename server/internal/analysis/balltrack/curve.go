@@ -50,7 +50,7 @@ func newCurve(points []*Point, referenceIndex int) Curve {
 func measureScale(points []*Point) float64 {
 	var radiusSum float64
 	for _, point := range points {
-		radiusSum += point.Radius
+		radiusSum += point.Candidate.Radius
 	}
 	return radiusSum / float64(len(points)) / BallRadius
 }

@@ -1,6 +1,7 @@
 // Package balltrack links ball candidates into arcs of free motion and selects the chain of arcs of one ball.
 //
 // It works in the image, so it needs no camera. Times are seconds of real time, which is video time plus the gaps.
+// Positions are stabilized: the motion of the background is subtracted, so that a panning camera bends no arc.
 package balltrack
 
 import (
@@ -31,11 +32,15 @@ type frame struct {
 	videoFrameIndex int
 	isGap           bool
 	firstPointIndex int
+	// cameraShift is the motion of the background since the first frame.
+	cameraShift r2.Vec
 }
 
 // Point is a candidate with its frame of real time.
 type Point struct {
-	*observation.BallCandidate
+	Candidate *observation.BallCandidate
+	// Position is stabilized.
+	Position   r2.Vec
 	frameIndex int
 	// score is the evidence that the candidate is a moving ball.
 	score float64
@@ -48,16 +53,18 @@ func (point *Point) Time() float64 { return float64(point.frameIndex) * FrameInt
 func NewRecording(observations *observation.Range) *Recording {
 	balls, gaps := observations.Balls, observations.Gaps
 	var frames []frame
+	shifts := shiftIntegrator{remaining: observations.PlayerFrames, timeMs: observations.StartMs}
 	points := make([]*Point, 0, len(balls))
 	for index := getVideoFrameIndex(observations.StartMs); index < getVideoFrameIndex(observations.EndMs); index++ {
+		cameraShift := shifts.advanceTo(observation.GetFrameTimeMs(index))
 		for ; len(gaps) > 0 && getVideoFrameIndex(gaps[0].TimeMs) <= index; gaps = gaps[1:] {
 			for range min(getVideoFrameIndex(gaps[0].DurationMs), maxGapFrameCount) {
-				frames = append(frames, frame{videoFrameIndex: index, isGap: true, firstPointIndex: len(points)})
+				frames = append(frames, frame{videoFrameIndex: index, isGap: true, firstPointIndex: len(points), cameraShift: cameraShift})
 			}
 		}
-		frames = append(frames, frame{videoFrameIndex: index, firstPointIndex: len(points)})
+		frames = append(frames, frame{videoFrameIndex: index, firstPointIndex: len(points), cameraShift: cameraShift})
 		for ; len(balls) > 0 && getVideoFrameIndex(balls[0].TimeMs) <= index; balls = balls[1:] {
-			points = append(points, &Point{BallCandidate: &balls[0], frameIndex: len(frames) - 1})
+			points = append(points, &Point{Candidate: &balls[0], Position: r2.Sub(balls[0].Position, cameraShift), frameIndex: len(frames) - 1})
 		}
 	}
 	recording := &Recording{FrameSize: observations.FrameSize, frames: frames, points: points}
@@ -92,7 +99,12 @@ func (recording *Recording) GetRecordedDuration(start, end float64) float64 {
 // IsObservable reports whether the video shows position at time.
 func (recording *Recording) IsObservable(time float64, position r2.Vec) bool {
 	return time >= 0 && time < recording.Duration() &&
-		!recording.frames[recording.getFrameIndex(time)].isGap && recording.FrameSize.Contains(position)
+		!recording.frames[recording.getFrameIndex(time)].isGap && recording.FrameSize.Contains(r2.Add(position, recording.GetCameraShift(time)))
+}
+
+// GetCameraShift returns the offset from a stabilized position to the position in the frame at time.
+func (recording *Recording) GetCameraShift(time float64) r2.Vec {
+	return recording.frames[recording.getFrameIndex(max(time, 0))].cameraShift
 }
 
 func (recording *Recording) getFrameIndex(time float64) int {

@@ -32,3 +32,13 @@ func TestNothingIsObservableInAGap(t *testing.T) {
 func TestAPauseOfHoursCountsAsThirtySeconds(t *testing.T) {
 	assert.InDelta(t, 33, newRecordingWithGap(7_200_000).Duration(), 1e-6)
 }
+
+func TestCameraShiftAccumulatesAndInterpolates(t *testing.T) {
+	shift := r2.Vec{X: 0.02}
+	frames := []observation.PlayerFrame{{TimeMs: 200, BackgroundShift: shift}, {TimeMs: 400, BackgroundShift: shift}}
+
+	recording := NewRecording(&observation.Range{EndMs: 1000, FrameSize: testFrameSize, PlayerFrames: frames})
+
+	assert.InDelta(t, 0.03, recording.GetCameraShift(0.3).X, 1e-9)
+	assert.InDelta(t, 0.04, recording.GetCameraShift(0.9).X, 1e-9)
+}

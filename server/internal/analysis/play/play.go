@@ -15,7 +15,7 @@ func FindRallies(input Input) Result {
 	result := Result{Rallies: decodeSegments(s, segments).buildRallies()}
 	for _, segment := range segments {
 		for _, point := range segment.arc.Points {
-			result.Ball = append(result.Ball, *point.BallCandidate)
+			result.Ball = append(result.Ball, *point.Candidate)
 		}
 	}
 	return result

@@ -3,6 +3,7 @@ package play
 import (
 	"math"
 
+	"gonum.org/v1/gonum/spatial/r2"
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/analysis/camera"
@@ -17,6 +18,8 @@ func getHalfIndex(half camera.Half) int { return int(half+1) / 2 }
 type player struct {
 	track *tracking.Track
 	tracking.Sample
+	// cameraShift converts a stabilized position to the frame of Box.
+	cameraShift r2.Vec
 }
 
 func (p *player) canBeIn(half camera.Half) bool { return p.track.Half != half.Opposite() }
@@ -58,8 +61,9 @@ func (p *player) getReachProbability(contact *Contact, position vectorMeasuremen
 	const armLength, playerHeight = 0.55, 1.7
 	segment, ball := contact.getSegment(), position.getValue()
 	scale := segment.calibration.GetScale(ball)
-	lateralError := (contact.imagePosition.X - p.Box.Center().X) / scale / armLength
-	heightAboveBox, depthBelowBox := (p.Box.Top-contact.imagePosition.Y)/scale, (contact.imagePosition.Y-p.Box.Bottom)/scale
+	inFrame := r2.Add(contact.imagePosition, p.cameraShift)
+	lateralError := (inFrame.X - p.Box.Center().X) / scale / armLength
+	heightAboveBox, depthBelowBox := (p.Box.Top-inFrame.Y)/scale, (inFrame.Y-p.Box.Bottom)/scale
 	verticalError := max(heightAboveBox-armLength, depthBelowBox+2*ballRadius, 0) / 0.3
 	squaredError := lateralError*lateralError + verticalError*verticalError
 	if p.HasPosition && segment.isCalibrated {
