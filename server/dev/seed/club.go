@@ -65,6 +65,7 @@ func (s *seeder) seedClub(ctx context.Context) error {
 		s.addMember(coachCtx, s.logins.Parent, team.RoleParent, athleteJersey),
 		s.addMember(coachCtx, s.logins.Scorekeeper, team.RoleParent, scorekeeperJersey),
 		s.seedMatches(coachCtx),
+		s.seedReel(coachCtx),
 	)
 	if err != nil {
 		return err

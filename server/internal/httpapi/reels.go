@@ -120,7 +120,7 @@ func (s *Server) convertReel(ctx context.Context, details reel.Details) api.Reel
 		HasMarker:    details.HasMarker,
 		ActionIds:    details.ActionIDs,
 		ClipCount:    details.ClipCount,
-		DurationSec:  (details.GetDurationMs() + 500) / 1000,
+		DurationSec:  details.GetDurationMs() / 1000,
 		Status:       api.ReelStatus(details.Status),
 		Progress:     details.Progress,
 		AssetID:      details.AssetID,

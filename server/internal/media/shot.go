@@ -24,6 +24,7 @@ const (
 
 // Shot is an uncut stretch of a video, fitted into a frame of another size with black bars where necessary.
 type Shot struct {
+	// Source is the output of WritePlayableCopy or JoinSegments, so it has square pixels and no HDR.
 	Source     Info
 	StartMs    int
 	FrameCount int

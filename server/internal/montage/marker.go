@@ -9,6 +9,8 @@ import (
 const (
 	// markerRadiusScale leaves room for the raised arm that a player's box may omit.
 	markerRadiusScale = 0.72
+	// A circle would also enclose the players beside this one.
+	minMarkerAspectRatio = 0.6
 	// minMarkerRadius and markerLineWidth are fractions of the frame's height.
 	minMarkerRadius = 0.06
 	markerLineWidth = 0.005
@@ -18,16 +20,17 @@ const (
 func drawMarker(frameWidth, frameHeight int, box volleyball.ImageBox) *gg.Context {
 	width, height := float64(frameWidth), float64(frameHeight)
 	centerX, centerY := (box.X+box.Width/2)*width, (box.Y+box.Height/2)*height
-	radius := max(minMarkerRadius*height, markerRadiusScale*max(box.Width*width, box.Height*height))
+	radiusY := max(minMarkerRadius*height, markerRadiusScale*box.Height*height)
+	radiusX := max(minMarkerAspectRatio*radiusY, markerRadiusScale*box.Width*width)
 
 	layer := gg.NewContext(frameWidth, frameHeight)
 	layer.DrawRectangle(0, 0, width, height)
-	layer.DrawCircle(centerX, centerY, radius)
+	layer.DrawEllipse(centerX, centerY, radiusX, radiusY)
 	layer.SetFillRuleEvenOdd()
 	layer.SetHexColor("#01091480")
 	layer.Fill()
 
-	layer.DrawCircle(centerX, centerY, radius)
+	layer.DrawEllipse(centerX, centerY, radiusX, radiusY)
 	layer.SetHexColor("#2F8CFF")
 	layer.SetLineWidth(2.4 * markerLineWidth * height)
 	layer.StrokePreserve()

@@ -12,6 +12,8 @@ import (
 const (
 	titleCardDurationMs = 2500
 	markerDurationMs    = 800
+	// minResultMs is how much of a clip must follow its touch for the touch to be marked.
+	minResultMs = 200
 )
 
 // planShots cuts the montage into shots, and writes their overlays into directory.
@@ -62,7 +64,7 @@ func (m Montage) planClip(clip Clip, source media.Info, markerPath string) ([]me
 		whole.Pan = planPan(clip.Moment)
 	}
 	action := clip.Action
-	if !m.HasMarker || action == nil || action.PlayerBox == nil || action.TMs < clip.StartMs || action.TMs >= endMs {
+	if !m.HasMarker || action == nil || action.PlayerBox == nil || action.TMs < clip.StartMs || action.TMs > endMs-minResultMs {
 		return []media.Shot{whole}, nil
 	}
 

@@ -6,6 +6,8 @@ import (
 	"image/color"
 
 	"github.com/fogleman/gg"
+
+	"rallyline/server/internal/typeset"
 )
 
 // Lengths are in pixels of the output.
@@ -13,6 +15,12 @@ const (
 	cardMargin      = 72
 	cardSpacing     = 28
 	rallyLineHeight = 44
+)
+
+var (
+	titleStyle    = typeset.Style{FontName: "BarlowCondensed_700Bold.ttf", MaxSize: 124}
+	subtitleStyle = typeset.Style{FontName: "Barlow_500Medium.ttf", MaxSize: 38}
+	brandStyle    = typeset.Style{FontName: "BarlowCondensed_800ExtraBold_Italic.ttf", MaxSize: 36}
 )
 
 // rallyLineBlocks draws the brand's rally line. Each value is a block's width, negative for one below the axis.
@@ -23,9 +31,9 @@ var rallyLineBlocks = []float64{22, 12, -16, 34, -12, -24, 14, 44, -14, 26}
 func drawTitleCard(size image.Point, title, subtitle string) (*gg.Context, error) {
 	width, height := float64(size.X), float64(size.Y)
 	textWidth := width - 2*cardMargin
-	titleBlock, titleErr := layOutText(title, textStyle{fontName: "BarlowCondensed_700Bold.ttf", maxSize: 124}, textWidth, 0.4*height)
-	subtitleBlock, subtitleErr := layOutText(subtitle, textStyle{fontName: "Barlow_500Medium.ttf", maxSize: 38}, textWidth, 100)
-	brandBlock, brandErr := layOutText("RALLYLINE", textStyle{fontName: "BarlowCondensed_800ExtraBold_Italic.ttf", maxSize: 36}, textWidth, 50)
+	titleBlock, titleErr := typeset.LayOut(title, titleStyle, textWidth, 0.4*height)
+	subtitleBlock, subtitleErr := typeset.LayOut(subtitle, subtitleStyle, textWidth, 100)
+	brandBlock, brandErr := typeset.LayOut("RALLYLINE", brandStyle, textWidth, 50)
 	if err := errors.Join(titleErr, subtitleErr, brandErr); err != nil {
 		return nil, err
 	}
@@ -38,12 +46,12 @@ func drawTitleCard(size image.Point, title, subtitle string) (*gg.Context, error
 	layer.DrawRectangle(0, 0, width, height)
 	layer.Fill()
 
-	top := (height - rallyLineHeight - titleBlock.getHeight() - subtitleBlock.getHeight() - 2*cardSpacing - cardMargin) / 2
+	top := (height - rallyLineHeight - titleBlock.GetHeight() - subtitleBlock.GetHeight() - 2*cardSpacing - cardMargin) / 2
 	drawRallyLine(layer, cardMargin, top)
 	top += rallyLineHeight + cardSpacing
-	titleBlock.draw(layer, "#FFFFFF", cardMargin, top)
-	subtitleBlock.draw(layer, "#C5D0DC", cardMargin, top+titleBlock.getHeight()+cardSpacing)
-	brandBlock.draw(layer, "#FFFFFF", cardMargin, height-cardMargin-brandBlock.getHeight()/2)
+	titleBlock.Draw(layer, "#FFFFFF", cardMargin, top)
+	subtitleBlock.Draw(layer, "#C5D0DC", cardMargin, top+titleBlock.GetHeight()+cardSpacing)
+	brandBlock.Draw(layer, "#FFFFFF", cardMargin, height-cardMargin-brandBlock.GetHeight()/2)
 	return layer, nil
 }
 

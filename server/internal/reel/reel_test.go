@@ -57,7 +57,8 @@ func TestCreateReel(t *testing.T) {
 		assert.Equal(t, f.Parent.UserID, f.Parent.CreateReel(f.killIDs[0]).OwnerID)
 	})
 	t.Run("refuses a parent another player's touch", func(t *testing.T) {
-		apitest.RequireError(t, f.Parent.PostReel(f.killIDs...), http.StatusForbidden, "forbidden")
+		failure := apitest.RequireError(t, f.Parent.PostReel(f.killIDs...), http.StatusForbidden, "forbidden")
+		assert.Contains(t, failure.Message, "one athlete")
 	})
 	t.Run("refuses a parent whose link is unconfirmed", func(t *testing.T) {
 		parent := server.AddMember(f.Team, "Sam Okafor", "parent")

@@ -3,6 +3,7 @@ package reel
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -29,6 +30,8 @@ var (
 	errTooLong      = apperror.NewInvalidField("clips", fmt.Sprintf("A reel can be up to %.0f minutes long", maxDuration.Minutes()))
 	errTooMany      = apperror.New(apperror.Conflict, "too_many_reels",
 		fmt.Sprintf("You have %d reels in this team. Delete one to make room.", maxOwnedReelCount))
+	errSeveralPlayers = apperror.New(apperror.Forbidden, apperror.ErrForbidden.Code,
+		"Only a coach can put several players in one reel. Keep the clips of one athlete.")
 )
 
 // Clip names a touch or a whole rally. A nil bound keeps that of its moment.
@@ -61,12 +64,13 @@ func (s *Service) Save(ctx context.Context, input Input) (Details, error) {
 
 // store inserts the reel that input describes, or calls onConflict if its id exists.
 func (s *Service) store(ctx context.Context, input Input, onConflict func(*gorm.DB, Reel, []highlight.Moment) error) (Details, error) {
-	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Details, error) {
+	var reel Reel
+	details, err := database.Query(ctx, s.DB, func(tx *gorm.DB) (Details, error) {
 		teamID, moments, err := resolveClips(tx, input.Clips)
 		if err != nil {
 			return Details{}, err
 		}
-		reel := Reel{ID: input.ID, TeamID: teamID, PlayerID: findAthlete(moments), Title: input.Title, Style: input.Style}
+		reel = Reel{ID: input.ID, TeamID: teamID, PlayerID: findAthlete(moments), Title: input.Title, Style: input.Style}
 		columns := tx.Select("id", "team_id", "player_id", "title", "orientation", "has_title_card", "has_marker")
 		isInserted, err := database.InsertOnce(columns, &reel)
 		switch {
@@ -81,6 +85,10 @@ func (s *Service) store(ctx context.Context, input Input, onConflict func(*gorm.
 		}
 		return findDetails(tx, reel.ID)
 	})
+	if errors.Is(err, apperror.ErrForbidden) && reel.PlayerID == nil {
+		return Details{}, errSeveralPlayers
+	}
+	return details, err
 }
 
 func completeNewReel(tx *gorm.DB, reel Reel, moments []highlight.Moment) error {

@@ -1,7 +1,7 @@
-package montage
+// Package typeset fits users' text into the pictures that the server draws.
+package typeset
 
 import (
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -23,22 +23,33 @@ const (
 	baselineOffset = 0.9
 )
 
-type textStyle struct {
-	// fontName is an asset of package brand.
-	fontName string
-	maxSize  float64
+// Style is a font and the largest size at which to use it.
+type Style struct {
+	// FontName is an asset of package brand.
+	FontName string
+	MaxSize  float64
 }
 
-// textBlock is text broken into lines.
-type textBlock struct {
+// Block is text broken into lines.
+type Block struct {
 	lines    []string
 	face     font.Face
 	fontSize float64
 }
 
-func (b textBlock) getHeight() float64 { return float64(len(b.lines)) * lineHeight * b.fontSize }
+// GetWidth returns the width of the widest line.
+func (b Block) GetWidth() (width float64) {
+	for _, line := range b.lines {
+		width = max(width, float64(font.MeasureString(b.face, line).Floor()))
+	}
+	return width
+}
 
-func (b textBlock) draw(layer *gg.Context, hexColor string, left, top float64) {
+// GetHeight returns the height of all lines.
+func (b Block) GetHeight() float64 { return float64(len(b.lines)) * lineHeight * b.fontSize }
+
+// Draw draws the lines, aligned to left and starting at top.
+func (b Block) Draw(layer *gg.Context, hexColor string, left, top float64) {
 	layer.SetFontFace(b.face)
 	layer.SetHexColor(hexColor)
 	for index, line := range b.lines {
@@ -46,25 +57,21 @@ func (b textBlock) draw(layer *gg.Context, hexColor string, left, top float64) {
 	}
 }
 
-// layOutText wraps text at the largest font size at which it fits maxWidth and maxHeight.
-func layOutText(text string, style textStyle, maxWidth, maxHeight float64) (block textBlock, err error) {
-	typeface, text, err := selectFont(style.fontName, norm.NFC.String(text))
+// LayOut wraps text at the largest font size at which it fits maxWidth and maxHeight.
+func LayOut(text string, style Style, maxWidth, maxHeight float64) (block Block, err error) {
+	typeface, text, err := selectFont(style.FontName, norm.NFC.String(text))
 	if err != nil {
 		return block, err
 	}
 	ruler := gg.NewContext(1, 1)
-	isTooWide := func(line string) bool {
-		width, _ := ruler.MeasureString(line)
-		return width > maxWidth
-	}
-	for size := style.maxSize; size >= minFontSize; size -= fontSizeStep {
+	for size := style.MaxSize; size >= minFontSize; size -= fontSizeStep {
 		face, err := opentype.NewFace(typeface, &opentype.FaceOptions{Size: size, DPI: 72})
 		if err != nil {
 			return block, err
 		}
 		ruler.SetFontFace(face)
-		block = textBlock{lines: ruler.WordWrap(text, maxWidth), face: face, fontSize: size}
-		if block.getHeight() <= maxHeight && !slices.ContainsFunc(block.lines, isTooWide) {
+		block = Block{lines: ruler.WordWrap(text, maxWidth), face: face, fontSize: size}
+		if block.GetHeight() <= maxHeight && block.GetWidth() <= maxWidth {
 			break
 		}
 	}
