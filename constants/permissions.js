@@ -6,6 +6,7 @@ const {admin, coach, player, parent, viewer} = ROLES;
 const ROLES_BY_PERMISSION = {
   keepScore: [admin, coach, player, parent],
   viewAnalytics: [admin, coach, player, viewer],
+  viewFamilyHighlights: [parent],
   linkAthletes: [player, parent],
   captureVideo: STAFF_ROLES,
   editRoster: STAFF_ROLES,
@@ -13,6 +14,8 @@ const ROLES_BY_PERMISSION = {
   scheduleStreams: STAFF_ROLES,
   reviewMatches: STAFF_ROLES,
   shareMatches: STAFF_ROLES,
+  editPlaylists: STAFF_ROLES,
+  buildTeamReels: STAFF_ROLES,
   inviteMembers: STAFF_ROLES,
   manageMembers: STAFF_ROLES,
   editTeam: STAFF_ROLES,

@@ -2,9 +2,14 @@ import {AccountScreen} from '../components/Account/AccountScreen';
 import {ClubInvitationScreen} from '../components/Club/ClubInvitationScreen';
 import {ClubScreen} from '../components/Club/ClubScreen';
 import {ClubSettingsScreen} from '../components/Club/ClubSettingsScreen';
+import {HighlightsScreen} from '../components/Highlights/HighlightsScreen';
 import {AddGameScreen} from '../components/Library/AddGameScreen';
 import {EditMatchScreen} from '../components/Library/EditMatchScreen';
 import {MatchScreen} from '../components/Match/MatchScreen';
+import {PlaylistEditorScreen} from '../components/Playlist/PlaylistEditorScreen';
+import {PlaylistScreen} from '../components/Playlist/PlaylistScreen';
+import {ReelBuilderScreen} from '../components/Reel/ReelBuilderScreen';
+import {ReelScreen} from '../components/Reel/ReelScreen';
 import {AthleteLinksScreen} from '../components/Team/Members/AthleteLinksScreen';
 import {InviteScreen} from '../components/Team/Members/InviteScreen';
 import {MemberScreen} from '../components/Team/Members/MemberScreen';
@@ -30,6 +35,11 @@ export const stackScreens = [
   {name: 'AthleteLinks', component: AthleteLinksScreen},
   {name: 'Match', component: MatchScreen},
   {name: 'Clips', component: ClipsScreen},
+  {name: 'Highlights', component: HighlightsScreen},
+  {name: 'Playlist', component: PlaylistScreen},
+  {name: 'PlaylistEditor', component: PlaylistEditorScreen},
+  {name: 'Reel', component: ReelScreen},
+  {name: 'ReelBuilder', component: ReelBuilderScreen},
   {name: 'AddGame', component: AddGameScreen},
   {name: 'EditMatch', component: EditMatchScreen},
   {name: 'Club', component: ClubScreen},

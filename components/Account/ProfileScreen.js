@@ -20,6 +20,7 @@ import {Section} from '../Common/Section';
 import {Skeleton} from '../Common/Skeleton';
 import {TeamCrest} from '../Common/TeamCrest';
 import {useSheet} from '../Common/useSheet';
+import {OwnReels} from '../Reel/OwnReels';
 import {describeTeam} from '../Team/describeTeam';
 import {PasswordSheet} from './PasswordSheet';
 import {SignOutButton} from './SignOutButton';
@@ -50,6 +51,7 @@ export function ProfileScreen() {
                 onAction={passwordSheet.open}
               />
             )}
+            <OwnReels />
             <ProfileMenu />
             <Memberships />
             <SignOutButton />

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 
 import {HeatmapsTab} from '../Heatmaps/HeatmapsTab';
+import {PlaylistsTab} from '../Playlist/PlaylistsTab';
 import {ScoreSheetTab} from '../ScoreSheet/ScoreSheetTab';
 import {SummaryTab} from '../Summary/SummaryTab';
 import {RalliesTab} from './RalliesTab';
@@ -13,6 +14,7 @@ const TABS = [
   {key: 'summary', title: 'Summary', Component: memo(SummaryTab)},
   {key: 'scoreSheet', title: 'Score sheet', Component: memo(ScoreSheetTab)},
   {key: 'heatmaps', title: 'Heatmaps', Component: memo(HeatmapsTab)},
+  {key: 'playlists', title: 'Playlists', Component: memo(PlaylistsTab)},
 ];
 
 /** Returns the tabs of the Match page. MatchAnalysis supplies the props of each `Component`. */

@@ -10,6 +10,7 @@ import {QueryView} from '../Common/QueryView';
 import {ScrollContent} from '../Common/ScrollContent';
 import {SectionHeader} from '../Common/SectionHeader';
 import {Text} from '../Common/Text';
+import {MatchHighlightsCard} from '../Highlights/MatchHighlightsCard';
 import {CardsSkeleton} from '../Stats/CardsSkeleton';
 import {FlaggedNote} from '../Stats/FlaggedNote';
 import {usePlayMatchClips} from '../Stats/useClipActions';
@@ -29,6 +30,7 @@ export function SummaryTab({match, onPlayClips}) {
         <ScrollContent onRefresh={summaryQuery.refetch}>
           <MatchScoreCard summary={summary} />
           <Recap spans={summary.recap} />
+          <MatchHighlightsCard match={match} />
           <Card style={styles.momentum}>
             <SectionHeader title="Momentum">
               <TeamLegend summary={summary} />

@@ -3,6 +3,7 @@ import {TeamAnalytics} from '../Analytics/TeamAnalytics';
 import {IconButton} from '../Common/IconButton';
 import {PermissionGate} from '../Common/PermissionGate';
 import {TopTabs} from '../Common/TopTabs';
+import {FamilyHighlightsTab} from '../Highlights/FamilyHighlightsTab';
 import {ActiveTeamScreen} from './ActiveTeamScreen';
 import {MatchesTab} from './Matches/MatchesTab';
 import {RosterTab} from './Roster/RosterTab';
@@ -16,6 +17,12 @@ const TABS = [
     title: 'Analytics',
     Component: TeamAnalytics,
     permission: PERMISSIONS.viewAnalytics,
+  },
+  {
+    key: 'highlights',
+    title: 'Highlights',
+    Component: FamilyHighlightsTab,
+    permission: PERMISSIONS.viewFamilyHighlights,
   },
 ];
 

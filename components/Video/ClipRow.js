@@ -4,9 +4,11 @@ import {actionStyles, colors, radii, spacing} from '../../constants/theme';
 import {formatDuration} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
+import {Thumbnail} from '../Common/Thumbnail';
 import {Touchable} from '../Common/Touchable';
 import {formatSetAndScore} from './moments';
 
+const THUMBNAIL_WIDTH = 76;
 const RALLY_STYLE = {icon: 'play', color: colors.accentText};
 
 export function ClipRow({clip, isSelected, onPress}) {
@@ -16,9 +18,13 @@ export function ClipRow({clip, isSelected, onPress}) {
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}>
-      <View style={styles.icon}>
-        <Icon name={icon} color={color} size={20} />
-      </View>
+      {clip.thumbnailUrl ? (
+        <Thumbnail url={clip.thumbnailUrl} width={THUMBNAIL_WIDTH} />
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={icon} color={color} size={20} />
+        </View>
+      )}
       <View style={styles.titles}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {clip.title}

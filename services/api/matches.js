@@ -124,6 +124,6 @@ export function useRetryAnalysis() {
 export function useDeleteMatch() {
   return useApiMutation(
     matchId => apiClient.delete(`/matches/${matchId}`),
-    [matchKeys.lists, ['stats']],
+    [matchKeys.lists, ['stats'], ['reels', 'list']],
   );
 }

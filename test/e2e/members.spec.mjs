@@ -1,4 +1,4 @@
-import {createCredentials, createMatch, createTeam, signUp} from './support/api.mjs';
+import {createCredentials, createTeam, signUp} from './support/api.mjs';
 import {
   getButton,
   getField,
@@ -10,9 +10,10 @@ import {
 } from './support/controls.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {addMember, addPlayer, waitForLinkPath} from './support/membership.mjs';
+import {createScriptedMatch} from './support/scriptedMatch.mjs';
 
 const EDITING_CONTROLS =
-  /^(Add|Paste|Options for|Invite|Team settings|Copy invite|Make a new|New match|Schedule|Edit|Delete|Match options)/;
+  /^(Add|Paste|Options for|Invite|Team settings|Copy invite|Make a new|New match|New playlist|Schedule|Edit|Delete|Match options)/;
 
 async function openMembers(page, coach) {
   await openApp(page, coach);
@@ -27,22 +28,24 @@ test('acceptance check 10: a parent sees only their team, without editing contro
   team,
 }) => {
   const parent = await addMember(team, 'parent', 'Pat Okafor', [await addPlayer(coach, team)]);
-  await createMatch(coach, team, {opponent: 'Northgate'});
-  await createMatch(coach, await createTeam(coach, {name: 'Harbor 15U'}), {opponent: 'Lakeshore'});
+  const otherTeam = await createTeam(coach, {name: 'Harbor 15U'});
+  await createScriptedMatch(coach, team, ['home#7 serve point'], {opponent: 'Northgate'});
+  await createScriptedMatch(coach, otherTeam, ['home#7 serve point'], {opponent: 'Lakeshore'});
   await openApp(page, parent);
 
   await openTab(page, 'Team');
   await expect(getHeading(page, '1 player')).toBeVisible();
   await expect(getButton(page, EDITING_CONTROLS)).toHaveCount(0);
 
-  for (const tabName of ['Matches', 'Library']) {
+  for (const tabName of ['Matches', 'Highlights', 'Library']) {
     await openTab(page, tabName);
     await expect(getButton(page, /vs /)).toHaveText([/Northgate/]);
     await expect(getButton(page, EDITING_CONTROLS)).toHaveCount(0);
   }
 
   await getButton(page, /vs Northgate/).click();
-  await expect(getHeading(page, 'vs Northgate')).toBeVisible();
+  await openTab(page, 'Playlists');
+  await expect(getButton(page, /^Match highlights/)).toBeVisible();
   await expect(getButton(page, EDITING_CONTROLS)).toHaveCount(0);
 });
 

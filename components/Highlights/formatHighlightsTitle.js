@@ -1,0 +1,1 @@
+export const formatHighlightsTitle = ({opponent}) => `Best vs ${opponent}`;

@@ -1,0 +1,18 @@
+import {Button} from '../Common/Button';
+import {useRenderAction} from './useRenderAction';
+
+/** The one next step for `reel`. */
+export function ReelAction({reel, canEdit, onEdit}) {
+  const renderAction = useRenderAction(reel);
+  if (!canEdit || reel.status === 'ready' || reel.status === 'rendering') {
+    return null;
+  }
+  if (reel.clipCount === 0) {
+    return <Button label="Add clips" icon="plus" onPress={onEdit} />;
+  }
+  return reel.status === 'failed' ? (
+    <Button label="Try again" icon="refresh" {...renderAction} />
+  ) : (
+    <Button label="Export reel" {...renderAction} />
+  );
+}
