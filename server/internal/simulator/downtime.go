@@ -24,11 +24,14 @@ func (s *simulation) prepareServe(serving *lineup) {
 		right: 0.75 * s.court.HalfWidth * s.drawBetween(-1, 1), depth: s.court.HalfLength + 0.8,
 	})
 
-	if len(server.waypoints) == 0 {
+	switch {
+	case s.now == 0:
+		// The video opens with everyone in position.
 		s.advance(0)
-	} else if s.Config.IsCondensed {
+		s.holdBall(server, 1.2)
+	case s.Config.IsCondensed:
 		s.advanceToDestinations(2.4)
-	} else {
+	default:
 		s.advanceToDestinations(s.drawBetween(6, 11))
 		if camera.GetHalf(s.ball.position) != serving.half && s.isDrawn(0.4) {
 			s.throwBall(serving.opponent.onCourt[backMiddle], server)
@@ -36,9 +39,6 @@ func (s *simulation) prepareServe(serving *lineup) {
 		s.holdBall(server, s.drawBetween(1, 4))
 		s.dribbleBall(s.random.IntN(4))
 		s.holdBall(server, s.drawBetween(1, 3))
-	}
-	if s.now == 0 {
-		s.holdBall(server, 1.2)
 	}
 	s.holdBall(server, 0.8)
 }

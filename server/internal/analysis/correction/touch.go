@@ -35,8 +35,7 @@ func (r *Result) editTouch(edit *EditTouch) {
 		rally, index = r.findTouch(TouchAnchor{TimeMs: timeMs, End: edit.End})
 	}
 	if rally == nil {
-		rally = &r.Rallies[r.findOrAddRally(edit.Rally)]
-		rally.StartMs, rally.EndMs = min(rally.StartMs, timeMs), max(rally.EndMs, timeMs)
+		rally = r.extendRally(r.findOrAddRally(edit.Rally), timeMs)
 		index = sort.Search(len(rally.Touches), func(index int) bool { return rally.Touches[index].TimeMs > timeMs })
 		rally.Touches = slices.Insert(rally.Touches, index, evidence.Touch{TimeMs: timeMs})
 	}
@@ -57,6 +56,19 @@ func (r *Result) editTouch(edit *EditTouch) {
 	if edit.Outcome != nil {
 		setOutcome(rally, touch, *edit.Outcome)
 	}
+}
+
+// extendRally returns the rally at index, or a neighbor that lies between it and timeMs, extended to include timeMs.
+func (r *Result) extendRally(index, timeMs int) *evidence.Rally {
+	for index > 0 && timeMs < r.Rallies[index-1].EndMs {
+		index--
+	}
+	for index+1 < len(r.Rallies) && timeMs > r.Rallies[index+1].StartMs {
+		index++
+	}
+	rally := &r.Rallies[index]
+	rally.StartMs, rally.EndMs = min(rally.StartMs, timeMs), max(rally.EndMs, timeMs)
+	return rally
 }
 
 // setType changes the type of touch, and clears what was measured for the old type.

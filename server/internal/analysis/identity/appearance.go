@@ -81,7 +81,7 @@ func (t *team) fitAppearance() *appearanceModel {
 			values[index] *= values[index]
 		}
 		teamSquares = teamSquares.add(values, 1)
-		knownSquares = knownSquares.add(values, sighting.getCertainty()-math.Pow(sighting.posterior[unknownPlayer], 2))
+		knownSquares = knownSquares.add(values, sighting.getCertainty()-sighting.getExampleWeight(unknownPlayer))
 	}
 
 	// Until enough tracks are named, one player is assumed to vary half as much as the team.
@@ -108,7 +108,7 @@ func (m *appearanceModel) multiplyLikelihood(weights []float64, sighting *sighti
 	const outlierRatio = 0.02
 	values := m.getRelativeFeatures(sighting.track)
 	for candidate := unknownPlayer + 1; candidate < len(weights); candidate++ {
-		others := m.candidates[candidate].add(values, -math.Pow(sighting.posterior[candidate], 2))
+		others := m.candidates[candidate].add(values, -sighting.getExampleWeight(candidate))
 		exponent, varianceRatio := 0.0, 1.0
 		for index, value := range values {
 			// The candidate's mean is drawn toward the team's, the more so the fewer tracks it rests on.

@@ -75,7 +75,7 @@ func (t *team) estimatePresence() [][]float64 {
 		seen := make([]float64, len(t.candidates))
 		for _, sighting := range sightings {
 			for candidate := unknownPlayer + 1; candidate < len(seen); candidate++ {
-				seen[candidate] = max(seen[candidate], math.Pow(sighting.posterior[candidate], 2))
+				seen[candidate] = max(seen[candidate], sighting.getExampleWeight(candidate))
 			}
 		}
 		seenCounts[rallyIndex] = seen

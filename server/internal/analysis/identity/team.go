@@ -192,3 +192,8 @@ func normalizeWeights(weights []float64) { floats.Scale(1/floats.Sum(weights), w
 
 // getCertainty returns how much a sighting teaches about the other sightings, from 0 to 1.
 func (s *sighting) getCertainty() float64 { return floats.Dot(s.posterior, s.posterior) }
+
+// getExampleWeight returns the part of getCertainty that concerns candidate.
+func (s *sighting) getExampleWeight(candidate int) float64 {
+	return s.posterior[candidate] * s.posterior[candidate]
+}

@@ -75,9 +75,8 @@ func (s state) openNextSet(winner team) state {
 type eventKind uint8
 
 const (
-	noEvent eventKind = iota
 	// rallyEvent is a point that a candidate rally shows.
-	rallyEvent
+	rallyEvent eventKind = iota + 1
 	// missedPointEvent is a point that only the rules imply.
 	missedPointEvent
 	// scoredPointEvent is a point of the scorer's that no candidate rally shows.
@@ -87,7 +86,7 @@ const (
 	videoEndEvent
 )
 
-// event is what happens in a transition. winner is that of the point or of the set.
+// event is what happens in a transition; the zero value is nothing. winner is that of the point or of the set.
 type event struct {
 	kind           eventKind
 	server, winner team
