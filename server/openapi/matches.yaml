@@ -232,7 +232,12 @@ components:
         sessionId: {type: string, format: uuid, nullable: true}
         byteCount: {type: integer, format: int64, description: Bytes of video received.}
         expectedByteCount:
-          {type: integer, format: int64, nullable: true, description: The size that the upload declared.}
+          {
+            type: integer,
+            format: int64,
+            nullable: true,
+            description: The size that the upload declared.,
+          }
         stage:
           type: string
           nullable: true
@@ -241,7 +246,12 @@ components:
             players, or working out rallies and the score.
           enum: [preparing, analyzing, scoring]
         progress:
-          {type: number, minimum: 0, maximum: 1, description: Progress of processing over all stages.}
+          {
+            type: number,
+            minimum: 0,
+            maximum: 1,
+            description: Progress of processing over all stages.,
+          }
         remainingSec: {type: integer, nullable: true, description: Null until it can be estimated.}
         failureReason: {type: string, nullable: true, description: A sentence to show to the coach.}
         isRetryable:
@@ -251,7 +261,8 @@ components:
             session.
         notices: {type: array, items: {$ref: '#/components/schemas/MatchNotice'}}
         videoAssetId: {type: string, format: uuid, nullable: true}
-        videoUrl: {type: string, nullable: true, description: An MP4. Set once the `preparing` stage ends.}
+        videoUrl:
+          {type: string, nullable: true, description: An MP4. Set once the `preparing` stage ends.}
         thumbnailUrl: {type: string, nullable: true}
         live: {$ref: '#/components/schemas/LiveStream'}
         durationSec: {type: integer}

@@ -85,7 +85,11 @@ paths:
           required: true
           description: The chunk's index in the session, counted from 0 across all files.
           schema: {type: integer, minimum: 0, maximum: 9999}
-        - {name: fileIndex, in: query, schema: {type: integer, minimum: 0, maximum: 9999, default: 0}}
+        - {
+            name: fileIndex,
+            in: query,
+            schema: {type: integer, minimum: 0, maximum: 9999, default: 0},
+          }
         - name: isFileEnd
           in: query
           description: True on the last chunk of a file. A camera file is packaged as soon as it is complete.
@@ -151,12 +155,19 @@ components:
           type: string
           pattern: '^[A-Za-z0-9_-]{22,64}$'
           description: A random token made by the phone, so that it can show the QR code before it is online.
-        byteCount: {type: integer, format: int64, minimum: 0, description: Total size of the picked files.}
+        byteCount:
+          {type: integer, format: int64, minimum: 0, description: Total size of the picked files.}
         durationMs:
-          {type: integer, format: int64, minimum: 0, description: Total duration of the picked files.}
+          {
+            type: integer,
+            format: int64,
+            minimum: 0,
+            description: Total duration of the picked files.,
+          }
     Session:
       type: object
-      required: [id, matchId, kind, state, chunkCount, byteCount, durationMs, scorerToken, serverTime]
+      required:
+        [id, matchId, kind, state, chunkCount, byteCount, durationMs, scorerToken, serverTime]
       properties:
         id: {type: string, format: uuid}
         matchId: {type: string, format: uuid}
@@ -166,12 +177,14 @@ components:
           type: integer
           description: The number of consecutive chunks stored from index 0, and so the next `n` to send.
         byteCount: {type: integer, format: int64}
-        durationMs: {type: integer, description: Measured duration of the camera files packaged so far.}
+        durationMs:
+          {type: integer, description: Measured duration of the camera files packaged so far.}
         scorerToken:
           type: string
           nullable: true
           description: For the scorer's QR code. Null for an upload, and once the session is `uploaded`.
-        serverTime: {type: string, format: date-time, description: Lets the phone measure its clock's offset.}
+        serverTime:
+          {type: string, format: date-time, description: Lets the phone measure its clock's offset.}
     ChunkReceipt:
       type: object
       required: [index, byteCount]

@@ -2,7 +2,6 @@ package worker_test
 
 import (
 	"net/http"
-	"os"
 	"path/filepath"
 	"testing"
 
@@ -10,24 +9,13 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"rallyline/server/internal/analysis/perception"
+	"rallyline/server/internal/analysis/perception/perceptiontest"
 	"rallyline/server/internal/apitest"
 	"rallyline/server/internal/httpapi/api"
 	"rallyline/server/internal/simulator"
 	"rallyline/server/internal/simulator/render"
 	"rallyline/server/internal/volleyball"
 )
-
-func mustLoadNetworks(t testing.TB) *perception.Observer {
-	libraryPath := os.Getenv("ONNXRUNTIME_LIBRARY_PATH")
-	observer, err := perception.New(libraryPath)
-	if err != nil && libraryPath == "" {
-		t.Skip(err)
-	}
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, observer.Close()) })
-	return observer
-}
 
 func (f *fixture) listRallies() []api.Rally {
 	return apitest.DecodeItems[api.Rally](f.t, f.team.Coach.Get(apitest.BuildPath("matches", f.matchID, "rallies")))
@@ -49,7 +37,7 @@ func (f *fixture) listAnalyzedJerseys() (jerseys []int) {
 
 func TestUploadedMatchGetsItsRallies(t *testing.T) {
 	f := newFixture(t, "upload")
-	f.startWorker(mustLoadNetworks(t))
+	f.startWorker(perceptiontest.MustLoadObserver(t))
 	config := simulator.NewConfig(volleyball.Indoor, 47)
 	config.RallyLimit, config.IsCondensed = 2, true
 	played := simulator.PlayMatch(config)
