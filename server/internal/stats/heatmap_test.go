@@ -68,6 +68,13 @@ func TestAttackDirection(t *testing.T) {
 	}
 }
 
+func TestAttackStoppedAtTheNetHasNoDirection(t *testing.T) {
+	heatmap := computeHomeHeatmap(statstest.NewMatch("home#7 attack error from=0.1,0.45 to=0.1,0.52"), stats.AttackRoutes)
+	for _, direction := range heatmap.Match.Directions {
+		assert.Zero(t, direction.Attempts, direction.Direction)
+	}
+}
+
 func TestSetterTendenciesFilterByPassQuality(t *testing.T) {
 	match := statstest.NewMatch(
 		"away serve; home#1 pass rating=3; home#2 set; home#9 attack",

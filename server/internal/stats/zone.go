@@ -15,6 +15,10 @@ const (
 	DirectionLine Direction = "line"
 )
 
+// minimumDirectionTargetY is about 0.9 m beyond the net. A ball that the net or the block stopped has not left its lane,
+// wherever it was aimed.
+const minimumDirectionTargetY = 0.55
+
 var (
 	directions = []Direction{DirectionCross, DirectionMiddle, DirectionLine}
 	// attackZones are the acting team's zones in reading order, with the net at the top.
@@ -61,12 +65,12 @@ func findServeZone(serve *volleyball.Action) int {
 	return target.Mirror().Zone()
 }
 
-// findDirection returns "" when either end of attack is unknown.
+// findDirection returns "" when either end of attack is unknown, or when it ended at the net.
 func findDirection(attack *volleyball.Action) Direction {
 	origin, hasOrigin := getOrigin(attack)
 	target, hasTarget := getTarget(attack)
 	switch {
-	case !hasOrigin || !hasTarget:
+	case !hasOrigin || !hasTarget || target.Y < minimumDirectionTargetY:
 		return ""
 	case findColumn(target) == 1:
 		return DirectionMiddle
