@@ -226,8 +226,7 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: listSeasonClips
-      description: The touches or rallies behind a count of the season, newest match first, a few matches
-        a page.
+      description: The touches or rallies behind a count of the season, newest match first, one match a page.
       parameters:
         - $ref: '#/components/parameters/StatsFilter'
         - $ref: '#/components/parameters/TeamSideFilter'

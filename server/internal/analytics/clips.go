@@ -13,10 +13,7 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// clipPageMatchCount bounds the time of a request, since each match is loaded whole.
-const clipPageMatchCount = 2
-
-// ClipPage has all the matching clips of a few matches.
+// ClipPage has the matching clips of one match. A match is loaded whole, so that bounds the time of a request.
 type ClipPage struct {
 	Clips []stats.Clip
 	// Total is the filter's count over the season.
@@ -53,16 +50,17 @@ func (s *Service) ListSeasonClips(ctx context.Context, teamID uuid.UUID, query S
 		for query.FirstMatchID != nil && len(matches) > 0 && matches[0].ID != *query.FirstMatchID {
 			matches = matches[1:]
 		}
-		if len(matches) > clipPageMatchCount {
-			matches, page.NextMatchID = matches[:clipPageMatchCount], &matches[clipPageMatchCount].ID
+		if len(matches) == 0 {
+			return page, nil
 		}
-		for _, counted := range matches {
-			match, err := LoadMatch(tx, counted.ID)
-			if err != nil {
-				return page, err
-			}
-			page.Clips = append(page.Clips, stats.ListClips(match, 0, query.Filter)...)
+		if len(matches) > 1 {
+			page.NextMatchID = &matches[1].ID
 		}
+		match, err := LoadMatch(tx, matches[0].ID)
+		if err != nil {
+			return page, err
+		}
+		page.Clips = stats.ListClips(match, 0, query.Filter)
 		return page, nil
 	})
 }

@@ -23,8 +23,9 @@ func (s *Service) GetClubDashboard(ctx context.Context, clubID uuid.UUID) (stats
 		if err != nil {
 			return stats.ClubDashboard{}, err
 		}
-		matchesByTeamID, err := loadMatchTotals(selectCountedMatches(tx).
-			Joins("JOIN teams ON teams.id = matches.team_id AND teams.discipline = matches.discipline").Where("club_id = ?", clubID))
+		clubMatches := selectCountedMatches(tx).
+			Joins("JOIN teams ON teams.id = matches.team_id AND teams.discipline = matches.discipline").Where("club_id = ?", clubID)
+		matchesByTeamID, err := loadMatchTotals(clubMatches, "home")
 		if err != nil {
 			return stats.ClubDashboard{}, err
 		}

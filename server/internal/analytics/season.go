@@ -55,7 +55,7 @@ func loadSeason(tx *gorm.DB, teamID uuid.UUID, selectedStats []stats.Stat, colum
 	if err != nil {
 		return nil, err
 	}
-	matchesByTeamID, err := loadMatchTotals(selectSeasonMatches(tx, teamSeason))
+	matchesByTeamID, err := loadMatchTotals(selectSeasonMatches(tx, teamSeason), "home, away")
 	if err != nil {
 		return nil, err
 	}
@@ -81,8 +81,8 @@ func selectSeasonMatches(tx *gorm.DB, teamSeason season) *gorm.DB {
 	return selectCountedMatches(tx).Where("matches.team_id = ? AND matches.discipline = ?", teamSeason.TeamID, teamSeason.Discipline)
 }
 
-// loadMatchTotals returns the selected matches of each team, in date order.
-func loadMatchTotals(selectedMatches *gorm.DB) (map[uuid.UUID][]stats.MatchTotals, error) {
+// loadMatchTotals returns the selected matches of each team, in date order, with the counts in sideColumns.
+func loadMatchTotals(selectedMatches *gorm.DB, sideColumns string) (map[uuid.UUID][]stats.MatchTotals, error) {
 	var rows []struct {
 		ID, TeamID         uuid.UUID
 		Opponent           string
@@ -92,7 +92,7 @@ func loadMatchTotals(selectedMatches *gorm.DB) (map[uuid.UUID][]stats.MatchTotal
 		Home, Away         stats.Counts `gorm:"serializer:json"`
 		FlaggedCount       int
 	}
-	err := selectedMatches.Select("matches.id, matches.team_id, opponent, date, best_of, sets_home, sets_away, home, away, match_totals.flagged_count").
+	err := selectedMatches.Select("matches.id, matches.team_id, opponent, date, best_of, sets_home, sets_away, match_totals.flagged_count, " + sideColumns).
 		Order("date, matches.id").Find(&rows).Error
 	matchesByTeamID := map[uuid.UUID][]stats.MatchTotals{}
 	for _, row := range rows {
