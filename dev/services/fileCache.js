@@ -1,0 +1,2 @@
+// A page cannot clear the browser's cache or downloads.
+export const fileCache = {removeAllFiles: async () => {}};
