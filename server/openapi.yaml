@@ -450,6 +450,116 @@ paths:
         '204':
           description: Revoked.
         default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/comments:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMatchComments
+      summary: List the comments on a match that the user may read
+      responses:
+        '200':
+          description: The comments in the order of the video, in one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CommentList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createComment
+      summary: Comment on a rally or a touch
+      description: |
+        Staff may address the team or any player. A member with a confirmed link may address that
+        athlete, and a confirmed player the team too. Fails with `unknown_moment` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewComment'}
+      responses:
+        '201':
+          description: The comment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
+        default: {$ref: '#/components/responses/Error'}
+  /teams/{id}/comments:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listTeamComments
+      summary: List the comments in a team that the user may read
+      parameters:
+        - name: isPersonal
+          in: query
+          description: Selects the comments to a player, or those to the team.
+          schema: {type: boolean}
+        - {name: cursor, in: query, schema: {type: string, format: date-time}}
+      responses:
+        '200':
+          description: Up to 20 comments, the most recently active first.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CommentList'}
+        default: {$ref: '#/components/responses/Error'}
+  /comments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getComment
+      responses:
+        '200':
+          description: The comment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteComment
+      summary: Delete a comment with its replies (author or staff)
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
+  /comments/{id}/view:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: markCommentViewed
+      summary: Record that the user has read a comment and its replies
+      responses:
+        '204': {description: Recorded.}
+        default: {$ref: '#/components/responses/Error'}
+  /comments/{id}/replies:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createReply
+      summary: Reply to a comment
+      description: For whoever could have written the comment. Fails with `too_many_replies` (409) after 100.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [text]
+              properties:
+                id: {type: string, format: uuid}
+                text: {$ref: '#/components/schemas/CommentText'}
+      responses:
+        '201':
+          description: The comment with all its replies.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
+        default: {$ref: '#/components/responses/Error'}
+  /replies/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    delete:
+      operationId: deleteReply
+      summary: Delete a reply (author or staff)
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
   /matches/{id}/heatmap:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -883,6 +993,38 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Member'}
         default: {$ref: '#/components/responses/Error'}
+  /players/{id}/stats:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getPlayerStats
+      summary: Get a player's season totals, figures by match and personal bests
+      responses:
+        '200':
+          description: The figures of the season's matches in which the player has a touch.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlayerStats'}
+        default: {$ref: '#/components/responses/Error'}
+  /players/{id}/report:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getPlayerReport
+      summary: Get a player's personal report (staff and confirmed links)
+      description: Computed from the current statistics. An erased player has none.
+      parameters:
+        - name: matchId
+          in: query
+          description: One of the matches in the player's stats. Defaults to the whole season.
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: The report.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Report'}
+        default: {$ref: '#/components/responses/Error'}
   /teams/{id}/players:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -988,8 +1130,9 @@ paths:
     post:
       operationId: erasePlayer
       description: |
-        Staff only. Archives the player, replaces the name with "Former player" and removes every
-        member's link to them. Their touches still count in the team's totals.
+        Staff only. Archives the player, replaces the name with "Former player" and removes their
+        reports, their comments and every member's link to them. Their touches still count in the
+        team's totals.
       responses:
         '204':
           description: Erased.
@@ -1917,6 +2060,100 @@ components:
         email: {type: string}
         role: {$ref: '#/components/schemas/ClubRole'}
         expiresAt: {type: string, format: date-time}
+    CommentText: {type: string, minLength: 1, maxLength: 1000}
+    NewComment:
+      type: object
+      required: [rallyId, text]
+      properties:
+        id: {type: string, format: uuid}
+        rallyId: {type: string, format: uuid}
+        actionId: {type: string, format: uuid, nullable: true, description: Defaults to the whole rally.}
+        playerId: {type: string, format: uuid, nullable: true, description: Defaults to the whole team.}
+        text: {$ref: '#/components/schemas/CommentText'}
+    CommentAuthor:
+      type: object
+      required: [name, role]
+      properties:
+        name: {type: string}
+        role:
+          type: string
+          nullable: true
+          description: A `MemberRole`, or null for someone who is not a member of the team.
+    Reply:
+      type: object
+      required: [id, author, text, createdAt, canDelete]
+      properties:
+        id: {type: string, format: uuid}
+        author: {$ref: '#/components/schemas/CommentAuthor'}
+        text: {type: string}
+        createdAt: {type: string, format: date-time}
+        canDelete: {type: boolean}
+    CommentClip:
+      type: object
+      description: |
+        The stretch of video that a comment is about. Its times never change. The other fields follow
+        the current analysis, and are null where that has no such rally or touch.
+      required:
+        [
+          matchId,
+          opponent,
+          startMs,
+          endMs,
+          setNo,
+          pointsHome,
+          pointsAway,
+          actionType,
+          thumbnailUrl
+        ]
+      properties:
+        matchId: {type: string, format: uuid}
+        opponent: {type: string}
+        startMs: {type: integer}
+        endMs: {type: integer}
+        setNo: {type: integer, nullable: true}
+        pointsHome: {type: integer, nullable: true}
+        pointsAway: {type: integer, nullable: true}
+        actionType: {type: string, nullable: true, description: An `ActionType`.}
+        thumbnailUrl: {type: string, nullable: true}
+    Comment:
+      type: object
+      required:
+        - id
+        - author
+        - text
+        - createdAt
+        - canDelete
+        - playerId
+        - playerName
+        - clip
+        - replies
+        - activeAt
+        - isUnread
+        - canReply
+      properties:
+        id: {type: string, format: uuid}
+        author: {$ref: '#/components/schemas/CommentAuthor'}
+        text: {type: string}
+        createdAt: {type: string, format: date-time}
+        canDelete: {type: boolean}
+        playerId: {type: string, format: uuid, nullable: true, description: Null for the whole team.}
+        playerName: {type: string, nullable: true}
+        clip: {$ref: '#/components/schemas/CommentClip'}
+        replies: {type: array, items: {$ref: '#/components/schemas/Reply'}}
+        activeAt:
+          type: string
+          format: date-time
+          description: The time of the latest reply, or else of the comment.
+        isUnread:
+          type: boolean
+          description: Someone else has written since the user last viewed the comment.
+        canReply: {type: boolean}
+    CommentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Comment'}}
+        nextCursor: {type: string, format: date-time, nullable: true}
     HeatmapKind:
       type: string
       x-go-type: stats.HeatmapKind
@@ -2396,6 +2633,116 @@ components:
         canFilm: {type: boolean, description: Always true for staff.}
         athleteLinks: {type: array, items: {$ref: '#/components/schemas/AthleteLink'}}
         joinedAt: {type: string, format: date-time}
+    PlayerStats:
+      type: object
+      x-go-type: stats.Profile
+      required: [totals, matches, bests]
+      properties:
+        totals: {$ref: '#/components/schemas/PlayerFigures'}
+        matches:
+          type: array
+          description: In date order.
+          items: {$ref: '#/components/schemas/PlayerMatch'}
+        bests:
+          type: array
+          items:
+            type: object
+            required: [field, matchId]
+            properties:
+              field:
+                type: string
+                description: The property of the match's `totals`.
+                enum: [kills, attackEfficiency, assists, aces, blocks, digs, passRating]
+              matchId: {type: string, format: uuid}
+    PlayerMatch:
+      type: object
+      x-go-type: stats.ProfileMatch
+      required: [matchId, opponent, date, setsHome, setsAway, winner, totals]
+      properties:
+        matchId: {type: string, format: uuid}
+        opponent: {type: string}
+        date: {type: string, format: date-time}
+        setsHome: {type: integer}
+        setsAway: {type: integer}
+        winner: {type: string, nullable: true, enum: [home, away, null]}
+        totals: {$ref: '#/components/schemas/PlayerFigures'}
+    PlayerFigures:
+      x-go-type: stats.PlayerFigures
+      allOf:
+        - $ref: '#/components/schemas/BoxScore'
+        - type: object
+          required: [blocks, serveInRate, killsPerSet, acesPerSet, blocksPerSet, digsPerSet, assistsPerSet]
+          properties:
+            blocks: {type: integer, description: Block solos plus block assists.}
+            serveInRate: {type: number, nullable: true}
+            killsPerSet: {type: number, nullable: true}
+            acesPerSet: {type: number, nullable: true}
+            blocksPerSet: {type: number, nullable: true}
+            digsPerSet: {type: number, nullable: true}
+            assistsPerSet: {type: number, nullable: true}
+    Report:
+      type: object
+      required: [id, playerId, matchId, generatedAt, headline, text, insights, trendNote, matchCount]
+      properties:
+        id: {type: string, format: uuid, description: Constant for a player and a match.}
+        playerId: {type: string, format: uuid}
+        matchId: {type: string, format: uuid, nullable: true}
+        generatedAt: {type: string, format: date-time}
+        headline: {type: string}
+        text: {type: string}
+        insights:
+          type: array
+          description: At most one of each kind. Empty when there is too little data.
+          items: {$ref: '#/components/schemas/ReportInsight'}
+        trendNote: {type: string, nullable: true, description: Says why no insight is `improving`.}
+        matchCount: {type: integer, description: The matches that the report draws on.}
+    ReportInsight:
+      type: object
+      x-go-type: report.Insight
+      x-go-type-import: {path: rallyline/server/internal/report}
+      required:
+        - kind
+        - title
+        - actionType
+        - figure
+        - measure
+        - evidence
+        - references
+        - drill
+        - filter
+        - clipCount
+        - flaggedCount
+        - thumbnailUrl
+      properties:
+        kind: {type: string, enum: [strength, improving, focus]}
+        title: {type: string, example: Cross-court attack}
+        actionType: {$ref: '#/components/schemas/ActionType'}
+        figure: {type: string, example: '0.450'}
+        measure: {type: string, example: efficiency}
+        evidence: {type: string, example: 11 kills and 2 errors on 20 swings}
+        references:
+          type: array
+          items:
+            type: object
+            required: [label, figure]
+            properties:
+              label: {type: string, example: Your earlier matches}
+              figure: {type: string}
+        drill:
+          type: object
+          nullable: true
+          required: [name, steps, goal]
+          properties:
+            name: {type: string}
+            steps: {type: string}
+            goal: {type: string}
+        filter:
+          type: object
+          description: The parameters of `listSeasonClips` that select the `clipCount` clips.
+          additionalProperties: true
+        clipCount: {type: integer}
+        flaggedCount: {type: integer, description: The clips that await review.}
+        thumbnailUrl: {type: string, nullable: true}
     Jersey:
       type: integer
       minimum: 0

@@ -104,8 +104,9 @@ paths:
     post:
       operationId: erasePlayer
       description: |
-        Staff only. Archives the player, replaces the name with "Former player" and removes every
-        member's link to them. Their touches still count in the team's totals.
+        Staff only. Archives the player, replaces the name with "Former player" and removes their
+        reports, their comments and every member's link to them. Their touches still count in the
+        team's totals.
       responses:
         '204':
           description: Erased.

@@ -9,6 +9,7 @@ import (
 	"rallyline/server/internal/analytics"
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/club"
+	"rallyline/server/internal/comment"
 	"rallyline/server/internal/match"
 	"rallyline/server/internal/mediatoken"
 	"rallyline/server/internal/playlist"
@@ -36,6 +37,7 @@ type Services struct {
 	Stills    *still.Service
 	Reels     *reel.Service
 	Playlists *playlist.Service
+	Comments  *comment.Service
 }
 
 func newServices(shared *Infrastructure) (*Services, error) {
@@ -69,5 +71,6 @@ func newServices(shared *Infrastructure) (*Services, error) {
 	}
 	services.Reels = &reel.Service{DB: shared.DB, Limiter: shared.Limiter, Tokens: mediaTokens, PublicURL: settings.PublicURL}
 	services.Playlists = &playlist.Service{DB: shared.DB}
+	services.Comments = &comment.Service{DB: shared.DB}
 	return services, nil
 }

@@ -100,10 +100,10 @@ func (s *Service) ArchivePlayer(ctx context.Context, id uuid.UUID) error {
 	})
 }
 
-// ErasePlayer archives a player and removes their name and every member's link to them. Staff only.
+// ErasePlayer archives a player and removes their name, reports, comments and every member's link to them. Staff only.
 func (s *Service) ErasePlayer(ctx context.Context, id uuid.UUID) error {
 	return s.DB.Transact(ctx, func(tx *gorm.DB) error {
-		columns := map[string]any{"name": erasedPlayerName, "archived_at": s.Clock.Now()}
+		columns := map[string]any{"name": erasedPlayerName, "archived_at": s.Clock.Now(), "is_erased": true}
 		if err := database.UpdateRow[Player](tx, columns, "id = ?", id); err != nil {
 			return err
 		}
