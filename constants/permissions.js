@@ -16,6 +16,7 @@ const ROLES_BY_PERMISSION = {
   shareMatches: STAFF_ROLES,
   editPlaylists: STAFF_ROLES,
   buildTeamReels: STAFF_ROLES,
+  actForAnyAthlete: STAFF_ROLES,
   inviteMembers: STAFF_ROLES,
   manageMembers: STAFF_ROLES,
   editTeam: STAFF_ROLES,
@@ -36,4 +37,12 @@ export function hasPermission(scope, permission) {
     return true;
   }
   return ROLES_BY_PERMISSION[permission]?.includes(scope?.role) ?? false;
+}
+
+/** Whether the user is on the staff of `team`, or has a confirmed link to its player `playerId`. */
+export function canActForAthlete(team, playerId) {
+  return (
+    hasPermission(team, PERMISSIONS.actForAnyAthlete) ||
+    (team?.athleteLinks.some(link => link.isConfirmed && link.playerId === playerId) ?? false)
+  );
 }

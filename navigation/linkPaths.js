@@ -6,5 +6,7 @@ export const linkPaths = {
   TeamSetup: 'join/:inviteCode?',
   ClubInvitation: 'club-invite/:token',
   Match: 'match/:matchId',
+  Player: 'player/:playerId',
+  Comment: 'comment/:commentId',
   ...matchDayLinks,
 };

@@ -2,10 +2,13 @@ import {AccountScreen} from '../components/Account/AccountScreen';
 import {ClubInvitationScreen} from '../components/Club/ClubInvitationScreen';
 import {ClubScreen} from '../components/Club/ClubScreen';
 import {ClubSettingsScreen} from '../components/Club/ClubSettingsScreen';
+import {CommentScreen} from '../components/Comment/CommentScreen';
+import {CommentsScreen} from '../components/Comment/CommentsScreen';
 import {HighlightsScreen} from '../components/Highlights/HighlightsScreen';
 import {AddGameScreen} from '../components/Library/AddGameScreen';
 import {EditMatchScreen} from '../components/Library/EditMatchScreen';
 import {MatchScreen} from '../components/Match/MatchScreen';
+import {PlayerScreen} from '../components/Player/PlayerScreen';
 import {PlaylistEditorScreen} from '../components/Playlist/PlaylistEditorScreen';
 import {PlaylistScreen} from '../components/Playlist/PlaylistScreen';
 import {ReelBuilderScreen} from '../components/Reel/ReelBuilderScreen';
@@ -35,6 +38,9 @@ export const stackScreens = [
   {name: 'AthleteLinks', component: AthleteLinksScreen},
   {name: 'Match', component: MatchScreen},
   {name: 'Clips', component: ClipsScreen},
+  {name: 'Player', component: PlayerScreen},
+  {name: 'Comments', component: CommentsScreen},
+  {name: 'Comment', component: CommentScreen},
   {name: 'Highlights', component: HighlightsScreen},
   {name: 'Playlist', component: PlaylistScreen},
   {name: 'PlaylistEditor', component: PlaylistEditorScreen},

@@ -161,7 +161,7 @@ function DataSection({disabled}) {
       <ConfirmRequestSheet
         {...deleteSheet.props}
         title="Delete your account?"
-        message="You leave every team. A team or club with nobody else in it is deleted, with its videos, and so is any video that this phone has not sent. This can’t be undone."
+        message="You leave every team, and your comments are deleted. A team or club with nobody else in it is deleted, with its videos, and so is any video that this phone has not sent. This can’t be undone."
         confirmLabel="Delete my account"
         isDestructive
         onConfirm={deleteAccountAndUploads}

@@ -20,8 +20,10 @@ import {Section} from '../Common/Section';
 import {Skeleton} from '../Common/Skeleton';
 import {TeamCrest} from '../Common/TeamCrest';
 import {useSheet} from '../Common/useSheet';
+import {LinkedAthletes} from '../Home/LinkedAthletes';
 import {OwnReels} from '../Reel/OwnReels';
 import {describeTeam} from '../Team/describeTeam';
+import {useActiveTeam} from '../Team/useActiveTeam';
 import {PasswordSheet} from './PasswordSheet';
 import {SignOutButton} from './SignOutButton';
 
@@ -51,6 +53,7 @@ export function ProfileScreen() {
                 onAction={passwordSheet.open}
               />
             )}
+            <OwnAthletes />
             <OwnReels />
             <ProfileMenu />
             <Memberships />
@@ -61,6 +64,11 @@ export function ProfileScreen() {
       </QueryView>
     </Screen>
   );
+}
+
+function OwnAthletes() {
+  const team = useActiveTeam();
+  return team?.athleteLinks.length > 0 && <LinkedAthletes team={team} />;
 }
 
 function ProfileMenu() {

@@ -5,15 +5,16 @@ import {TabBar, TabView} from 'react-native-tab-view';
 import {colors, fonts, radii, sizes, spacing} from '../../constants/theme';
 import {Text} from './Text';
 
-const MAX_FIXED_TAB_COUNT = 3;
+const MAX_FIXED_TAB_COUNT = 4;
 const TAB_OPTIONS = {label: props => <TabLabel {...props} />};
 
 /** Swipeable `tabs` (`{key, title, badge?}`). `renderTab(key)` is first called when a tab is opened. */
 export function TopTabs({tabs, activeKey, onChange, renderTab, ...tabViewProps}) {
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const activeIndex = tabs.findIndex(tab => tab.key === activeKey);
-  const isScrollable = tabs.length > MAX_FIXED_TAB_COUNT;
+  // Enlarged text leaves room for one tab fewer.
+  const isScrollable = tabs.length > MAX_FIXED_TAB_COUNT - (fontScale > 1 ? 1 : 0);
   return (
     <TabView
       lazy

@@ -7,6 +7,7 @@ import {spacing} from '../../constants/theme';
 import {useUpcomingMatches} from '../../services/api/matches';
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {useStreams} from '../../services/api/streams';
+import {RecentComments} from '../Comment/RecentComments';
 import {IconButton} from '../Common/IconButton';
 import {PermissionGate} from '../Common/PermissionGate';
 import {ScrollContent} from '../Common/ScrollContent';
@@ -66,6 +67,7 @@ function HomeContent({team}) {
       <SetupSteps team={team} needsFirstMatch={needsFirstMatch} />
       <MembershipNotice team={team} />
       {team.athleteLinks.length > 0 && <LinkedAthletes team={team} />}
+      <RecentComments team={team} />
       <UpcomingStreams team={team} />
       {!needsFirstMatch && <RecentMatches team={team} query={recentQuery} />}
       {unstreamedGames.length > 0 && <UpcomingGames team={team} games={unstreamedGames} />}

@@ -27,8 +27,11 @@ function describeAction({passRating, speedKmh, contactHeightMeters, isFreeBall, 
     .join(' · ');
 }
 
-/** The touches of one rally. The touch on screen is highlighted and scrolled into view. */
-export function ActionStrip({actions, playback, onPlayFrom}) {
+/**
+ * The touches of one rally, above `children`, its buttons. The touch on screen is highlighted and
+ * scrolled into view.
+ */
+export function ActionStrip({actions, playback, onPlayFrom, children}) {
   const currentIndex = useStore(playback.store, ({positionMs}) =>
     actions.findLastIndex(action => action.tMs - ACTION_LEAD_MS <= positionMs),
   );
@@ -44,7 +47,7 @@ export function ActionStrip({actions, playback, onPlayFrom}) {
   }, [currentIndex, chipStride, animated]);
 
   return (
-    <View style={styles.strip} onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
         ref={scrollView}
         horizontal
@@ -61,17 +64,30 @@ export function ActionStrip({actions, playback, onPlayFrom}) {
           />
         ))}
       </ScrollView>
-      {actions.some(describeAction) && (
-        <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
-          {(currentIndex >= 0 && describeAction(actions[currentIndex])) ||
-            `Touch ${Math.max(0, currentIndex) + 1} of ${actions.length}`}
-        </Text>
-      )}
+      <View style={styles.footer}>
+        {actions.some(describeAction) && (
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={2}
+            style={styles.caption}>
+            {(currentIndex >= 0 && describeAction(actions[currentIndex])) ||
+              `Touch ${Math.max(0, currentIndex) + 1} of ${actions.length}`}
+          </Text>
+        )}
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {gap: 6, paddingBottom: spacing.sm},
   chips: {gap: CHIP_GAP},
+  footer: {
+    minHeight: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  caption: {flex: 1, paddingVertical: spacing.xs},
 });

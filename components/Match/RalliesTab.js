@@ -36,6 +36,7 @@ export function RalliesTab({match, rallies, playback, onPlayFrom}) {
       extraData={currentRally}
       renderItem={({item}) => (
         <RallyRow
+          match={match}
           rally={item}
           isCurrent={item === currentRally}
           playback={playback}
@@ -76,6 +77,7 @@ export function RalliesTab({match, rallies, playback, onPlayFrom}) {
           />
         )
       }
+      keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
     />
   );

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {actionStyles, colors, radii, spacing} from '../../constants/theme';
+import {CommentButton} from '../Comment/CommentButton';
 import {formatDuration} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
@@ -27,7 +28,7 @@ function describeRally(rally) {
 }
 
 /** One rally. The current one opens to show its touches. */
-export const RallyRow = memo(function Row({rally, isCurrent, playback, onPlayFrom}) {
+export const RallyRow = memo(function Row({match, rally, isCurrent, playback, onPlayFrom}) {
   return (
     <View style={isCurrent ? styles.currentRow : styles.row}>
       <Touchable
@@ -53,8 +54,18 @@ export const RallyRow = memo(function Row({rally, isCurrent, playback, onPlayFro
           {formatDuration(rally.startMs / 1000)}
         </Text>
       </Touchable>
-      {isCurrent && rally.actions.length > 0 && (
-        <ActionStrip actions={rally.actions} playback={playback} onPlayFrom={onPlayFrom} />
+      {isCurrent && (
+        <ActionStrip actions={rally.actions} playback={playback} onPlayFrom={onPlayFrom}>
+          <CommentButton
+            match={match}
+            rally={rally}
+            playback={playback}
+            label="Comment"
+            variant="text"
+            isCompact
+            style={styles.button}
+          />
+        </ActionStrip>
       )}
     </View>
   );
@@ -93,5 +104,6 @@ const styles = StyleSheet.create({
   },
   titles: {flex: 1, marginLeft: spacing.xs},
   icons: {flexDirection: 'row', alignItems: 'center', gap: 3, overflow: 'hidden'},
+  button: {paddingHorizontal: spacing.sm},
   length: {marginLeft: spacing.xs},
 });

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 
+import {CommentsTab} from '../Comment/CommentsTab';
 import {HeatmapsTab} from '../Heatmaps/HeatmapsTab';
 import {PlaylistsTab} from '../Playlist/PlaylistsTab';
 import {ScoreSheetTab} from '../ScoreSheet/ScoreSheetTab';
@@ -15,6 +16,7 @@ const TABS = [
   {key: 'scoreSheet', title: 'Score sheet', Component: memo(ScoreSheetTab)},
   {key: 'heatmaps', title: 'Heatmaps', Component: memo(HeatmapsTab)},
   {key: 'playlists', title: 'Playlists', Component: memo(PlaylistsTab)},
+  {key: 'comments', title: 'Comments', Component: memo(CommentsTab)},
 ];
 
 /** Returns the tabs of the Match page. MatchAnalysis supplies the props of each `Component`. */

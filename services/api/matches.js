@@ -124,6 +124,6 @@ export function useRetryAnalysis() {
 export function useDeleteMatch() {
   return useApiMutation(
     matchId => apiClient.delete(`/matches/${matchId}`),
-    [matchKeys.lists, ['stats'], ['reels', 'list']],
+    [matchKeys.lists, ['stats'], ['reels', 'list'], ['comments', 'list']],
   );
 }

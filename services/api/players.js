@@ -7,11 +7,12 @@ import {useApiMutation} from './useApiMutation';
 
 const playerKeys = {
   all: ['players'],
+  detail: playerId => ['players', 'detail', playerId],
   list: (teamId, includeArchived) => ['players', 'list', teamId, {includeArchived}],
 };
 
-// A roster change renames or reattributes touches, so rallies and stats change with it.
-const ROSTER_DEPENDENT_KEYS = [playerKeys.all, teamKeys.all, ['rallies'], ['stats']];
+// A roster change renames or reattributes touches, so rallies, stats and comments change with it.
+const ROSTER_DEPENDENT_KEYS = [playerKeys.all, teamKeys.all, ['rallies'], ['stats'], ['comments']];
 
 /** @returns {Promise<Player[]>} */
 async function fetchPlayers(teamId, includeArchived) {
@@ -25,6 +26,13 @@ export function usePlayers(teamId, {includeArchived = false} = {}) {
     queryKey: playerKeys.list(teamId, includeArchived),
     queryFn: () => fetchPlayers(teamId, includeArchived),
     enabled: Boolean(teamId),
+  });
+}
+
+export function usePlayer(playerId) {
+  return useQuery({
+    queryKey: playerKeys.detail(playerId),
+    queryFn: () => apiClient.get(`/players/${playerId}`),
   });
 }
 

@@ -90,6 +90,7 @@ export function RosterTab({team}) {
             <PlayerRow
               player={player}
               value={<PlayerHeadline player={player} />}
+              onPress={() => navigation.navigate('Player', {playerId: player.id})}
               trailing={canEdit && renderMenuButton(player)}
             />
           </Fragment>
