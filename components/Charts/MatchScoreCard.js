@@ -5,6 +5,8 @@ import {Card} from '../Common/Card';
 import {TeamCrest} from '../Common/TeamCrest';
 import {Text} from '../Common/Text';
 
+const CREST_SIZE = 52;
+
 /** Returns the sets won, or the points when the video ends within the first set. */
 function getMainScore({setsHome, setsAway, sets, isFinal}) {
   if (sets.length === 1 && sets[0].winner === null) {
@@ -22,6 +24,7 @@ function getMainScore({setsHome, setsAway, sets, isFinal}) {
 export function MatchScoreCard({summary}) {
   const {home, away} = summary;
   const {caption, scoreHome, scoreAway, sets} = getMainScore(summary);
+  const scoreVariant = Math.max(scoreHome, scoreAway) < 10 ? 'score' : 'display';
   return (
     <Card variant="feature" edgeColors={[colors.home, colors.away]} style={styles.card}>
       <View
@@ -31,7 +34,7 @@ export function MatchScoreCard({summary}) {
         <Team name={home.name} side="home" />
         <View style={styles.score}>
           <Text
-            variant="score"
+            variant={scoreVariant}
             color={scoreHome < scoreAway ? colors.textMuted : colors.textPrimary}>
             {scoreHome}
           </Text>
@@ -39,7 +42,7 @@ export function MatchScoreCard({summary}) {
             {caption}
           </Text>
           <Text
-            variant="score"
+            variant={scoreVariant}
             color={scoreAway < scoreHome ? colors.textMuted : colors.textPrimary}>
             {scoreAway}
           </Text>
@@ -60,7 +63,7 @@ export function MatchScoreCard({summary}) {
 function Team({name, side}) {
   return (
     <View style={[styles.column, styles.team]}>
-      <TeamCrest name={name} side={side} size={52} />
+      <TeamCrest name={name} side={side} size={CREST_SIZE} />
       <Text variant="bodyStrong" align="center" numberOfLines={2}>
         {name}
       </Text>
@@ -96,5 +99,11 @@ const styles = StyleSheet.create({
   sets: {paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border},
   column: {flex: 1, alignItems: 'center'},
   team: {gap: spacing.sm},
-  score: {flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.md},
+  score: {
+    minHeight: CREST_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.md,
+  },
 });

@@ -14,7 +14,7 @@ const MAX_FULL_ROUTE_COUNT = 20;
 
 const LINE_PROPS = {
   point: {strokeWidth: 0.05, strokeOpacity: 0.7},
-  continue: {strokeWidth: 0.03, strokeOpacity: 0.3},
+  continue: {strokeWidth: 0.04, strokeOpacity: 0.55},
   error: {strokeWidth: 0.04, strokeOpacity: 0.7, strokeDasharray: [0.15, 0.15]},
 };
 

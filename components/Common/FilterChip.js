@@ -5,16 +5,26 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** A 36 pt pill inside a 44 pt target. `hasMenu` adds the chevron of a chip that opens options. */
-export function FilterChip({label, icon, isSelected = false, hasMenu = false, ...touchableProps}) {
+/**
+ * A 36 pt pill inside a 44 pt target. `hasMenu` adds the chevron of a chip that opens options.
+ * Chips with `isFlexible` share the width of a row that does not scroll.
+ */
+export function FilterChip({
+  label,
+  icon,
+  isSelected = false,
+  hasMenu = false,
+  isFlexible = false,
+  ...touchableProps
+}) {
   const color = isSelected ? colors.background : colors.textSecondary;
   return (
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      style={styles.target}
+      style={[styles.target, isFlexible && styles.flexibleTarget]}
       {...touchableProps}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isFlexible && styles.flexibleChip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="bodyStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -41,6 +51,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceElevated,
   },
+  flexibleTarget: {flexGrow: 1},
+  flexibleChip: {paddingHorizontal: spacing.xs},
   selected: {borderColor: colors.textPrimary, backgroundColor: colors.textPrimary},
   label: {flexShrink: 1},
   chevron: {marginLeft: -3, marginRight: -6},

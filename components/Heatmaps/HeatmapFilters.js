@@ -27,7 +27,7 @@ export function HeatmapFilters({match, players, filters, hasPassFilter, onChange
   const choices = isPlayerListed ? players : [player, ...players];
   const playerOptions = choices.map(choice => ({
     value: choice.key,
-    label: choice.kind === 'roster' ? choice.label : choice.name,
+    label: choice.name,
     leading: <ParticipantBadge participant={choice} side={teamSide} size={28} />,
   }));
 

@@ -1,9 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import {ChipRow} from '../Common/ChipRow';
 import {FilterChip} from '../Common/FilterChip';
 import {ScrollContent} from '../Common/ScrollContent';
 import {HEATMAP_KINDS} from './heatmapKinds';
@@ -31,16 +30,17 @@ export function HeatmapsTab({match, onPlayClips}) {
 
   return (
     <>
-      <ChipRow style={styles.chips}>
+      <View style={styles.chips}>
         {kinds.map(kind => (
           <FilterChip
             key={kind.kind}
+            isFlexible
             label={kind.label}
             isSelected={kind === activeKind}
             onPress={() => selectKind(kind)}
           />
         ))}
-      </ChipRow>
+      </View>
       <ScrollContent
         key={activeKind.kind}
         onRefresh={() => queryClient.invalidateQueries({queryKey: ['stats']})}
@@ -58,6 +58,13 @@ export function HeatmapsTab({match, onPlayClips}) {
 }
 
 const styles = StyleSheet.create({
-  chips: {marginTop: spacing.sm, marginBottom: spacing.xs},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   content: {gap: spacing.md, paddingTop: spacing.xs},
 });

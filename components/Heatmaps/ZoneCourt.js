@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Circle, Path} from 'react-native-svg';
 
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, radii, scaleSize, spacing} from '../../constants/theme';
 import {Court, CourtLayer} from '../Charts/Court';
 import {getHalfStyle} from '../Charts/courtGeometry';
 import {getHeatColors, ZoneGrid} from '../Charts/ZoneGrid';
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   grid: {paddingVertical: 2},
   zone: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.badge},
   value: {fontSize: 34, lineHeight: 38},
-  compactValue: {fontSize: 17},
+  compactValue: {fontSize: scaleSize(16)},
 });

@@ -90,6 +90,8 @@ export function ValueCell({column, boxScore, ownerName, width, isEmphasized, onP
       style={[styles.cell, {width}]}>
       <Text
         variant="number"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         color={isPlayable ? color : colors.textMuted}
         style={isEmphasized && styles.emphasized}>
         {text}
@@ -108,7 +110,7 @@ const styles = StyleSheet.create({
   },
   sortIcon: {position: 'absolute', top: '70%', alignSelf: 'center'},
   nameCell: {alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs},
-  jersey: {minWidth: 28},
+  jersey: {minWidth: 26},
   name: {flex: 1},
   emphasized: {fontFamily: fonts.condensedBold},
   flaggedDot: {position: 'absolute', top: spacing.md, right: 2},

@@ -7,14 +7,14 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {colors, spacing, withOpacity} from '../../constants/theme';
+import {colors, scaleSize, spacing, withOpacity} from '../../constants/theme';
 import {useRefreshControl} from '../Common/useRefreshControl';
 import {HeaderCell, NameCell, TotalsNameCell, ValueCell} from './ScoreCells';
 import {getNextSort, SCORE_COLUMNS, sortRows} from './scoreColumns';
 
-const NAME_COLUMN_WIDTH = 130;
+const NAME_COLUMN_WIDTH = scaleSize(122);
 const ROW_HEIGHT = 46;
-const HINT_WIDTH = 20;
+const HINT_WIDTH = 16;
 const MAX_FONT_SCALE = 1.3;
 
 /**

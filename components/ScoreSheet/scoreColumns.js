@@ -8,7 +8,6 @@ function createColumn(abbreviation, name, field, overrides) {
 export const SCORE_COLUMNS = [
   createColumn('PTS', 'Points', 'points', {
     stats: ['kills', 'aces', 'blockSolos', 'blockAssists'],
-    width: 48,
     definition: 'Kills, aces and solo blocks, plus half a point for each block assist.',
   }),
   createColumn('K', 'Kills', 'kills', {definition: 'Attacks that win the rally.'}),
@@ -20,7 +19,7 @@ export const SCORE_COLUMNS = [
   }),
   createColumn('EFF', 'Attack efficiency', 'attackEfficiency', {
     stats: ['attackAttempts'],
-    width: 64,
+    width: 58,
     format: formatEfficiency,
     definition: '(Kills − errors) ÷ attempts. Also called hitting percentage.',
   }),

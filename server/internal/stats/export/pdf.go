@@ -15,12 +15,13 @@ import (
 
 // Lengths are in millimetres, on a landscape A4 page.
 const (
-	fontFamily  = "Barlow"
-	pageMargin  = 14.0
-	rowHeight   = 6.0
-	jerseyWidth = 9.0
-	nameWidth   = 56.0
-	columnWidth = 12.0
+	fontFamily   = "Barlow"
+	pageMargin   = 14.0
+	footerHeight = 24.0
+	rowHeight    = 5.5
+	jerseyWidth  = 9.0
+	nameWidth    = 56.0
+	columnWidth  = 12.0
 )
 
 // fontAssets is keyed by fpdf's font style.
@@ -51,14 +52,14 @@ func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
 	}
 	page.SetCreator("Rallyline", true)
 	page.SetMargins(pageMargin, pageMargin, pageMargin)
-	page.SetAutoPageBreak(true, pageMargin)
-	page.AddPage()
+	page.SetAutoPageBreak(true, footerHeight)
 
 	sheet := stats.ComputeScoreSheet(match, setNo)
+	page.SetFooterFunc(func() { page.writeKey(sheet.Home.FlaggedCount + sheet.Away.FlaggedCount) })
+	page.AddPage()
 	page.writeHeading(match, setNo)
 	page.writeTeam(sheet.Home, homeColor)
 	page.writeTeam(sheet.Away, awayColor)
-	page.writeKey(sheet.Home.FlaggedCount + sheet.Away.FlaggedCount)
 	return page.Output(output)
 }
 
@@ -91,8 +92,8 @@ func (d document) writeHeading(match *stats.Match, setNo int) {
 func (d document) writeTeam(team stats.TeamSheet, teamColor color) {
 	// The table has a blank line, a header and a totals row beside its players.
 	_, pageHeight := d.GetPageSize()
-	tableHeight := float64(len(team.Players)+3) * rowHeight
-	if fitsOnOnePage := tableHeight < pageHeight-2*pageMargin; fitsOnOnePage && d.GetY()+tableHeight > pageHeight-pageMargin {
+	lowestTop := pageHeight - footerHeight - float64(len(team.Players)+3)*rowHeight
+	if fitsOnOnePage := lowestTop >= pageMargin; fitsOnOnePage && d.GetY() > lowestTop {
 		d.AddPage()
 	}
 	d.Ln(rowHeight)
@@ -134,13 +135,13 @@ func (d document) truncateText(text string, width float64) string {
 func (d document) writeKey(flaggedCount int) {
 	entries := make([]string, len(columns))
 	for index, column := range columns {
-		entries[index] = column.abbreviation + " " + strings.ToLower(column.name)
+		entries[index] = column.abbreviation + ": " + strings.ToLower(column.name)
 	}
 	key := strings.Join(entries, " · ") + " (0 to 3).\nEFF = (K − E) ÷ TA. PTS = K + ACE + BS + BA ÷ 2. Made by Rallyline from the match video."
 	if flaggedCount > 0 {
 		key += " Includes " + stats.FormatCount(flaggedCount, "touch", "touches") + " not yet reviewed."
 	}
-	d.Ln(rowHeight / 2)
+	d.SetY(rowHeight/2 - footerHeight)
 	d.setStyle("", 7.5, mutedColor)
 	d.writeParagraph(3.8, key)
 }
