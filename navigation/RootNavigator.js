@@ -6,6 +6,7 @@ import {SignInLinkScreen} from '../components/Auth/SignInLinkScreen';
 import {SignInScreen} from '../components/Auth/SignInScreen';
 import {SignUpScreen} from '../components/Auth/SignUpScreen';
 import {MatchDayHost} from '../components/Capture/MatchDayHost';
+import {ShareLinkScreen} from '../components/Share/ShareLinkScreen';
 import {colors} from '../constants/theme';
 import {useAuthenticationStore} from '../stores/authentication';
 import {linking} from './linking';
@@ -52,6 +53,7 @@ export function RootNavigator() {
             </>
           )}
           <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+          <Stack.Screen name="ShareLink" component={ShareLinkScreen} />
         </Stack.Group>
       </Stack.Navigator>
       {userId && <MatchDayHost key={userId} />}

@@ -5,6 +5,7 @@ export const linkPaths = {
   SignInLink: 'sign-in/:token',
   TeamSetup: 'join/:inviteCode?',
   ClubInvitation: 'club-invite/:token',
+  ShareLink: 's/:token',
   Match: 'match/:matchId',
   Player: 'player/:playerId',
   Comment: 'comment/:commentId',

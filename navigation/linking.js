@@ -6,6 +6,8 @@ import {useAuthenticationStore} from '../stores/authentication';
 import {linkPaths} from './linkPaths';
 import {savePendingLink} from './pendingLink';
 
+const PUBLIC_ROUTE_NAMES = ['SignInLink', 'ShareLink'];
+
 /** Puts a screen to go back to under the link's own, and defers a link that needs an account. */
 function resolveLink(path, config) {
   const route = getStateFromPath(path, config)?.routes[0];
@@ -15,7 +17,7 @@ function resolveLink(path, config) {
   if (useAuthenticationStore.getState().userId) {
     return {index: 1, routes: [{name: 'Tabs'}, route]};
   }
-  if (route.name === 'SignInLink') {
+  if (PUBLIC_ROUTE_NAMES.includes(route.name)) {
     return {index: 1, routes: [{name: 'SignIn'}, route]};
   }
   savePendingLink(route);

@@ -13,6 +13,7 @@ import {PlaylistEditorScreen} from '../components/Playlist/PlaylistEditorScreen'
 import {PlaylistScreen} from '../components/Playlist/PlaylistScreen';
 import {ReelBuilderScreen} from '../components/Reel/ReelBuilderScreen';
 import {ReelScreen} from '../components/Reel/ReelScreen';
+import {SharedLinksScreen} from '../components/Share/SharedLinksScreen';
 import {AthleteLinksScreen} from '../components/Team/Members/AthleteLinksScreen';
 import {InviteScreen} from '../components/Team/Members/InviteScreen';
 import {MemberScreen} from '../components/Team/Members/MemberScreen';
@@ -35,6 +36,7 @@ export const stackScreens = [
   {name: 'Invite', component: InviteScreen},
   {name: 'Members', component: MembersScreen},
   {name: 'Member', component: MemberScreen},
+  {name: 'SharedLinks', component: SharedLinksScreen},
   {name: 'AthleteLinks', component: AthleteLinksScreen},
   {name: 'Match', component: MatchScreen},
   {name: 'Clips', component: ClipsScreen},

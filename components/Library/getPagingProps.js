@@ -4,14 +4,14 @@ import {colors, spacing} from '../../constants/theme';
 import {Button} from '../Common/Button';
 
 /** Returns the list props that load the next page of the infinite `query` near the list's end. */
-export function getPagingProps(query) {
+export function getPagingProps(query, itemsName = 'matches') {
   const {hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage} = query;
   const canLoadMore = hasNextPage && !isFetchingNextPage;
   const footer = canLoadMore ? (
-    <Button label="Show more matches" variant="text" onPress={() => fetchNextPage()} />
+    <Button label={`Show more ${itemsName}`} variant="text" onPress={() => fetchNextPage()} />
   ) : (
     <ActivityIndicator
-      aria-label="Loading more matches"
+      aria-label={`Loading more ${itemsName}`}
       color={colors.textMuted}
       style={styles.spinner}
     />

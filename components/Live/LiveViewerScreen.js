@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {hasPermission, PERMISSIONS} from '../../constants/permissions';
 import {useMatch} from '../../services/api/matches';
 import {useTeam} from '../../services/api/teams';
 import {useServices} from '../../services/ServicesContext';
@@ -7,6 +8,7 @@ import {IconButton} from '../Common/IconButton';
 import {NavigationBar} from '../Common/NavigationBar';
 import {QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
+import {ShareButton} from '../Share/ShareButton';
 import {useFullscreen} from '../Video/useFullscreen';
 import {LiveBroadcast} from './LiveBroadcast';
 import {LiveViewerSkeleton} from './LiveViewerSkeleton';
@@ -25,7 +27,8 @@ export function LiveViewerScreen({route}) {
 
   const header = (
     <NavigationBar title={title} subtitle={location} backIcon="chevron-down">
-      {team && (
+      {matchQuery.data && <ShareButton target={{type: 'match', match: matchQuery.data}} />}
+      {team && !hasPermission(team, PERMISSIONS.shareMatches) && (
         <IconButton
           icon="export-variant"
           label="Share the team link"

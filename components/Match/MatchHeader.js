@@ -4,6 +4,7 @@ import {formatDay, formatScore} from '../Common/formatting';
 import {getMatchWinner} from '../Common/getMatchWinner';
 import {NavigationBar} from '../Common/NavigationBar';
 import {PermissionGate} from '../Common/PermissionGate';
+import {ShareButton} from '../Share/ShareButton';
 import {MatchMenu} from './MatchMenu';
 
 function describeResult(match) {
@@ -20,6 +21,7 @@ export function MatchHeader({match}) {
     <NavigationBar
       title={`vs ${match.opponent}`}
       subtitle={`${describeResult(match)} · ${formatDay(match.date)}`}>
+      <ShareButton target={{type: 'match', match}} />
       <PermissionGate team={team} permission={PERMISSIONS.editMatches}>
         <MatchMenu match={match} />
       </PermissionGate>

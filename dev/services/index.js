@@ -4,18 +4,21 @@ import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {crashReports} from './crashReports';
 import {datePicker} from './datePicker';
+import {fileCache} from './fileCache';
 import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
 import {linkSharing} from './linkSharing';
 import {network} from './network';
 import {notifications} from './notifications';
 import {orientation} from './orientation';
+import {photoLibrary} from './photoLibrary';
 import {screenReader} from './screenReader';
 import {secureStore} from './secureStore';
 import {sharing} from './sharing';
 import {systemSettings} from './systemSettings';
 import {uploadFiles} from './uploadFiles';
 import {videoPicker} from './videoPicker';
+import {webBrowser} from './webBrowser';
 
 export const browserServices = {
   backgroundRefresh,
@@ -24,16 +27,19 @@ export const browserServices = {
   clipboard,
   crashReports,
   datePicker,
+  fileCache,
   haptics,
   keepAwake,
   linkSharing,
   network,
   notifications,
   orientation,
+  photoLibrary,
   screenReader,
   secureStore,
   sharing,
   systemSettings,
   uploadFiles,
   videoPicker,
+  webBrowser,
 };

@@ -7,7 +7,7 @@ export function ErasePlayerSheet({player, ...sheetProps}) {
     <ConfirmRequestSheet
       {...sheetProps}
       title={`Erase ${player.name}?`}
-      message="They will appear as “Former player” in every match of this season, and family links to them end. Team totals and videos do not change. This can’t be undone."
+      message="They will appear as “Former player” in every match of this season. Their reports and comments are deleted, and their family links and shared links end. Team totals and videos do not change. This can’t be undone."
       confirmLabel="Erase name"
       isDestructive
       onConfirm={erasure.mutateAsync}

@@ -42,6 +42,7 @@ export function TeamSettingsScreen({navigation, route}) {
                   title={team.role === ROLES.player ? 'Your roster entry' : 'Athletes you follow'}
                   onPress={() => navigation.navigate('AthleteLinks', {teamId})}
                 />
+                <SharedLinksRow teamId={teamId} />
               </ListCard>
             </PermissionGate>
             <TeamExitActions team={team} />
@@ -69,11 +70,23 @@ function StaffSettings({team}) {
         title="Invite people"
         onPress={() => openScreen('Invite')}
       />
+      <SharedLinksRow teamId={team.id} />
       <ListRow
         icon="calendar-refresh-outline"
         title="Start a new season"
         onPress={() => openScreen('NewSeason')}
       />
     </ListCard>
+  );
+}
+
+function SharedLinksRow({teamId}) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="link-variant"
+      title="Shared links"
+      onPress={() => navigation.navigate('SharedLinks', {teamId})}
+    />
   );
 }

@@ -15,6 +15,7 @@ import (
 	"rallyline/server/internal/playlist"
 	"rallyline/server/internal/reel"
 	"rallyline/server/internal/score"
+	"rallyline/server/internal/share"
 	"rallyline/server/internal/still"
 	"rallyline/server/internal/storage"
 	"rallyline/server/internal/stream"
@@ -36,6 +37,7 @@ type Services struct {
 	Streams   *stream.Service
 	Stills    *still.Service
 	Reels     *reel.Service
+	Shares    *share.Service
 	Playlists *playlist.Service
 	Comments  *comment.Service
 }
@@ -70,6 +72,10 @@ func newServices(shared *Infrastructure) (*Services, error) {
 		Decoders: semaphore.NewWeighted(int64(max(2, runtime.GOMAXPROCS(0)/2))),
 	}
 	services.Reels = &reel.Service{DB: shared.DB, Limiter: shared.Limiter, Tokens: mediaTokens, PublicURL: settings.PublicURL}
+	services.Shares = &share.Service{
+		DB: shared.DB, Clock: shared.Clock, Limiter: shared.Limiter, Tokens: mediaTokens, PublicURL: settings.PublicURL,
+		Analytics: services.Analytics, Capture: services.Capture, Matches: services.Matches, Reels: services.Reels, Scores: services.Scores,
+	}
 	services.Playlists = &playlist.Service{DB: shared.DB}
 	services.Comments = &comment.Service{DB: shared.DB}
 	return services, nil

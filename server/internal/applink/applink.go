@@ -18,6 +18,7 @@ const (
 	ClubInvite Kind = "club-invite"
 	Team       Kind = "team"
 	Scorer     Kind = "scorer"
+	Share      Kind = "s"
 )
 
 var tokenPattern = regexp.MustCompile(`^[\w-]{22,128}$`)
@@ -28,6 +29,7 @@ var targetPatterns = map[Kind]*regexp.Regexp{
 	ClubInvite: tokenPattern,
 	Team:       regexp.MustCompile(`^[[:xdigit:]-]{36}$`),
 	Scorer:     tokenPattern,
+	Share:      tokenPattern,
 }
 
 // ListKinds returns every kind of link.

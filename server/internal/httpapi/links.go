@@ -16,13 +16,20 @@ import (
 func (s *Server) registerLinkRoutes(router fiber.Router) {
 	router.Get("/assets/:name", getPageAsset)
 	for _, kind := range applink.ListKinds() {
-		router.Get(kind.BuildURL("", ":target"), func(c *fiber.Ctx) error {
-			setPageHeaders(c)
-			if !kind.IsValidTarget(c.Params("target")) {
-				c.Status(fiber.StatusNotFound)
-			}
-			return webpage.RenderLink(c, kind, c.Params("target"), s.Config.App)
-		})
+		router.Get(kind.BuildURL("", ":target"), s.getPageHandler(kind))
+	}
+}
+
+func (s *Server) getPageHandler(kind applink.Kind) fiber.Handler {
+	if kind == applink.Share {
+		return s.getSharePage
+	}
+	return func(c *fiber.Ctx) error {
+		setPageHeaders(c)
+		if !kind.IsValidTarget(c.Params("target")) {
+			c.Status(fiber.StatusNotFound)
+		}
+		return webpage.RenderLink(c, kind, c.Params("target"), s.Config.App)
 	}
 }
 

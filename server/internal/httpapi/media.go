@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"io"
@@ -13,6 +14,7 @@ import (
 
 	"rallyline/server/internal/apperror"
 	"rallyline/server/internal/capture"
+	"rallyline/server/internal/match"
 )
 
 var mediaTypesByExtension = map[string]string{".mp4": "video/mp4", ".ts": "video/mp2t", ".jpg": "image/jpeg"}
@@ -31,6 +33,10 @@ func (s *Server) getMedia(c *fiber.Ctx) error {
 	if name := c.Params("name"); name != capture.PlaylistName {
 		return sendMediaFile(c, s.Storage.GetAssetPath(target.ID, name))
 	}
+	return s.sendPlaylist(ctx, c, target)
+}
+
+func (s *Server) sendPlaylist(ctx context.Context, c *fiber.Ctx, target match.Match) error {
 	playlist, err := s.Capture.BuildPlaylist(ctx, target)
 	if err != nil {
 		return err
@@ -39,9 +45,14 @@ func (s *Server) getMedia(c *fiber.Ctx) error {
 	return c.SendString(playlist)
 }
 
-// sendMediaFile streams an immutable file, or the byte range that the request names. Fiber's SendFile would keep
-// serving a deleted file from its cache of open handles.
+// sendMediaFile streams an immutable file, or the byte range that the request names.
 func sendMediaFile(c *fiber.Ctx, path string) error {
+	return sendFileRange(c, path, "private, max-age=86400, immutable", func(section fileSection) io.Reader { return section })
+}
+
+// sendFileRange sends the body that createBody makes of the requested range. Fiber's SendFile would keep serving a
+// deleted file from its cache of open handles.
+func sendFileRange(c *fiber.Ctx, path, cacheControl string, createBody func(fileSection) io.Reader) error {
 	status, err := os.Stat(path)
 	if errors.Is(err, fs.ErrNotExist) {
 		return apperror.ErrNotFound
@@ -64,11 +75,11 @@ func sendMediaFile(c *fiber.Ctx, path string) error {
 	}
 	c.Set(fiber.HeaderContentType, mediaTypesByExtension[filepath.Ext(path)])
 	c.Set(fiber.HeaderAcceptRanges, "bytes")
-	c.Set(fiber.HeaderCacheControl, "private, max-age=86400, immutable")
+	c.Set(fiber.HeaderCacheControl, cacheControl)
 	// Browsers cache byte ranges only of a response with a strong validator.
 	c.Set(fiber.HeaderETag, `"`+filepath.Base(path)+`"`)
 	length := last - first + 1
-	return c.SendStream(fileSection{io.NewSectionReader(file, int64(first), int64(length)), file}, length)
+	return c.SendStream(createBody(fileSection{io.NewSectionReader(file, int64(first), int64(length)), file}), length)
 }
 
 // fileSection is a response body that fasthttp closes after sending it.

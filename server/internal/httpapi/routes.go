@@ -12,4 +12,5 @@ func (s *Server) registerRoutes(router fiber.Router) {
 	s.registerLinkRoutes(router)
 	s.registerVideoRoutes(router)
 	s.registerReelRoutes(router)
+	s.registerShareRoutes(router)
 }

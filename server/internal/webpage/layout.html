@@ -105,9 +105,13 @@
     {{template `head` .}}
   </head>
   <body>
-    <div class="wordmark" role="img" aria-label="Rallyline">
-      <img src="/assets/logo.svg" width="30" height="30" alt="" />ALLYLINE
-    </div>
+    <header>
+      <div class="wordmark" role="img" aria-label="Rallyline">
+        <img src="/assets/logo.svg" width="30" height="30" alt="" />ALLYLINE
+      </div>
+      {{block `headerAction` .}}{{end}}
+    </header>
     <main>{{template `content` .}}</main>
+    {{block `footer` .}}{{end}}
   </body>
 </html>

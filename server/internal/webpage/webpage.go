@@ -6,10 +6,14 @@ import (
 	"html/template"
 )
 
-//go:embed *.html
-var templateFiles embed.FS
+//go:embed *.html styles scripts
+var files embed.FS
 
-// parsePage returns layout.html filled with the "title", "head" and "content" templates of fileName.
-func parsePage(fileName string) *template.Template {
-	return template.Must(template.ParseFS(templateFiles, "layout.html", fileName))
+// ReadScript returns a file of the scripts directory.
+func ReadScript(name string) ([]byte, error) { return files.ReadFile("scripts/" + name) }
+
+// parsePage returns layout.html filled with the "title", "head" and "content" templates that fileNames define.
+func parsePage(fileNames ...string) *template.Template {
+	layout := template.Must(template.New("layout.html").Funcs(matchFunctions).ParseFS(files, "layout.html"))
+	return template.Must(layout.ParseFS(files, fileNames...))
 }

@@ -1,0 +1,3 @@
+export const webBrowser = {
+  openPage: async url => window.open(url),
+};
