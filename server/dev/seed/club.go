@@ -66,6 +66,7 @@ func (s *seeder) seedClub(ctx context.Context) error {
 		s.addMember(coachCtx, s.logins.Scorekeeper, team.RoleParent, scorekeeperJersey),
 		s.seedMatches(coachCtx),
 		s.seedReel(coachCtx),
+		s.seedComments(coachCtx),
 	)
 	if err != nil {
 		return err
