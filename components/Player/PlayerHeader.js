@@ -7,6 +7,7 @@ import {POSITION_LABELS} from '../../constants/volleyball';
 import {JerseyBadge} from '../Common/JerseyBadge';
 import {NavigationBar} from '../Common/NavigationBar';
 import {Text} from '../Common/Text';
+import {ShareButton} from '../Share/ShareButton';
 
 const JERSEY_SIZE = scaleSize(72);
 
@@ -21,8 +22,9 @@ export function PlayerHeader({player, team, isLarge}) {
     <>
       <NavigationBar
         title={!isLarge && player.name}
-        subtitle={!isLarge && joinDetails(`#${player.jersey}`, position)}
-      />
+        subtitle={!isLarge && joinDetails(`#${player.jersey}`, position)}>
+        <ShareButton target={{type: 'stat', player}} />
+      </NavigationBar>
       <Animated.View
         aria-hidden={!isLarge}
         style={[

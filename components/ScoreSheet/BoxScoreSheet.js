@@ -1,16 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {POSITION_LABELS} from '../../constants/volleyball';
 import {colors, spacing} from '../../constants/theme';
 import {BottomSheet} from '../Common/BottomSheet';
+import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {Text} from '../Common/Text';
+import {ShareButton} from '../Share/ShareButton';
 import {EfficiencyFigures} from '../Stats/EfficiencyFigures';
 import {ParticipantBadge} from '../Stats/ParticipantBadge';
 import {SkillRows} from './SkillRows';
 
 /** One player's `row` of the score sheet, by skill. Playing clips closes the sheet. */
 export function BoxScoreSheet({isVisible, onClose, row, side, match, setNo, onPlay}) {
+  const navigation = useNavigation();
   if (!row) {
     return null;
   }
@@ -25,6 +29,11 @@ export function BoxScoreSheet({isVisible, onClose, row, side, match, setNo, onPl
     onPlay(name, filter);
   }
 
+  function openProfile() {
+    onClose();
+    navigation.navigate('Player', {playerId: row.playerId, matchId: match.id});
+  }
+
   return (
     <BottomSheet isVisible={isVisible} onClose={onClose}>
       <View style={styles.header}>
@@ -37,6 +46,17 @@ export function BoxScoreSheet({isVisible, onClose, row, side, match, setNo, onPl
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
+        {row.playerId && (
+          <ShareButton
+            variant="filled"
+            size={22}
+            target={{
+              type: 'stat',
+              player: {id: row.playerId, teamId: match.teamId},
+              matchId: match.id,
+            }}
+          />
+        )}
       </View>
       <Card variant="feature" style={styles.efficiency}>
         <EfficiencyFigures
@@ -47,6 +67,7 @@ export function BoxScoreSheet({isVisible, onClose, row, side, match, setNo, onPl
         />
       </Card>
       <SkillRows boxScore={row} onPlay={playAndClose} />
+      {row.playerId && <Button label="Open profile" variant="outline" onPress={openProfile} />}
     </BottomSheet>
   );
 }

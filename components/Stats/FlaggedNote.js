@@ -9,6 +9,7 @@ export function FlaggedDot({style}) {
   return <View style={[styles.dot, style]} />;
 }
 
+/** Renders nothing when `flaggedCount` is 0. Without a count, it explains the dots in general. */
 export function FlaggedNote({flaggedCount}) {
   if (flaggedCount === 0) {
     return null;
@@ -17,7 +18,8 @@ export function FlaggedNote({flaggedCount}) {
     <View style={styles.note}>
       <FlaggedDot />
       <Text variant="caption" color={colors.textMuted} style={styles.text}>
-        Includes {formatTouchCount(flaggedCount)} that a coach hasn’t reviewed yet.
+        Includes {flaggedCount ? formatTouchCount(flaggedCount) : 'touches'} that a coach hasn’t
+        reviewed yet.
       </Text>
     </View>
   );

@@ -42,6 +42,10 @@ paths:
           in: query
           description: Defaults to the team's.
           schema: {$ref: '#/components/schemas/Discipline'}
+        - name: matchIds
+          in: query
+          description: Narrows the season to these matches.
+          schema: {type: array, maxItems: 50, items: {type: string, format: uuid}}
         - {name: cursor, in: query, schema: {type: string, format: uuid}}
       responses:
         '200':

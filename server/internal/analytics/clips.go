@@ -27,6 +27,8 @@ type SeasonClipQuery struct {
 	Filter stats.Filter
 	// Discipline defaults to the team's.
 	Discipline volleyball.Discipline
+	// MatchIDs, if not empty, are the only matches searched.
+	MatchIDs []uuid.UUID
 	// FirstMatchID defaults to the newest match.
 	FirstMatchID *uuid.UUID
 }
@@ -72,8 +74,12 @@ func countByMatch(tx *gorm.DB, teamID uuid.UUID, query SeasonClipQuery) ([]match
 		return nil, err
 	}
 	teamSeason.Discipline = cmp.Or(query.Discipline, teamSeason.Discipline)
+	selectedMatches := selectSeasonMatches(tx, teamSeason)
+	if len(query.MatchIDs) > 0 {
+		selectedMatches = selectedMatches.Where("matches.id IN ?", query.MatchIDs)
+	}
 	var matches []matchCount
 	count := selectCells(tx, query.Filter).Where("tally_cells.match_id = matches.id").Select("coalesce(sum(count), 0)")
-	err = selectSeasonMatches(tx, teamSeason).Select("matches.id, (?) AS count", count).Order("date DESC, matches.id").Find(&matches).Error
+	err = selectedMatches.Select("matches.id, (?) AS count", count).Order("date DESC, matches.id").Find(&matches).Error
 	return slices.DeleteFunc(matches, func(match matchCount) bool { return match.Count == 0 }), err
 }

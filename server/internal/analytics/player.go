@@ -77,7 +77,7 @@ func LoadPlayerSeason(tx *gorm.DB, playerID uuid.UUID) (*stats.PlayerSeason, err
 	if err != nil {
 		return nil, err
 	}
-	matchesByTeamID, err := loadMatchTotals(selectSeasonMatches(tx, teamSeason))
+	matchesByTeamID, err := loadMatchTotals(selectSeasonMatches(tx, teamSeason), "home")
 	if err != nil {
 		return nil, err
 	}

@@ -36,7 +36,8 @@ func (s *Server) ListSeasonClips(ctx context.Context, request api.ListSeasonClip
 		PassQuality: getOrZero(params.PassQuality), Attacker: getOrZero(params.Attacker),
 	}}
 	page, err := s.Analytics.ListSeasonClips(ctx, request.ID, analytics.SeasonClipQuery{
-		Filter: filter, Discipline: volleyball.Discipline(getOrZero(params.Discipline)), FirstMatchID: params.Cursor,
+		Filter: filter, Discipline: volleyball.Discipline(getOrZero(params.Discipline)),
+		MatchIDs: getOrZero(params.MatchIds), FirstMatchID: params.Cursor,
 	})
 	return api.ListSeasonClips200JSONResponse{Items: page.Clips, Total: page.Total, NextCursor: page.NextMatchID}, err
 }
