@@ -13,8 +13,9 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// momentPageMatchCount bounds the time of a request, since each match is loaded whole.
-const momentPageMatchCount = 3
+// A page ends with the match that reaches either count. The first bounds its time, since each match is loaded whole, and
+// the second its size.
+const momentPageMatchCount, momentPageMomentCount = 3, 100
 
 // MatchMoments is a selection from one match.
 type MatchMoments struct {
@@ -98,15 +99,19 @@ func loadMomentPage(
 		}
 		matchIDs = matchIDs[firstIndex:]
 	}
-	if len(matchIDs) > momentPageMatchCount {
-		matchIDs, page.NextMatchID = matchIDs[:momentPageMatchCount], &matchIDs[momentPageMatchCount]
-	}
+	var momentCount int
 	for _, matchID := range matchIDs {
+		if len(page.Items) == momentPageMatchCount || momentCount >= momentPageMomentCount {
+			page.NextMatchID = &matchID
+			break
+		}
 		catalog, err := LoadCatalog(tx, matchID)
 		if err != nil {
 			return page, err
 		}
-		page.Items = append(page.Items, MatchMoments{Match: catalog.Match, Moments: selectMoments(catalog)})
+		moments := selectMoments(catalog)
+		page.Items = append(page.Items, MatchMoments{Match: catalog.Match, Moments: moments})
+		momentCount += len(moments)
 	}
 	return page, nil
 }

@@ -75,8 +75,9 @@ func WriteShot(ctx context.Context, shot Shot, size image.Point, outputPath stri
 	command := newFFmpegCommand(ctx, slices.Concat([]string{"-progress", "pipe:1"}, inputs, []string{
 		"-filter_complex", strings.Join(videoFilters, ",") + ";" + shot.buildAudioFilter(), "-filter_complex_threads", "1",
 		"-r", strconv.Itoa(ShotFrameRate), "-threads", "1",
-		// stitchable gives every part the same parameter sets.
-		"-c:v", "libx264", "-preset", "superfast", "-crf", "22", "-maxrate", "5M", "-bufsize", "10M", "-g", "60", "-x264-params", "stitchable=1",
+		"-c:v", "libx264", "-preset", "superfast", "-crf", "21", "-maxrate", "5M", "-bufsize", "10M", "-g", "60",
+		// stitchable gives every part the same parameter sets. mbtree, which the preset omits, halves a fixed camera's bitrate.
+		"-x264-params", "stitchable=1:mbtree=1:rc-lookahead=10",
 		"-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", "bt709", "-color_range", "tv",
 		"-c:a", "pcm_s16le", "-ac", "2", "-f", "mov", "file:" + outputPath,
 	})...)
