@@ -1,8 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 
+import {spacing} from '../../constants/theme';
 import {useExportReel} from '../../services/api/reels';
 import {clipsSchema} from '../ClipEditor/clipEditing';
 import {ClipEditor} from '../ClipEditor/ClipEditor';
@@ -10,7 +12,7 @@ import {FormTextField} from '../Common/FormTextField';
 import {createTextSchema} from '../Common/schemas';
 import {useClientId} from '../Common/useClientId';
 import {MomentPicker} from './MomentPicker';
-import {ReelStyleRow} from './ReelStyleRow';
+import {ReelStylePicker} from './ReelStylePicker';
 
 const reelSchema = z.object({
   title: createTextSchema('Give the reel a title'),
@@ -60,14 +62,22 @@ export function ReelBuilder({title, team, roster, playerId, initialValues, reelI
         <MomentPicker team={team} roster={roster} playerId={playerId} {...gridProps} />
       )}
       onSubmit={exportReel}>
-      <FormTextField
-        control={form.control}
-        name="title"
-        label="Title"
-        placeholder="Cross-court kills"
-        enterKeyHint="done"
-      />
-      <ReelStyleRow control={form.control} />
+      <View style={styles.fields}>
+        <FormTextField
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="Cross-court kills"
+          enterKeyHint="done"
+          style={styles.title}
+        />
+        <ReelStylePicker control={form.control} />
+      </View>
     </ClipEditor>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {flexDirection: 'row', gap: spacing.md},
+  title: {flex: 1},
+});

@@ -49,7 +49,9 @@ test('building a reel', async ({page, saveScreenshot}) => {
   await getButton(page, /^Clip 2:/).click();
   await saveScreenshot('reel-trim');
   await getButton(page, 'Done').click();
-  await getButton(page, 'Move clip 3').hover();
+  await getButton(page, 'Move clip 3').scrollIntoViewIfNeeded();
+  await saveScreenshot('reel-order-scrolled');
+  await getButton(page, 'Move clip 2').hover();
   await page.mouse.down();
   await saveScreenshot('reel-drag');
   await page.mouse.up();

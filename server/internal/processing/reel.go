@@ -126,7 +126,7 @@ func finishReel(tx *gorm.DB, reelID uuid.UUID, columns map[string]any) error {
 // RemoveReelFiles removes every file of a reel but its current video and poster, and all of them once it is deleted.
 func (p *Processor) RemoveReelFiles(ctx context.Context, attempt Attempt) error {
 	directory := p.Storage.GetReelDirectory(attempt.SubjectID)
-	return p.DB.Transact(ctx, func(tx *gorm.DB) error {
+	return p.transactRemoval(ctx, attempt, func(tx *gorm.DB) error {
 		target, err := reel.Lock(tx, attempt.SubjectID)
 		if err != nil && !errors.Is(err, apperror.ErrNotFound) {
 			return err
