@@ -564,6 +564,209 @@ paths:
       responses:
         '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Error'}
+  /actions/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateAction
+      summary: Change or confirm a touch (staff)
+      description: The type, team and player that the body leaves out are confirmed. An empty body also
+        confirms a point or error.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ActionUpdate'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAction
+      summary: State that a touch is not one (staff)
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /rallies/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateRally
+      summary: Change a rally, or with an empty body confirm that it is one (staff)
+      description: New bounds drop the touches outside them. 409 `rally_overlap`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RallyUpdate'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteRally
+      summary: State that a rally is not one (staff)
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /rallies/{id}/actions:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createAction
+      summary: Add a touch (staff)
+      description: The rally grows by up to 15 s to include it. It replaces a touch by the same team
+        within 0.25 s.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewAction'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /rallies/{id}/split:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: splitRally
+      summary: Divide a rally in two (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RallySplit'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /rallies/{id}/merge:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: mergeRallies
+      summary: Join a rally and the next one (staff)
+      description: 409 `not_next_rally`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RallyMerge'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/downtime:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: markDowntime
+      summary: State that a pause holds no rally (staff)
+      description: 409 `rally_overlap`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VideoSpan'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/home-end:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: setHomeEnd
+      summary: State which end our team has at one moment (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/HomeEnd'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/court:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: setCourt
+      summary: Mark the court and the net (staff)
+      description: A worker then detects the rallies again while `isReprocessing` is true. 400
+        `impossible_court`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CourtOutline'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/sets/{setNo}/lineup:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: setNo, in: path, required: true, schema: {$ref: '#/components/schemas/SetNumber'}}
+    put:
+      operationId: setLineup
+      summary: State our starting six of an indoor set (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LineupInput'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/set-scores:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: setFinalScores
+      summary: State the final scores of one or more sets (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FinalScores'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/jerseys/{jersey}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: jersey, in: path, required: true, schema: {$ref: '#/components/schemas/Jersey'}}
+    put:
+      operationId: assignJersey
+      summary: Give every touch with a detected number to one player (staff)
+      description: A libero who gets a number that is not on the roster keeps it in later matches.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/JerseyAssignment'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/clusters/{clusterId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: clusterId, in: path, required: true, schema: {type: string, format: uuid}}
+    put:
+      operationId: nameCluster
+      summary: Give every touch of an unnamed group to one player (staff)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ClusterNaming'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
+  /corrections/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    delete:
+      operationId: undoCorrection
+      summary: Undo a correction (staff)
+      description: Rallies and touches that return have their old ids, and their clips return to their reels.
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
   /matches/{id}/heatmap:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -1217,6 +1420,18 @@ paths:
                   items: {type: array, items: {$ref: '#/components/schemas/Rally'}}
                   nextCursor: {type: string, nullable: true}
         default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createRally
+      summary: Add a rally (staff)
+      description: 409 `rally_overlap`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewRally'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
   /reels:
     get:
       operationId: listReels
@@ -1360,6 +1575,48 @@ paths:
           content:
             '*/*': {}
         '416': {description: The range lies outside the file}
+        default: {$ref: '#/components/responses/Error'}
+  /matches/{id}/review:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getReview
+      summary: Get what a match needs checked, and its corrections (staff)
+      description: 409 `not_analyzed` until the match has an analysis.
+      responses:
+        '200':
+          description: The review
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Review'}
+        default: {$ref: '#/components/responses/Error'}
+  /portraits/{token}/{name}:
+    parameters:
+      - $ref: '#/components/parameters/PictureToken'
+      - $ref: '#/components/parameters/PictureName'
+    get:
+      operationId: getPortrait
+      summary: Download the picture of the player who made a touch
+      description: Take the URL from a review. The token's user must still be a member of the team.
+      tags: [manual]
+      security: []
+      x-timeout-seconds: 60
+      responses:
+        '200': {$ref: '#/components/responses/Picture'}
+        default: {$ref: '#/components/responses/Error'}
+  /setup-frames/{token}/{name}:
+    parameters:
+      - $ref: '#/components/parameters/PictureToken'
+      - $ref: '#/components/parameters/PictureName'
+    get:
+      operationId: getSetupFrame
+      summary: Download the frame on which our side and the court are marked
+      description: Take the URL from a review. The token's user must still be a member of the team.
+      tags: [manual]
+      security: []
+      x-timeout-seconds: 60
+      responses:
+        '200': {$ref: '#/components/responses/Picture'}
         default: {$ref: '#/components/responses/Error'}
   /scorer/join:
     post:
@@ -2069,6 +2326,12 @@ components:
       in: path
       required: true
       schema: {type: string, format: uuid}
+    PictureToken: {name: token, in: path, required: true, schema: {type: string, maxLength: 200}}
+    PictureName:
+      name: name
+      in: path
+      required: true
+      schema: {type: string, pattern: '^[0-9a-f-]{36}\.jpg$'}
     ShareToken:
       name: token
       in: path
@@ -2090,11 +2353,20 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/Error'}
+    Corrected:
+      description: The match has been interpreted again. 409 `not_analyzed` until it has an analysis.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/CorrectionResult'}
     LinkPage:
       description: A page that opens the same path in the app, or says that the link is incomplete (404).
       content:
         text/html:
           schema: {type: string}
+    Picture:
+      description: The picture
+      content:
+        image/jpeg: {}
     SharePage:
       description: The link's target, or a page that says that the link no longer works (404).
       content:
@@ -2362,6 +2634,128 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Comment'}}
         nextCursor: {type: string, format: date-time, nullable: true}
+    CorrectionResult:
+      type: object
+      x-go-type: review.Result
+      x-go-type-import: {path: rallyline/server/internal/review}
+      required: [correctionId, summary, changes, review]
+      properties:
+        correctionId: {type: string, format: uuid, nullable: true, description: Null after an undo.}
+        summary: {type: string, example: 'Assigned #18 to Quinn Adler'}
+        changes:
+          type: array
+          description: What followed, as text for the user, the most important first.
+          items: {type: string, example: '#11 Adler +3 digs'}
+        review: {$ref: '#/components/schemas/Review'}
+    SetNumber: {type: integer, minimum: 1, maximum: 5}
+    VideoTime:
+      type: integer
+      description: Milliseconds from the start of the video.
+      minimum: 0
+      maximum: 86400000
+    VideoSpan:
+      type: object
+      required: [startMs, endMs]
+      properties:
+        startMs: {$ref: '#/components/schemas/VideoTime'}
+        endMs: {$ref: '#/components/schemas/VideoTime'}
+    StatedOutcome: {type: string, enum: [point, error, continue]}
+    ActionUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        playerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A player also makes it our team's touch. Null states that the player is unknown.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import: {path: github.com/oapi-codegen/nullable}
+          x-go-type-skip-optional-pointer: true
+        jerseyDetected: {$ref: '#/components/schemas/Jersey'}
+        teamSide: {$ref: '#/components/schemas/TeamSide'}
+        type: {$ref: '#/components/schemas/ActionType'}
+        outcome: {$ref: '#/components/schemas/StatedOutcome'}
+    NewAction:
+      type: object
+      description: '`jerseyDetected` names a player who has no `playerId`. A point or error decides the rally.'
+      required: [tMs, teamSide, type]
+      properties:
+        tMs: {$ref: '#/components/schemas/VideoTime'}
+        playerId: {type: string, format: uuid, nullable: true}
+        jerseyDetected: {$ref: '#/components/schemas/Jersey'}
+        teamSide: {$ref: '#/components/schemas/TeamSide'}
+        type: {$ref: '#/components/schemas/ActionType'}
+        outcome: {$ref: '#/components/schemas/StatedOutcome'}
+    RallyUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        startMs: {$ref: '#/components/schemas/VideoTime'}
+        endMs: {$ref: '#/components/schemas/VideoTime'}
+        winner: {$ref: '#/components/schemas/TeamSide'}
+        isSetStart: {type: boolean}
+    NewRally:
+      type: object
+      required: [startMs, endMs]
+      properties:
+        startMs: {$ref: '#/components/schemas/VideoTime'}
+        endMs: {$ref: '#/components/schemas/VideoTime'}
+        winner: {$ref: '#/components/schemas/TeamSide'}
+    RallySplit:
+      type: object
+      description: '`tMs` is the serve of the second rally.'
+      required: [tMs]
+      properties:
+        tMs: {$ref: '#/components/schemas/VideoTime'}
+    RallyMerge:
+      type: object
+      required: [rallyId]
+      properties:
+        rallyId: {type: string, format: uuid, description: The next rally.}
+    HomeEnd:
+      type: object
+      required: [tMs, end]
+      properties:
+        tMs: {$ref: '#/components/schemas/VideoTime'}
+        end: {type: string, enum: [near, far, left, right]}
+    LineupInput:
+      type: object
+      required: [playerIds]
+      properties:
+        playerIds:
+          type: array
+          description: The players in positions 1 to 6.
+          minItems: 6
+          maxItems: 6
+          items: {type: string, format: uuid}
+    FinalScores:
+      type: object
+      required: [sets]
+      properties:
+        sets:
+          type: array
+          minItems: 1
+          maxItems: 5
+          items:
+            type: object
+            x-go-type: correction.SetScore
+            x-go-type-import: {path: rallyline/server/internal/analysis/correction}
+            required: [setNo, pointsHome, pointsAway]
+            properties:
+              setNo: {$ref: '#/components/schemas/SetNumber'}
+              pointsHome: {type: integer, minimum: 0, maximum: 99}
+              pointsAway: {type: integer, minimum: 0, maximum: 99}
+    JerseyAssignment:
+      type: object
+      required: [playerId]
+      properties:
+        playerId: {type: string, format: uuid, nullable: true, description: Null leaves the number unassigned.}
+    ClusterNaming:
+      type: object
+      required: [playerId]
+      properties:
+        playerId: {type: string, format: uuid}
     HeatmapKind:
       type: string
       x-go-type: stats.HeatmapKind
@@ -3299,6 +3693,129 @@ components:
         id: {type: string, format: uuid, description: 'A touch, or a whole rally.'}
         startMs: {type: integer, minimum: 0, maximum: 86400000}
         endMs: {type: integer, minimum: 0, maximum: 86400000}
+    Review:
+      type: object
+      x-go-type: review.Review
+      x-go-type-import: {path: rallyline/server/internal/review}
+      required: [questions, questionCount, players, frame, lineups, corrections, isReprocessing]
+      properties:
+        questions:
+          type: array
+          description: The first 100 of the queue, by decreasing effect on the box score.
+          items: {$ref: '#/components/schemas/ReviewQuestion'}
+        questionCount: {type: integer}
+        players:
+          type: array
+          description: The numbers and unnamed groups detected on our team, the most active first.
+          items: {$ref: '#/components/schemas/DetectedPlayer'}
+        frame: {$ref: '#/components/schemas/SetupFrame'}
+        lineups:
+          type: array
+          description: The line-ups that a coach has stated.
+          items:
+            type: object
+            required: [setNo, playerIds]
+            properties:
+              setNo: {type: integer}
+              playerIds: {type: array, items: {type: string, format: uuid}}
+        corrections:
+          type: array
+          description: The latest 200, newest first.
+          items: {$ref: '#/components/schemas/Correction'}
+        isReprocessing:
+          type: boolean
+          description: A worker is about to replace the rallies, as after a new court or roster entry.
+    ReviewQuestion:
+      type: object
+      description: '`startMs` to `endMs` is the clip that lets a coach answer.'
+      required: [kind, startMs, endMs, setNo, rally, action]
+      properties:
+        kind:
+          type: string
+          description: '`docs/scoring.md` says when each is asked.'
+          enum: [home_end, court, set_score, rally, missed_rally, winner, ending, touch]
+        startMs: {type: integer}
+        endMs: {type: integer}
+        setNo: {type: integer, nullable: true}
+        rally:
+          type: object
+          nullable: true
+          description: Null when the clip holds no rally so far.
+          required: [id, title, winner, pointsHome, pointsAway]
+          properties:
+            id: {type: string, format: uuid}
+            title: {type: string}
+            winner: {type: string, nullable: true, enum: [home, away, null]}
+            pointsHome: {type: integer}
+            pointsAway: {type: integer}
+        action:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/Action'}]
+    DetectedPlayer:
+      type: object
+      description: Has either `jerseyDetected` or `clusterId`. `player` is whoever its touches count for.
+      required: [jerseyDetected, clusterId, player, needsName, touchCounts, portraitUrls]
+      properties:
+        jerseyDetected: {type: integer, nullable: true}
+        clusterId: {type: string, format: uuid, nullable: true}
+        player: {$ref: '#/components/schemas/Participant'}
+        needsName: {type: boolean, description: 'Not on the roster, and no coach has chosen to leave it so.'}
+        touchCounts:
+          type: object
+          description: By action type.
+          additionalProperties: {type: integer}
+        portraitUrls: {type: array, maxItems: 5, items: {type: string}}
+    SetupFrame:
+      type: object
+      description: The first serve, or the middle of a video with no rally.
+      required: [url, tMs, width, height, isSideView, homeEnd, court]
+      properties:
+        url: {type: string, nullable: true}
+        tMs: {type: integer}
+        width: {type: integer}
+        height: {type: integer}
+        isSideView: {type: boolean, description: 'The ends are `left` and `right`, not `near` and `far`.'}
+        homeEnd: {type: string, nullable: true, enum: [near, far, left, right, null]}
+        court:
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/CourtOutline'}]
+    CourtOutline:
+      type: object
+      x-go-type: evidence.CourtOutline
+      x-go-type-import: {path: rallyline/server/internal/analysis/evidence}
+      required: [corners, netTop]
+      properties:
+        corners:
+          type: array
+          description: Bottom left, bottom right, top right, top left.
+          minItems: 4
+          maxItems: 4
+          items: {$ref: '#/components/schemas/FramePoint'}
+        netTop:
+          type: array
+          description: The top of the net above each sideline, left then right, or in a side view far then near.
+          minItems: 2
+          maxItems: 2
+          items: {$ref: '#/components/schemas/FramePoint'}
+    FramePoint:
+      type: array
+      description: An x and a y in fractions of the frame, from its top-left corner. It may lie outside 0–1.
+      minItems: 2
+      maxItems: 2
+      items: {type: number}
+    Correction:
+      type: object
+      required: [id, summary, authorName, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        summary: {type: string}
+        authorName:
+          {
+            type: string,
+            nullable: true,
+            description: Null unless the author is on the team or is the caller.
+          }
+        createdAt: {type: string, format: date-time}
     ScoreEventType:
       type: string
       enum: [point_home, point_away, undo, set_end]

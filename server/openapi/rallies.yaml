@@ -17,6 +17,18 @@ paths:
                   items: {type: array, items: {$ref: '#/components/schemas/Rally'}}
                   nextCursor: {type: string, nullable: true}
         default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createRally
+      summary: Add a rally (staff)
+      description: 409 `rally_overlap`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewRally'}
+      responses:
+        '200': {$ref: '#/components/responses/Corrected'}
+        default: {$ref: '#/components/responses/Error'}
 components:
   schemas:
     Rally:

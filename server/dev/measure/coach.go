@@ -45,7 +45,7 @@ func answerSetup(truth *simulator.Match, result analysis.Result) (answer correct
 }
 
 // findMainPlayer returns the player who made most of the touches of unnamed.
-func findMainPlayer(truth *simulator.Match, rallies []volleyball.Rally, unnamed analysis.UnnamedPlayer) uuid.UUID {
+func findMainPlayer(truth *simulator.Match, rallies []volleyball.Rally, unnamed analysis.DetectedPlayer) uuid.UUID {
 	var mainID uuid.UUID
 	touchCounts := map[uuid.UUID]int{}
 	for _, actionID := range unnamed.ActionIDs {
@@ -69,7 +69,7 @@ func answerQuestion(truth *simulator.Match, rallies []volleyball.Rally, question
 		return correctEnding(rally, findRally(truth.Rallies, rally.StartMs, rally.EndMs))
 	case analysis.QuestionSetScore:
 		set := truth.Sets[min(*question.SetNo, len(truth.Sets))-1]
-		return correction.Correction{SetScore: &correction.SetScore{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway}}
+		return correction.Correction{SetScores: []correction.SetScore{{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway}}}
 	}
 
 	// A pause ends where the next rally was detected, which can be slightly after its true serve.

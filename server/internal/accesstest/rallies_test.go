@@ -17,8 +17,9 @@ func init() {
 			require.NoError(t, err)
 			return uuid.MustParse(id)
 		})
+		registerRule(rule{table: table, selectors: members, inserters: staff, updaters: staff, deleters: staff})
 	}
-	for _, table := range []string{"rallies", "actions", "match_totals", "tally_cells"} {
-		registerRule(rule{table: table, selectors: members})
+	for _, table := range []string{"match_totals", "tally_cells"} {
+		registerRule(rule{table: table, selectors: members, inserters: staff, deleters: staff})
 	}
 }

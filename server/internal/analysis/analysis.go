@@ -27,6 +27,8 @@ type Input struct {
 	Corrections []correction.Correction
 	// PreviousRallies is the last result for this match. Rallies and actions that are still there keep their ids.
 	PreviousRallies []volleyball.Rally
+	// RemovedRallies are rallies of an earlier result, in time order. A rally or action of theirs that returns regains its id.
+	RemovedRallies []volleyball.Rally
 }
 
 // Result is the interpretation of a match. No slice is nil.
@@ -37,7 +39,7 @@ type Result struct {
 	IsHomeProvisional bool
 	Notices           []Notice
 	// UnnamedPlayers lists our players who have touches but no roster entry, the most active first.
-	UnnamedPlayers []UnnamedPlayer
+	UnnamedPlayers []DetectedPlayer
 	// Questions is the review queue, ordered by decreasing effect on the box score.
 	Questions []Question
 }
@@ -62,7 +64,7 @@ func Interpret(input Input) Result {
 	i.identifyPlayers()
 
 	result := Result{Rallies: i.buildRallies(), Sets: []volleyball.SetScore{}}
-	assignIDs(result.Rallies, input.MatchID, input.PreviousRallies)
+	assignIDs(result.Rallies, input)
 	for _, set := range i.decoded.Sets {
 		result.Sets = append(result.Sets, set.SetScore)
 	}

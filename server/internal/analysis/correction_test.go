@@ -153,7 +153,7 @@ func TestStatedSetStartResetsTheScore(t *testing.T) {
 }
 
 func newSetScoreCorrection(set volleyball.SetScore) correction.Correction {
-	return correction.Correction{SetScore: &correction.SetScore{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway}}
+	return correction.Correction{SetScores: []correction.SetScore{{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway}}}
 }
 
 func TestFinalScoreGivesTheScoreAtWhichTheVideoStarts(t *testing.T) {

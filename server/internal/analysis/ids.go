@@ -22,13 +22,18 @@ type idHolder struct {
 	actionType volleyball.ActionType
 }
 
-// assignIDs gives each rally and action the id of its counterpart in previous, or else one derived from its time, so that
-// a deleted rally that returns also regains its id.
-func assignIDs(rallies []volleyball.Rally, matchID uuid.UUID, previous []volleyball.Rally) {
+// assignIDs gives each rally and action the id of its counterpart in input.PreviousRallies, else in input.RemovedRallies,
+// else one derived from its time.
+func assignIDs(rallies []volleyball.Rally, input Input) {
+	used := usedIDs{}
 	currentRallies, currentActions := listIDHolders(rallies)
-	previousRallies, previousActions := listIDHolders(previous)
-	transferIDs(currentRallies, previousRallies, uuid.NewSHA1(matchID, []byte("rallies")))
-	transferIDs(currentActions, previousActions, uuid.NewSHA1(matchID, []byte("actions")))
+	for _, earlier := range [][]volleyball.Rally{input.PreviousRallies, input.RemovedRallies} {
+		earlierRallies, earlierActions := listIDHolders(earlier)
+		used.transferIDs(currentRallies, earlierRallies)
+		used.transferIDs(currentActions, earlierActions)
+	}
+	used.deriveIDs(currentRallies, uuid.NewSHA1(input.MatchID, []byte("rallies")))
+	used.deriveIDs(currentActions, uuid.NewSHA1(input.MatchID, []byte("actions")))
 	for _, rally := range rallies {
 		for index := range rally.Actions {
 			rally.Actions[index].RallyID = rally.ID
@@ -50,9 +55,18 @@ func listIDHolders(rallies []volleyball.Rally) (rallyHolders, actionHolders []id
 	return rallyHolders, actionHolders
 }
 
-// transferIDs pairs holders that overlap, the nearest starts first, and derives an id within namespace for the rest. Both
-// lists are in time order.
-func transferIDs(current, previous []idHolder, namespace uuid.UUID) {
+// usedIDs is the set of ids that have been assigned.
+type usedIDs map[uuid.UUID]bool
+
+// claimID gives id to holder, unless holder has an id or id is used.
+func (u usedIDs) claimID(holder idHolder, id uuid.UUID) {
+	if *holder.id == uuid.Nil && !u[id] {
+		*holder.id, u[id] = id, true
+	}
+}
+
+// transferIDs pairs holders that overlap, the nearest starts first. Both lists are in time order.
+func (u usedIDs) transferIDs(current, previous []idHolder) {
 	type pair struct{ current, previous idHolder }
 	var pairs []pair
 	for _, holder := range current {
@@ -69,19 +83,16 @@ func transferIDs(current, previous []idHolder, namespace uuid.UUID) {
 		return shiftMs
 	}
 	slices.SortStableFunc(pairs, func(first, second pair) int { return cmp.Compare(getDistance(first), getDistance(second)) })
-
-	isUsed := map[uuid.UUID]bool{}
-	claimID := func(holder idHolder, id uuid.UUID) {
-		if *holder.id == uuid.Nil && !isUsed[id] {
-			*holder.id, isUsed[id] = id, true
-		}
-	}
 	for _, pair := range pairs {
-		claimID(pair.current, *pair.previous.id)
+		u.claimID(pair.current, *pair.previous.id)
 	}
-	for _, holder := range current {
+}
+
+// deriveIDs gives each of holders that has no id one within namespace.
+func (u usedIDs) deriveIDs(holders []idHolder, namespace uuid.UUID) {
+	for _, holder := range holders {
 		for attempt := 0; *holder.id == uuid.Nil; attempt++ {
-			claimID(holder, uuid.NewSHA1(namespace, fmt.Appendf(nil, "%d/%d", holder.startMs, attempt)))
+			u.claimID(holder, uuid.NewSHA1(namespace, fmt.Appendf(nil, "%d/%d", holder.startMs, attempt)))
 		}
 	}
 }

@@ -39,7 +39,7 @@ func drawCorrection(t *rapid.T, rallies []volleyball.Rally, roster []volleyball.
 		correction.NewRallyMerge(rally, &rallies[rally.Index+1]),
 		{HomeEnd: &correction.HomeEnd{TimeMs: timeMs, End: *rally.GetEnd(side)}},
 		{Jersey: &correction.Jersey{Number: 7, PlayerID: touch.PlayerID}},
-		{SetScore: &correction.SetScore{SetNo: rally.SetNo, PointsHome: points.Draw(t, "home"), PointsAway: points.Draw(t, "away")}},
+		{SetScores: []correction.SetScore{{SetNo: rally.SetNo, PointsHome: points.Draw(t, "home"), PointsAway: points.Draw(t, "away")}}},
 	}
 	if len(rally.Actions) > 0 {
 		action := rapid.SampledFrom(rally.Actions).Draw(t, "action")

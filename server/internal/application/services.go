@@ -14,6 +14,7 @@ import (
 	"rallyline/server/internal/mediatoken"
 	"rallyline/server/internal/playlist"
 	"rallyline/server/internal/reel"
+	"rallyline/server/internal/review"
 	"rallyline/server/internal/score"
 	"rallyline/server/internal/share"
 	"rallyline/server/internal/still"
@@ -39,6 +40,7 @@ type Services struct {
 	Reels     *reel.Service
 	Shares    *share.Service
 	Playlists *playlist.Service
+	Review    *review.Service
 	Comments  *comment.Service
 }
 
@@ -78,5 +80,6 @@ func newServices(shared *Infrastructure) (*Services, error) {
 	}
 	services.Playlists = &playlist.Service{DB: shared.DB}
 	services.Comments = &comment.Service{DB: shared.DB}
+	services.Review = &review.Service{DB: shared.DB, Clock: shared.Clock, Stills: services.Stills}
 	return services, nil
 }

@@ -12,5 +12,6 @@ func (s *Server) registerRoutes(router fiber.Router) {
 	s.registerLinkRoutes(router)
 	s.registerVideoRoutes(router)
 	s.registerReelRoutes(router)
+	s.registerReviewRoutes(router)
 	s.registerShareRoutes(router)
 }

@@ -23,7 +23,7 @@ type Result struct {
 }
 
 // ReplaceResult makes result the match's only one. A rally or action that keeps its id is updated in place, so rows that
-// refer to it survive. tx must be a worker's transaction that has locked or updated the match.
+// refer to it survive. tx must belong to a worker or to the team's staff, and have locked or updated the match.
 func ReplaceResult(tx *gorm.DB, result Result) error {
 	var rallies []rallyRow
 	var actions []actionRow

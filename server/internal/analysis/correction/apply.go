@@ -58,11 +58,12 @@ func (r *Result) applyCorrection(correction Correction) {
 		r.HomeEnds = append(r.HomeEnds, *correction.HomeEnd)
 	case correction.Lineup != nil:
 		r.Lineups[correction.Lineup.SetNo] = correction.Lineup.PlayerIDs
-	case correction.SetScore != nil:
-		set := correction.SetScore
-		r.SetScores[set.SetNo] = volleyball.SetScore{
-			SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway,
-			Winner: volleyball.FindLeader(set.PointsHome, set.PointsAway),
+	case correction.SetScores != nil:
+		for _, set := range correction.SetScores {
+			r.SetScores[set.SetNo] = volleyball.SetScore{
+				SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway,
+				Winner: volleyball.FindLeader(set.PointsHome, set.PointsAway),
+			}
 		}
 	case correction.Jersey != nil:
 		r.jerseys[correction.Jersey.Number] = correction.Jersey.PlayerID
@@ -89,7 +90,11 @@ func (r *Result) ReassignJerseys(roster []volleyball.RosterPlayer) []volleyball.
 	})
 	for _, number := range slices.Sorted(maps.Keys(r.jerseys)) {
 		if playerID := r.jerseys[number]; playerID != nil {
-			reassigned = append(reassigned, volleyball.RosterPlayer{ID: *playerID, Jersey: number})
+			wearer := volleyball.RosterPlayer{ID: *playerID, Jersey: number}
+			if index := slices.IndexFunc(roster, func(player volleyball.RosterPlayer) bool { return player.ID == wearer.ID }); index >= 0 {
+				wearer.Position = roster[index].Position
+			}
+			reassigned = append(reassigned, wearer)
 		}
 	}
 	return reassigned

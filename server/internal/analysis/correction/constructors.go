@@ -25,11 +25,15 @@ type RallyChange struct {
 	IsSetStart *bool
 }
 
-// NewTouchEdit changes action, a touch of rally. Giving it to a roster player also gives it to the home team.
+// NewTouchEdit changes action, a touch of rally, and confirms the type, team and player that it leaves. Giving it to a
+// roster player also gives it to the home team.
 func NewTouchEdit(rally *volleyball.Rally, action *volleyball.Action, change TouchChange) Correction {
 	side := *cmp.Or(change.TeamSide, &action.TeamSide)
 	if change.Player != nil && change.Player.PlayerID != nil {
 		side = volleyball.Home
+	}
+	if change.Player == nil && side == action.TeamSide {
+		change.Player = getConfirmablePlayer(action)
 	}
 	return Correction{EditTouch: &EditTouch{
 		Rally:   getSpan(rally),
@@ -41,14 +45,24 @@ func NewTouchEdit(rally *volleyball.Rally, action *volleyball.Action, change Tou
 	}}
 }
 
-// NewTouchConfirmation states that the type, the team and any player that action shows are right.
+// getConfirmablePlayer returns nil for an unknown player or an unnamed group.
+func getConfirmablePlayer(action *volleyball.Action) *volleyball.Identity {
+	switch {
+	case action.JerseyDetected != nil:
+		// Confirming the number, and not its wearer, lets the touch follow a later reassignment of that number.
+		return &volleyball.Identity{JerseyDetected: action.JerseyDetected}
+	case action.PlayerID != nil:
+		return &volleyball.Identity{PlayerID: action.PlayerID}
+	default:
+		return nil
+	}
+}
+
+// NewTouchConfirmation states that the type, the team, any player and any point or error that action shows are right.
 func NewTouchConfirmation(rally *volleyball.Rally, action *volleyball.Action) Correction {
 	var change TouchChange
-	if action.JerseyDetected != nil {
-		// Confirming the number, and not its wearer, lets the touch follow a later reassignment of that number.
-		change.Player = &volleyball.Identity{JerseyDetected: action.JerseyDetected}
-	} else if action.PlayerID != nil {
-		change.Player = &volleyball.Identity{PlayerID: action.PlayerID}
+	if action.IsPointOrError() {
+		change.Outcome = action.Outcome
 	}
 	return NewTouchEdit(rally, action, change)
 }
@@ -99,12 +113,12 @@ func NewRallyMerge(first, second *volleyball.Rally) Correction {
 	return NewRallyEdit(first, RallyChange{Bounds: &Span{StartMs: first.StartMs, EndMs: second.EndMs}})
 }
 
-// NewClusterNaming gives the unnamed group clusterID of rallies to playerID.
+// NewClusterNaming gives our unnamed group clusterID of rallies to playerID.
 func NewClusterNaming(rallies []volleyball.Rally, clusterID, playerID uuid.UUID) Correction {
 	cluster := &Cluster{PlayerID: playerID}
 	for _, rally := range rallies {
 		for _, action := range rally.Actions {
-			if action.ClusterID != nil && *action.ClusterID == clusterID {
+			if action.TeamSide == volleyball.Home && action.ClusterID != nil && *action.ClusterID == clusterID {
 				cluster.Touches = append(cluster.Touches, getAnchor(&rally, &action))
 			}
 		}

@@ -16,7 +16,7 @@ type Correction struct {
 	HomeEnd      *HomeEnd               `json:"homeEnd,omitempty"`
 	Court        *evidence.CourtOutline `json:"court,omitempty"`
 	Lineup       *Lineup                `json:"lineup,omitempty"`
-	SetScore     *SetScore              `json:"setScore,omitempty"`
+	SetScores    []SetScore             `json:"setScores,omitempty"`
 	Jersey       *Jersey                `json:"jersey,omitempty"`
 	Cluster      *Cluster               `json:"cluster,omitempty"`
 	EditTouch    *EditTouch             `json:"editTouch,omitempty"`
