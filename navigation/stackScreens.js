@@ -13,6 +13,9 @@ import {PlaylistEditorScreen} from '../components/Playlist/PlaylistEditorScreen'
 import {PlaylistScreen} from '../components/Playlist/PlaylistScreen';
 import {ReelBuilderScreen} from '../components/Reel/ReelBuilderScreen';
 import {ReelScreen} from '../components/Reel/ReelScreen';
+import {NewRallyScreen} from '../components/Review/Editor/NewRallyScreen';
+import {RallyEditorScreen} from '../components/Review/Editor/RallyEditorScreen';
+import {CourtEditorScreen} from '../components/Review/Setup/CourtEditorScreen';
 import {SharedLinksScreen} from '../components/Share/SharedLinksScreen';
 import {AthleteLinksScreen} from '../components/Team/Members/AthleteLinksScreen';
 import {InviteScreen} from '../components/Team/Members/InviteScreen';
@@ -39,6 +42,10 @@ export const stackScreens = [
   {name: 'SharedLinks', component: SharedLinksScreen},
   {name: 'AthleteLinks', component: AthleteLinksScreen},
   {name: 'Match', component: MatchScreen},
+  {name: 'RallyEditor', component: RallyEditorScreen},
+  {name: 'NewRally', component: NewRallyScreen},
+  // The swipe back would take over a drag of the court's left corners.
+  {name: 'CourtEditor', component: CourtEditorScreen, options: {gestureEnabled: false}},
   {name: 'Clips', component: ClipsScreen},
   {name: 'Player', component: PlayerScreen},
   {name: 'Comments', component: CommentsScreen},

@@ -7,8 +7,8 @@ import {CourtIllustration} from './CourtIllustration';
 import {formatDuration} from './formatting';
 import {Text} from './Text';
 
-// A media URL's signed token changes daily, but its file name identifies the picture.
-const getCacheKey = url => url.slice(url.lastIndexOf('/') + 1);
+/** A media URL's signed token changes daily, but its file name identifies the picture. */
+export const getImageSource = url => ({uri: url, cacheKey: url.slice(url.lastIndexOf('/') + 1)});
 
 /** A 16:9 still, or a drawn court when there is none. `children` are centered over it. */
 export function Thumbnail({url, width, durationSec, isDimmed = false, style, children}) {
@@ -19,7 +19,7 @@ export function Thumbnail({url, width, durationSec, isDimmed = false, style, chi
       {hasImage && (
         <Image
           alt=""
-          source={{uri: url, cacheKey: getCacheKey(url)}}
+          source={getImageSource(url)}
           contentFit="cover"
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}

@@ -1,44 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, sizes, spacing} from '../../constants/theme';
+import {spacing} from '../../constants/theme';
 import {BottomSheet} from '../Common/BottomSheet';
-import {Icon} from '../Common/Icon';
 import {Notice} from '../Common/Notice';
-import {Text} from '../Common/Text';
-import {Touchable} from '../Common/Touchable';
 import {useSheet} from '../Common/useSheet';
+import {SetScoresSheet} from '../Review/Setup/SetScoresSheet';
+import {SideSheet} from '../Review/Setup/SideSheet';
+import {useCanReview} from '../Review/useCanReview';
+import {NoticeLine} from './NoticeLine';
 import {NOTICES_BY_CODE} from './notices';
 
-/** One line for the limits of the match's video and analysis; it opens their explanations. */
-export function MatchNotices({match, style}) {
-  const sheet = useSheet();
+function summarizeNotices([first, ...others]) {
+  return others.length > 0 ? `${first.title}, and ${others.length} more` : first.title;
+}
+
+/** One line for the limits of the match's video and analysis; it opens their explanations and fixes. */
+export function MatchNotices({match}) {
+  const navigation = useNavigation();
+  const canReview = useCanReview(match);
+  const noticeSheet = useSheet();
+  const sideSheet = useSheet();
+  const scoresSheet = useSheet();
+  const [chosenFixName, setChosenFixName] = useState(null);
   const notices = match.notices.map(code => NOTICES_BY_CODE[code]).filter(Boolean);
-  if (notices.length === 0) {
-    return null;
+  const fixOpeners = {
+    court: () => navigation.navigate('CourtEditor', {matchId: match.id}),
+    side: sideSheet.open,
+    scores: scoresSheet.open,
+  };
+
+  function chooseFix({name}) {
+    setChosenFixName(name);
+    noticeSheet.close();
   }
+
+  function openChosenFix() {
+    setChosenFixName(null);
+    fixOpeners[chosenFixName]?.();
+  }
+
   return (
     <>
-      <Touchable onPress={sheet.open} style={[styles.line, style]}>
-        <Icon name="information-outline" size={18} color={colors.warning} />
-        <Text variant="caption" color={colors.textSecondary} style={styles.summary}>
-          {notices[0].title}
-          {notices.length > 1 && `, and ${notices.length - 1} more`}
-        </Text>
-        <Icon name="chevron-right" size={18} color={colors.textMuted} />
-      </Touchable>
-      <BottomSheet {...sheet.props} title="About this analysis">
+      {notices.length > 0 && (
+        <NoticeLine
+          icon="information-outline"
+          text={summarizeNotices(notices)}
+          onPress={noticeSheet.open}
+        />
+      )}
+      <BottomSheet {...noticeSheet.props} title="About this analysis" onHidden={openChosenFix}>
         <View style={styles.notices}>
-          {notices.map(notice => (
-            <Notice key={notice.title} {...notice} />
+          {notices.map(({title, message, fix}) => (
+            <Notice
+              key={title}
+              title={title}
+              message={message}
+              actionLabel={fix?.label}
+              onAction={canReview && fix && (() => chooseFix(fix))}
+            />
           ))}
         </View>
       </BottomSheet>
+      <SideSheet {...sideSheet.props} match={match} />
+      <SetScoresSheet {...scoresSheet.props} match={match} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  summary: {flex: 1},
   notices: {gap: spacing.sm},
 });

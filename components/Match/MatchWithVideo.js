@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnalysisRefresh, useRallies} from '../../services/api/rallies';
 import {QueryView} from '../Common/QueryView';
 import {ScrollContent} from '../Common/ScrollContent';
+import {ChangeBar} from '../Review/ChangeBar';
 import {VideoPlayer} from '../Video/VideoPlayer';
 import {MatchAnalysis} from './MatchAnalysis';
 import {RalliesSkeleton} from './MatchSkeleton';
@@ -42,6 +43,7 @@ export function MatchWithVideo({match, fullscreen}) {
             <MatchStatusPanel match={match} />
           </ScrollContent>
         )}
+        <ChangeBar matchId={match.id} />
       </View>
     </>
   );

@@ -6,15 +6,17 @@ import {spacing} from '../../constants/theme';
 import {Button} from '../Common/Button';
 import {ChipRow} from '../Common/ChipRow';
 import {FilterChip} from '../Common/FilterChip';
+import {formatCount} from '../Common/formatting';
 import {StateView} from '../Common/StateView';
 import {findCurrentRallyIndex} from '../Video/rallyPosition';
 import {useScrollToIndex} from '../Video/useScrollToIndex';
 import {MatchNotices} from './MatchNotices';
+import {NoticeLine} from './NoticeLine';
 import {RALLY_FILTERS} from './rallyFilters';
 import {RallyRow} from './RallyRow';
 
 /** The rallies of the playing set. The list follows playback. */
-export function RalliesTab({match, rallies, playback, onPlayFrom}) {
+export function RalliesTab({match, rallies, playback, reviewCount, onPlayFrom, onOpenReview}) {
   const currentRally = useStore(
     playback.store,
     ({positionMs}) => rallies[findCurrentRallyIndex(rallies, positionMs)],
@@ -55,7 +57,16 @@ export function RalliesTab({match, rallies, playback, onPlayFrom}) {
               />
             ))}
           </ChipRow>
-          <MatchNotices match={match} style={styles.notices} />
+          <View style={styles.notices}>
+            {reviewCount > 0 && (
+              <NoticeLine
+                icon="flag"
+                text={`${formatCount(reviewCount, 'thing')} to check in Review`}
+                onPress={onOpenReview}
+              />
+            )}
+            <MatchNotices match={match} />
+          </View>
         </View>
       }
       ListEmptyComponent={
@@ -84,7 +95,7 @@ export function RalliesTab({match, rallies, playback, onPlayFrom}) {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.sm, paddingVertical: spacing.sm},
+  header: {paddingVertical: spacing.sm},
   notices: {marginHorizontal: spacing.gutter},
   footer: {margin: spacing.gutter},
 });

@@ -8,6 +8,7 @@ import {formatDuration} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
+import {EditRallyButton} from '../Review/Editor/EditRallyButton';
 import {ActionStrip} from './ActionStrip';
 import {RallyScore} from './RallyScore';
 
@@ -65,6 +66,7 @@ export const RallyRow = memo(function Row({match, rally, isCurrent, playback, on
             isCompact
             style={styles.button}
           />
+          <EditRallyButton match={match} rally={rally} label="Edit" style={styles.button} />
         </ActionStrip>
       )}
     </View>

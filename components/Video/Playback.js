@@ -51,6 +51,10 @@ export class Playback {
     this.player.pause();
   }
 
+  mute() {
+    this.player.muted = true;
+  }
+
   seek(positionMs) {
     this.#pendingSeek = {positionMs, staleUpdateCount: 0};
     this.player.currentTime = positionMs / 1000;

@@ -19,20 +19,21 @@ const playerSchema = z.object({
   position: z.enum(Object.keys(POSITION_LABELS)),
 });
 
-/** Edits `player`, or adds one to `team` when `player` is undefined. */
-export function PlayerSheet({team, player, ...sheetProps}) {
+/** Edits `player`, or adds one to `team` when `player` is undefined and passes it to `onAdded`. */
+export function PlayerSheet({team, player, initialJersey, onAdded, ...sheetProps}) {
   const creation = useCreatePlayer(team.id);
   const update = useUpdatePlayer(player?.id);
   const form = useForm({
     resolver: zodResolver(playerSchema),
     values: {
-      jersey: String(player?.jersey ?? ''),
+      jersey: String(player?.jersey ?? initialJersey ?? ''),
       name: player?.name ?? '',
       position: player?.position ?? 'other',
     },
   });
   const position = useController({control: form.control, name: 'position'});
   const {errors} = form.formState;
+  const addPlayer = values => creation.mutateAsync(values, {onSuccess: onAdded});
 
   return (
     <FormSheet
@@ -40,7 +41,7 @@ export function PlayerSheet({team, player, ...sheetProps}) {
       title={player ? 'Edit player' : 'Add player'}
       form={form}
       submitLabel={player ? 'Save player' : 'Add player'}
-      onSubmit={player ? update.mutateAsync : creation.mutateAsync}>
+      onSubmit={player ? update.mutateAsync : addPlayer}>
       {submitForm => (
         <>
           <View style={styles.row}>
