@@ -109,7 +109,7 @@ func describeAction(action *volleyball.Action, stats []Stat, participants *parti
 // findDecidingAction returns the touch that scored, or else the one that erred, or nil.
 func findDecidingAction(rally *volleyball.Rally) *volleyball.Action {
 	for _, outcome := range []volleyball.Outcome{volleyball.OutcomePoint, volleyball.OutcomeError} {
-		for index := len(rally.Actions) - 1; index >= 0; index-- {
+		for index := range slices.Backward(rally.Actions) {
 			if rally.Actions[index].HasOutcome(outcome) {
 				return &rally.Actions[index]
 			}
