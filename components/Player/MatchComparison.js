@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../../constants/theme';
+import {colors, scaleSize, spacing} from '../../constants/theme';
 import {VersusBar} from '../Charts/VersusBar';
 import {Card} from '../Common/Card';
 import {formatCount} from '../Common/formatting';
@@ -97,7 +97,8 @@ function MainFigureCard({sides, figure, onPlay}) {
                 color={textColor}
                 align={align}
                 numberOfLines={1}
-                adjustsFontSizeToFit>
+                adjustsFontSizeToFit
+                style={styles.mainValue}>
                 {value}
               </Text>
               <Text variant="caption" color={colors.textMuted} align={align}>
@@ -114,5 +115,6 @@ function MainFigureCard({sides, figure, onPlay}) {
 const styles = StyleSheet.create({
   bars: {paddingTop: 0, paddingBottom: spacing.lg + spacing.xs},
   mainFigures: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm},
+  mainValue: {fontSize: scaleSize(56)},
   mainFigure: {flexShrink: 1},
 });

@@ -12,7 +12,7 @@ import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
 import {Figure} from '../Stats/Figure';
 import {describeMatch} from './matchOptions';
-import {formatDifference, hasFigureClips, listTrends} from './playerFigures';
+import {hasFigureClips, listTrends, subtractRounded} from './playerFigures';
 
 /** One figure at a time across the player's matches. */
 export function PlayerTrends({stats, position, onPlay}) {
@@ -55,7 +55,10 @@ function FigureTrendCard({stats, trend, onPlay}) {
           <Text variant="score">{format(average)}</Text>
         </Figure>
         {matches.length > 1 && (
-          <LatestDifference difference={getValue(matches.at(-1)) - average} trend={trend} />
+          <LatestDifference
+            difference={subtractRounded(getValue(matches.at(-1)), average, trend)}
+            trend={trend}
+          />
         )}
       </View>
       <MatchTrend
@@ -72,11 +75,11 @@ function FigureTrendCard({stats, trend, onPlay}) {
 }
 
 function LatestDifference({difference, trend}) {
-  const text = formatDifference(difference, trend);
+  const sign = difference > 0 ? '+' : '−';
   return (
     <View accessible style={styles.difference}>
-      <Text variant="title" color={text && difference > 0 ? colors.success : colors.textSecondary}>
-        {text ?? 'Level'}
+      <Text variant="title" color={difference > 0 ? colors.success : colors.textSecondary}>
+        {difference === 0 ? 'Level' : sign + trend.format(Math.abs(difference))}
       </Text>
       <Text variant="caption" color={colors.textMuted} align="right">
         last match vs season

@@ -1,5 +1,5 @@
 import {hasClips, SCORE_COLUMNS} from '../ScoreSheet/scoreColumns';
-import {formatPercent, formatPerSet} from '../Stats/statFormats';
+import {formatDecimal, formatPercent, formatPerSet} from '../Stats/statFormats';
 
 const BLOCK_STATS = ['blockSolos', 'blockAssists'];
 
@@ -25,14 +25,14 @@ export const FIGURES = Object.fromEntries(
 );
 
 const TRENDS = [
-  {...FIGURES.attackEfficiency, label: 'Efficiency', minStep: 0.05},
-  {...FIGURES.killsPerSet, label: 'Kills', minStep: 0.5},
-  {...FIGURES.acesPerSet, label: 'Aces', minStep: 0.2},
-  {...FIGURES.blocksPerSet, label: 'Blocks', minStep: 0.2},
-  {...FIGURES.digsPerSet, label: 'Digs', minStep: 0.5},
-  {...FIGURES.passRating, label: 'Passing', minStep: 0.1},
-  {...FIGURES.serveInRate, label: 'Serves in', minStep: 0.05},
-  {...FIGURES.assistsPerSet, label: 'Assists', minStep: 0.5},
+  {...FIGURES.attackEfficiency, label: 'Efficiency', minStep: 0.05, digitCount: 3},
+  {...FIGURES.killsPerSet, label: 'Kills', minStep: 0.5, digitCount: 1},
+  {...FIGURES.acesPerSet, label: 'Aces', minStep: 0.2, digitCount: 1},
+  {...FIGURES.blocksPerSet, label: 'Blocks', minStep: 0.2, digitCount: 1},
+  {...FIGURES.digsPerSet, label: 'Digs', minStep: 0.5, digitCount: 1},
+  {...FIGURES.passRating, label: 'Passing', minStep: 0.1, digitCount: 2},
+  {...FIGURES.serveInRate, label: 'Serves in', minStep: 0.05, digitCount: 2},
+  {...FIGURES.assistsPerSet, label: 'Assists', minStep: 0.5, digitCount: 1},
 ];
 
 const HITTER_FIELDS = {main: 'attackEfficiency', totals: ['kills', 'aces', 'blocks', 'digs']};
@@ -64,11 +64,7 @@ export function listTrends(totals, position) {
   );
 }
 
-/** Formats `difference` with its sign, or returns null when it rounds to zero. */
-export function formatDifference(difference, figure) {
-  const magnitude = figure.format(Math.abs(difference));
-  if (magnitude === figure.format(0)) {
-    return null;
-  }
-  return `${difference > 0 ? '+' : '−'}${magnitude}`;
+/** Returns `value` minus `average` as `trend` displays them, so that the three figures agree. */
+export function subtractRounded(value, average, {digitCount}) {
+  return Number(formatDecimal(value, digitCount)) - Number(formatDecimal(average, digitCount));
 }

@@ -86,7 +86,7 @@ func (s scope) describeFocus(focus assessment) Insight {
 }
 
 func (s scope) describeSkill(kind Kind, skill *metric, appearances []stats.Appearance) Insight {
-	cells := skill.selectCells(appearances, getOwnTally)
+	cells := skill.selectOwnCells(appearances)
 	counts, flaggedCounts := cells.SumCounts(), cells.SumFlaggedCounts()
 	player := stats.GetPlayerKey(volleyball.Identity{PlayerID: &s.season.Player.ID})
 	insight := Insight{

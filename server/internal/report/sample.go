@@ -13,27 +13,52 @@ func (s sample) shrinkMean(priorMean, priorSize float64) float64 {
 }
 
 // measurePlayer returns the player's sample in appearances.
-func (m *metric) measurePlayer(appearances ...stats.Appearance) sample {
-	return m.measureCounts(m.selectCells(appearances, getOwnTally).SumCounts(), stats.PlayerSets)
+func (m *metric) measurePlayer(appearances ...stats.Appearance) (measured sample) {
+	for _, appearance := range appearances {
+		m.addTally(&measured, appearance.Own, stats.PlayerSets)
+	}
+	return measured
 }
 
 // measureEveryone returns the sample of both teams in appearances. For a per-set metric, its mean is a whole team's.
-func (m *metric) measureEveryone(appearances ...stats.Appearance) sample {
-	return m.measureCounts(m.selectCells(appearances, getEveryoneTally).SumCounts(), stats.TeamSets)
-}
-
-func (m *metric) measureCounts(counts stats.Counts, setStat stats.Stat) sample {
-	var measured sample
-	for stat, score := range m.scores {
-		count := float64(counts[stat])
-		measured.size += count
-		measured.sum += count * score
-		measured.sumOfSquares += count * score * score
-	}
-	if m.isPerSet {
-		measured.size = float64(counts[setStat])
+func (m *metric) measureEveryone(appearances ...stats.Appearance) (measured sample) {
+	for _, appearance := range appearances {
+		m.addTally(&measured, appearance.Everyone, stats.TeamSets)
 	}
 	return measured
+}
+
+// addTally adds the observations in tally to measured. setStat counts the observations of a per-set metric.
+func (m *metric) addTally(measured *sample, tally stats.Tally, setStat stats.Stat) {
+	for index := range tally {
+		cell := &tally[index]
+		count, isScored := float64(cell.Count), m.isScored(&cell.Key)
+		if isScored {
+			score := m.scores[cell.Stat]
+			measured.sum += count * score
+			measured.sumOfSquares += count * score * score
+		}
+		if m.isPerSet && cell.Stat == setStat || !m.isPerSet && isScored {
+			measured.size += count
+		}
+	}
+}
+
+func (m *metric) isScored(key *stats.Key) bool {
+	_, hasScore := m.scores[key.Stat]
+	return hasScore && (m.direction == "" || key.Direction == m.direction)
+}
+
+// selectOwnCells returns the player's cells that the metric scores.
+func (m *metric) selectOwnCells(appearances []stats.Appearance) (cells stats.Tally) {
+	for _, appearance := range appearances {
+		for _, cell := range appearance.Own {
+			if m.isScored(&cell.Key) {
+				cells = append(cells, cell)
+			}
+		}
+	}
+	return cells
 }
 
 // computeVariance returns the variance of one observation. A count per set is taken as Poisson.
@@ -44,27 +69,3 @@ func (m *metric) computeVariance(measured sample) float64 {
 	}
 	return measured.sumOfSquares/measured.size - mean*mean
 }
-
-func (m *metric) selectCells(appearances []stats.Appearance, getTally func(stats.Appearance) stats.Tally) stats.Tally {
-	var cells stats.Tally
-	for _, appearance := range appearances {
-		for _, cell := range getTally(appearance) {
-			if m.readsCell(cell.Key) {
-				cells = append(cells, cell)
-			}
-		}
-	}
-	return cells
-}
-
-func (m *metric) readsCell(key stats.Key) bool {
-	if key.Stat == stats.PlayerSets || key.Stat == stats.TeamSets {
-		return m.isPerSet
-	}
-	_, isScored := m.scores[key.Stat]
-	return isScored && (m.direction == "" || key.Direction == m.direction)
-}
-
-func getOwnTally(appearance stats.Appearance) stats.Tally { return appearance.Own }
-
-func getEveryoneTally(appearance stats.Appearance) stats.Tally { return appearance.Everyone }

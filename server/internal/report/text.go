@@ -41,15 +41,24 @@ func (s scope) writeText(strength *assessment, improvement *trend, focus *assess
 		addSentence("Your %s looked like your best skill %s.", strength.noun, s.phrase)
 	}
 	if improvement != nil {
-		addSentence("Practice is paying off: your %s rose from %s to %s, which is unlikely to be luck.",
+		addSentence("Good news: your %s rose from %s to %s, which is unlikely to be luck.",
 			improvement.figureName, improvement.formatMean(improvement.earlier), improvement.formatMean(improvement.recent))
 	}
-	if focus != nil && focus.isClearlyBelow() {
-		addSentence("You have the most to gain in your %s, so here’s a drill for it.", focus.noun)
-	} else if focus != nil {
-		addSentence("To keep growing, give your %s some extra reps.", focus.noun)
+	if focus != nil {
+		sentences = append(sentences, writeFocusSentence(*focus))
 	}
 	return strings.Join(sentences, " ")
+}
+
+func writeFocusSentence(focus assessment) string {
+	switch {
+	case focus.isClearlyBelow():
+		return fmt.Sprintf("You have the most to gain in your %s, so here’s a drill for it.", focus.noun)
+	case focus.isObservedAbove():
+		return fmt.Sprintf("Your %s is on track, so this drill is for taking it further.", focus.noun)
+	default:
+		return fmt.Sprintf("To keep growing, give your %s some extra reps.", focus.noun)
+	}
 }
 
 func writeTrendNote(isTested bool) string {
