@@ -2,9 +2,8 @@ import {useState} from 'react';
 
 import {describeClips} from '../ClipEditor/clipFormats';
 import {MomentGrid} from '../ClipEditor/MomentGrid';
-import {ChipRow} from '../Common/ChipRow';
-import {FilterChip} from '../Common/FilterChip';
 import {StateView} from '../Common/StateView';
+import {RallyFilterChips} from '../Match/RallyFilterChips';
 import {RALLY_FILTERS} from '../Match/rallyFilters';
 
 function groupBySet(clips) {
@@ -26,16 +25,7 @@ export function RallyPicker({rallies, rallyClips, ...gridProps}) {
   const groups = groupBySet(rallyClips.filter(clip => matchingIds.has(clip.rallyId)));
   return (
     <>
-      <ChipRow>
-        {RALLY_FILTERS.map(option => (
-          <FilterChip
-            key={option.label}
-            label={option.label}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </ChipRow>
+      <RallyFilterChips filter={filter} onChange={setFilter} />
       {groups.length > 0 ? (
         <MomentGrid key={filter.label} groups={groups} {...gridProps} />
       ) : (

@@ -1,10 +1,14 @@
 import {Button} from '../Common/Button';
+import {ShareButton} from '../Share/ShareButton';
 import {useRenderAction} from './useRenderAction';
 
 /** The one next step for `reel`. */
 export function ReelAction({reel, canEdit, onEdit}) {
   const renderAction = useRenderAction(reel);
-  if (!canEdit || reel.status === 'ready' || reel.status === 'rendering') {
+  if (reel.status === 'ready') {
+    return <ShareButton target={{type: 'reel', reel}} label="Share reel" />;
+  }
+  if (!canEdit || reel.status === 'rendering') {
     return null;
   }
   if (reel.clipCount === 0) {

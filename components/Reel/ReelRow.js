@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {IconButton} from '../Common/IconButton';
+import {ShareButton} from '../Share/ShareButton';
 import {VideoRow} from '../Video/VideoRow';
 import {ReelCaption} from './ReelCaption';
 import {useCanEditReel} from './reelPermissions';
@@ -17,13 +18,15 @@ export function ReelRow({reel}) {
       title={reel.title}
       subtitle={<ReelCaption reel={reel} />}
       trailing={
-        canRetry && (
+        canRetry ? (
           <IconButton
             icon="refresh"
             label={`Retry ${reel.title}`}
             disabled={disabled || isLoading}
             onPress={onPress}
           />
+        ) : (
+          <ShareButton target={{type: 'reel', reel}} aria-label={`Share ${reel.title}`} />
         )
       }
       onPress={() => navigation.navigate('Reel', {reelId: reel.id})}

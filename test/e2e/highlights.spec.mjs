@@ -2,10 +2,13 @@ import {getButton, getField, getHeading, getSheet, openTab} from './support/cont
 import {expect, openApp, test as base} from './support/fixtures.mjs';
 import {addMember, addPlayer} from './support/membership.mjs';
 import {createScriptedMatch, readRallyIndex} from './support/scriptedMatch.mjs';
+import {copyShareLink} from './support/sharing.mjs';
+import {getPositionMs} from './support/video.mjs';
 
 const RENDER_TIMEOUT_MS = 90000;
 const TITLE_CARD_SEC = 2.5;
 const CLIP_SEC = 2.7;
+const PUNCTUATED_TITLE = `Zoë's "best": 100% <b>`;
 
 const test = base.extend({
   athlete: async ({coach, team}, provide) => provide(await addPlayer(coach, team)),
@@ -51,7 +54,8 @@ async function exportReel(page, account) {
   return (await account.get('/reels')).items[0];
 }
 
-test('acceptance check 12: a reel of three actions renders in order', async ({
+test('acceptance check 12: a reel of three actions renders in order, and its link plays', async ({
+  createPhone,
   page,
   coach,
   match,
@@ -62,7 +66,7 @@ test('acceptance check 12: a reel of three actions renders in order', async ({
     await pickClip(page, title);
   }
   await getButton(page, 'Order clips').click();
-  await getField(page, 'Title').fill('Zoë\'s "best": 100% <b>');
+  await getField(page, 'Title').fill(PUNCTUATED_TITLE);
   await dragClip(page, 3, 2);
   await expect(getButton(page, /^Clip 2: Ace/)).toBeVisible();
 
@@ -70,6 +74,41 @@ test('acceptance check 12: a reel of three actions renders in order', async ({
 
   const clipMiddlesSec = [0.5, 1.5, 2.5].map(clipCount => TITLE_CARD_SEC + clipCount * CLIP_SEC);
   expect(clipMiddlesSec.map(timeSec => readRallyIndex(videoUrl, timeSec))).toEqual([2, 0, 1]);
+  const visitor = await createPhone();
+  await visitor.goto(await copyShareLink(page, 'Share reel'));
+  await expect(getHeading(visitor, PUNCTUATED_TITLE)).toBeVisible();
+  await visitor.locator('video').evaluate(video => video.play());
+  await expect.poll(() => getPositionMs(visitor)).toBeGreaterThan(1000 * TITLE_CARD_SEC);
+});
+
+test('the preview plays one clip after another', async ({page, coach, match}) => {
+  await openReelBuilder(page, coach);
+  await expect(getHeading(page, `vs ${match.opponent}`)).toBeVisible();
+  await pickClip(page, 'Block · #7');
+  await pickClip(page, 'Ace · #7');
+  await getButton(page, 'Order clips').click();
+
+  await getButton(page, 'Play preview').click();
+
+  await expect(page.getByText(/0:0[34] \/ 0:05/)).toBeVisible();
+  await expect(getButton(page, 'Play preview')).toBeVisible();
+});
+
+test('an edited reel is exported in place', async ({page, coach, match}) => {
+  const {clips} = await coach.get(`/matches/${match.id}/highlights`);
+  const {id, actionIds} = await coach.post('/reels', {
+    title: 'Points',
+    actionIds: clips.map(clip => clip.id),
+  });
+  await openApp(page, coach);
+  await openTab(page, 'Profile');
+  await getButton(page, /^Points/).click();
+
+  await getButton(page, 'Reel options').click();
+  await getButton(page, 'Edit reel').click();
+  await getButton(page, 'Remove clip 1').click();
+
+  expect(await exportReel(page, coach)).toMatchObject({id, actionIds: actionIds.slice(1)});
 });
 
 test('dragging a trim handle lengthens the exported clip', async ({page, coach, match}) => {
