@@ -40,7 +40,12 @@ export function PlayerHeader({player, team, isLarge}) {
             size={JERSEY_SIZE}
           />
           <View style={styles.titles}>
-            <Text role="heading" variant="display" numberOfLines={2} adjustsFontSizeToFit>
+            <Text
+              role="heading"
+              variant="display"
+              numberOfLines={2}
+              adjustsFontSizeToFit
+              style={styles.name}>
               {player.name}
             </Text>
             <Text color={colors.textSecondary} numberOfLines={1} style={styles.subtitle}>
@@ -64,5 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   titles: {flex: 1},
+  // numberOfLines clips descenders to the tight line height.
+  name: {paddingBottom: 3},
   subtitle: {fontFamily: fonts.mediumItalic},
 });
