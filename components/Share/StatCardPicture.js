@@ -31,7 +31,7 @@ export function StatCardPicture({card, isLoading = false, onRetry}) {
       {hasImage && (
         <Image
           accessible
-          alt={card.description}
+          accessibilityLabel={card.description}
           source={card.imageUrl}
           onError={() => setFailedUrl(card.imageUrl)}
           style={StyleSheet.absoluteFill}

@@ -86,11 +86,28 @@ test('a live match’s page plays the stream and follows the score', async ({
   await sendLiveFiles(coach, session, 3);
   await visitor.locator('video').waitFor();
   await expect.poll(() => getPositionMs(visitor)).toBeGreaterThan(0);
-  await scorePoints(coach, match, 'hh');
-  await scorePoints(coach, match, 'a', 60000);
+  await scorePoints(coach, match, 'hha');
 
   await expect(visitor.getByRole('listitem').last()).toContainText('2–1');
-  await expect(visitor.getByLabel('Score in the video')).toContainText('2–0');
+});
+
+test('the score on the video follows the picture for a visitor who joins late', async ({
+  visitor,
+  coach,
+  team,
+}) => {
+  const {match, session} = await startStream(coach, team);
+  await sendLiveFiles(coach, session, 5);
+  await scorePoints(coach, match, 'h', 0);
+  await scorePoints(coach, match, 'h', 19000);
+  await scorePoints(coach, match, 'a', 60000);
+
+  // Playback starts at 20 s, three files before the end.
+  await visitor.goto((await createShareLink(coach, 'match', match)).url);
+
+  const score = visitor.getByLabel('Score in the video');
+  await score.waitFor();
+  expect(await score.textContent()).toContain('2–0');
 });
 
 test.describe('a link that opens the app', () => {

@@ -71,6 +71,6 @@
     </div>
     {{end}}
   </div>
-  <p class="note">Scores and stats are counted automatically from the video.</p>
+  <p class="note">Counted automatically from the video.</p>
 </section>
 {{end}}

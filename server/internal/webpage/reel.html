@@ -1,5 +1,11 @@
 {{define "targetHead"}}
 <style>
+  main {
+    margin-block: auto;
+  }
+  footer {
+    margin-top: 0;
+  }
   .stage.portrait {
     width: min(100%, 70svh * 9 / 16);
     aspect-ratio: 9 / 16;

@@ -21,10 +21,6 @@
 {{end}}
 
 {{define "content"}}
-<hgroup>
-  <p class="label">Stat card</p>
-  <h1>{{.Card.Name}}</h1>
-</hgroup>
-<img class="stat-card" src="{{.GetMediaPath .ImageName}}" width="1200" height="720" alt="{{.Card.FormatText}}" />
+<h1><img class="stat-card" src="{{.GetMediaPath .ImageName}}" width="1200" height="720" alt="{{.Card.FormatText}}" /></h1>
 <p class="note">Counted automatically from match video.</p>
 {{end}}

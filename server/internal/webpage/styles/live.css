@@ -1,3 +1,10 @@
+.live-badge {
+  margin-right: 6px;
+  padding: 1px 8px 2px;
+  border-radius: 6px;
+  background: #d0021b;
+  color: var(--text-primary);
+}
 .live {
   --scrim: #010914e0;
 }

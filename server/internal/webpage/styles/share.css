@@ -99,6 +99,10 @@ h2 {
   text-align: center;
   text-wrap: balance;
 }
+.state + hgroup {
+  order: -1;
+  margin-top: 16px;
+}
 .state img {
   width: clamp(220px, 30vw, 360px);
   height: auto;
