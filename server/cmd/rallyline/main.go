@@ -9,10 +9,12 @@ import (
 	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"rallyline/server/internal/logging"
 )
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	slog.SetDefault(logging.NewLogger(os.Stderr))
 	if err := executeRootCommand(); err != nil {
 		os.Exit(1)
 	}

@@ -142,7 +142,8 @@ func (s *Service) verifyPassword(ctx context.Context, email, plaintext string) (
 	if bcrypt.CompareHashAndPassword([]byte(stored.Hash), []byte(plaintext)) != nil {
 		return password{}, errInvalidCredentials
 	}
-	return stored, s.Limiter.Reset(ctx, passwordAttemptLimit, email)
+	s.Limiter.Reset(ctx, passwordAttemptLimit, email)
+	return stored, nil
 }
 
 func (s *Service) hashPassword(plaintext, field string) (string, error) {

@@ -43,6 +43,7 @@ func newCommand(ctx context.Context, program string, arguments []string) *comman
 	process := exec.CommandContext(ctx, program, slices.Concat([]string{"-v", "error"}, arguments)...)
 	stderr := &tailBuffer{}
 	process.Stderr = stderr
+	process.SysProcAttr = newProcessAttributes()
 	process.WaitDelay = 5 * time.Second
 	return &command{Cmd: process, ctx: ctx, stderr: stderr}
 }

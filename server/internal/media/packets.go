@@ -71,11 +71,19 @@ func parsePacket(line string) (result packet, ok bool) {
 	if len(fields) < 3 {
 		return packet{}, false
 	}
-	time, err := strconv.ParseFloat(fields[0], 64)
-	if err != nil {
+	time, ok := parseFiniteNumber(fields[0])
+	if !ok {
 		return packet{}, false
 	}
 	// An unknown duration is "N/A", which parses as 0.
-	duration, _ := strconv.ParseFloat(fields[1], 64)
+	duration, _ := parseFiniteNumber(fields[1])
 	return packet{time: time, duration: duration, isHidden: strings.Contains(fields[2], "D")}, true
+}
+
+func parseFiniteNumber(text string) (value float64, ok bool) {
+	value, err := strconv.ParseFloat(text, 64)
+	if err != nil || math.IsNaN(value) || math.IsInf(value, 0) {
+		return 0, false
+	}
+	return value, true
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
+	"log/slog"
 	"math"
 	"time"
 
@@ -14,6 +15,8 @@ import (
 	"rallyline/server/internal/apperror"
 )
 
+const redisTimeout = 3 * time.Second
+
 // Limit allows Count attempts at once, and restores them evenly over Period.
 type Limit struct {
 	Name   string
@@ -21,9 +24,10 @@ type Limit struct {
 	Period time.Duration
 }
 
-// Limiter enforces limits. When Redis is unreachable it refuses the attempt.
+// Limiter enforces limits. While Redis is unreachable, each process counts in its own memory.
 type Limiter struct {
 	limiter   *redis_rate.Limiter
+	fallback  fallback
 	keyPrefix string
 }
 
@@ -34,10 +38,14 @@ func NewLimiter(client *redis.Client, keyPrefix string) *Limiter {
 
 // Consume counts attemptCount attempts by subject, or fails with rate_limited.
 func (l *Limiter) Consume(ctx context.Context, limit Limit, subject string, attemptCount int) error {
-	rate := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
-	result, err := l.limiter.AllowN(ctx, l.buildKey(limit, subject), rate, attemptCount)
-	if err != nil {
-		return fmt.Errorf("check rate limit %s: %w", limit.Name, err)
+	key := l.buildKey(limit, subject)
+	var result *redis_rate.Result
+	isCounted := l.tryRedis(ctx, func(ctx context.Context) (err error) {
+		result, err = l.limiter.AllowN(ctx, key, redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}, attemptCount)
+		return err
+	})
+	if !isCounted {
+		result = l.fallback.consume(key, limit, attemptCount)
 	}
 	if result.Allowed == 0 {
 		return apperror.New(apperror.RateLimited, "rate_limited", "Too many tries. Try again in "+formatDelay(result.RetryAfter)+".")
@@ -46,11 +54,25 @@ func (l *Limiter) Consume(ctx context.Context, limit Limit, subject string, atte
 }
 
 // Reset forgets the attempts by subject.
-func (l *Limiter) Reset(ctx context.Context, limit Limit, subject string) error {
-	if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {
-		return fmt.Errorf("reset rate limit %s: %w", limit.Name, err)
+func (l *Limiter) Reset(ctx context.Context, limit Limit, subject string) {
+	key := l.buildKey(limit, subject)
+	l.fallback.reset(key)
+	l.tryRedis(ctx, func(ctx context.Context) error { return l.limiter.Reset(ctx, key) })
+}
+
+// tryRedis reports whether command succeeded. It is skipped for a while after a failure, so few requests wait for it.
+func (l *Limiter) tryRedis(ctx context.Context, command func(context.Context) error) bool {
+	if l.fallback.isActive() {
+		return false
 	}
-	return nil
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
+	defer cancel()
+	if err := command(ctx); err != nil {
+		slog.Warn("count rate limits in Redis", "error", err)
+		l.fallback.activate()
+		return false
+	}
+	return true
 }
 
 // buildKey hashes subject to keep email and IP addresses out of Redis.

@@ -205,16 +205,8 @@ func (f *fixture) listStoredFiles() []string {
 	return descriptions
 }
 
-// clipsByMarker saves the start-up time of ffmpeg for clips that many tests use.
-var clipsByMarker sync.Map
-
 func createClip(t testing.TB, marker int) []byte {
-	content, isCached := clipsByMarker.Load(marker)
-	if !isCached {
-		content = readFile(t, mediatest.WriteClip(t, mediatest.Clip{Marker: marker, FrameCount: clipFrameCount}))
-		clipsByMarker.Store(marker, content)
-	}
-	return content.([]byte)
+	return mediatest.EncodeClip(t, marker, clipFrameCount)
 }
 
 // createThreeRangeVideo returns a video of 150 seconds, which is analysed as three ranges.

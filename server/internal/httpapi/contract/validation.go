@@ -3,9 +3,11 @@ package contract
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"net/http"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -14,10 +16,24 @@ import (
 	"rallyline/server/internal/apperror"
 )
 
-var bodyOptions = []openapi3.SchemaValidationOption{
-	openapi3.MultiErrors(),
-	openapi3.VisitAsRequest(),
-	openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+// A stored time outside the years 0 to 9999 would fail every response that holds it, since JSON cannot encode it.
+const minYear, maxYear = 1900, 2999
+
+var (
+	formatOptions = []openapi3.SchemaValidationOption{
+		openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+		openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateTime)),
+	}
+	parameterOptions = &openapi3filter.Options{SchemaValidationOptions: formatOptions}
+	bodyOptions      = append(slices.Clone(formatOptions), openapi3.MultiErrors(), openapi3.VisitAsRequest())
+)
+
+func validateTime(text string) error {
+	parsed, err := time.Parse(time.RFC3339, text)
+	if year := parsed.Year(); err == nil && (year < minYear || year > maxYear) {
+		return fmt.Errorf("year is %d, expected %d to %d", year, minYear, maxYear)
+	}
+	return err
 }
 
 // ListParameters returns the path, query and header parameters of the operation.
@@ -28,7 +44,7 @@ func (o *Operation) ListParameters() openapi3.Parameters {
 // ValidateParameters checks the path, query and headers of request, and fails with invalid_request.
 func (o *Operation) ValidateParameters(ctx context.Context, request *http.Request) error {
 	input := &openapi3filter.RequestValidationInput{
-		Request: request, Route: o.Route, PathParams: o.parsePathParameters(request.URL.Path),
+		Request: request, Route: o.Route, PathParams: o.parsePathParameters(request.URL.Path), Options: parameterOptions,
 	}
 	messages := fieldMessages{}
 	for _, parameter := range o.ListParameters() {

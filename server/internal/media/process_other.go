@@ -2,5 +2,9 @@
 
 package media
 
+import "syscall"
+
 // limitMemory does nothing: only Linux can set the limits of another process.
 func limitMemory(int) {}
+
+func newProcessAttributes() *syscall.SysProcAttr { return nil }
