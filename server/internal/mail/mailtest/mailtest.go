@@ -38,6 +38,8 @@ type Server struct {
 	URL string
 
 	t           testing.TB
+	address     string
+	listener    net.Listener
 	mutex       sync.Mutex
 	inboxes     map[string][]Message
 	refusalCode int
@@ -45,16 +47,26 @@ type Server struct {
 
 // NewServer starts a Server that stops when t ends.
 func NewServer(t testing.TB) *Server {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	server := &Server{URL: "smtp://" + listener.Addr().String(), t: t, inboxes: map[string][]Message{}}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
-	}))
-	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() { smtpServer.Close() })
+	server := &Server{t: t, address: "127.0.0.1:0", inboxes: map[string][]Message{}}
+	server.Start()
+	t.Cleanup(server.Stop)
 	return server
 }
+
+// Start listens again after Stop, on the same port.
+func (s *Server) Start() {
+	listener, err := net.Listen("tcp", s.address)
+	require.NoError(s.t, err)
+	s.listener, s.address = listener, listener.Addr().String()
+	s.URL = "smtp://" + s.address
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &session{server: s}, nil
+	}))
+	go func() { _ = smtpServer.Serve(listener) }()
+}
+
+// Stop closes the port.
+func (s *Server) Stop() { s.listener.Close() }
 
 // SetRefusalCode makes the server refuse every recipient with an SMTP code, or accept them if it is 0.
 func (s *Server) SetRefusalCode(code int) {
