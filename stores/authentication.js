@@ -9,12 +9,15 @@ const SIGNED_OUT = {token: null, userId: null};
 export const useAuthenticationStore = create(() => ({
   ...SIGNED_OUT,
   isRestored: false,
+  /** Whether the server, and not the user, ended the last session. */
+  hasExpired: false,
   secureStore: null,
 }));
 
 /** Loads the stored session from `secureStore`, which also receives later changes. */
 export async function restoreAuthentication(secureStore) {
-  const session = JSON.parse(await secureStore.getItem(STORAGE_KEY));
+  // Android's keystore can lose its key. The user then signs in again.
+  const session = JSON.parse(await secureStore.getItem(STORAGE_KEY).catch(() => null));
   useAuthenticationStore.setState({...SIGNED_OUT, ...session, secureStore, isRestored: true});
 }
 
@@ -23,20 +26,22 @@ async function clearCache() {
   await persistOptions.persister.removeClient();
 }
 
-/** Stores the result of a sign-up, login, magic link or password change. */
+/** Stores the result of a sign-up, login or magic link. */
 export async function signIn({token, user}) {
   const {secureStore, userId} = useAuthenticationStore.getState();
-  if (userId && userId !== user.id) {
-    await signOut();
+  if (userId !== user.id) {
+    // Also when signed out: a force-close or a late response can leave the last user's data cached.
+    useAuthenticationStore.setState(SIGNED_OUT);
+    await clearCache();
   }
   const session = {token, userId: user.id};
   await secureStore.setItem(STORAGE_KEY, JSON.stringify(session));
-  useAuthenticationStore.setState(session);
+  useAuthenticationStore.setState({...session, hasExpired: false});
 }
 
 /** Removes the session and every cached response from the device. */
-export async function signOut() {
+export async function signOut({hasExpired = false} = {}) {
   const {secureStore} = useAuthenticationStore.getState();
-  useAuthenticationStore.setState(SIGNED_OUT);
+  useAuthenticationStore.setState({...SIGNED_OUT, hasExpired});
   await Promise.all([secureStore.removeItem(STORAGE_KEY), clearCache()]);
 }

@@ -6,12 +6,14 @@ import {z} from 'zod';
 
 import {spacing} from '../../constants/theme';
 import {logIn, sendMagicLink} from '../../services/api/account';
+import {useAuthenticationStore} from '../../stores/authentication';
 import {applyServerError} from '../Common/applyServerError';
 import {Button} from '../Common/Button';
 import {createSubmitHandler} from '../Common/createSubmitHandler';
 import {EmailField} from '../Common/EmailField';
 import {FormError} from '../Common/FormError';
 import {getNextFieldProps} from '../Common/getNextFieldProps';
+import {Notice} from '../Common/Notice';
 import {PasswordField} from '../Common/PasswordField';
 import {emailSchema} from '../Common/schemas';
 import {Screen} from '../Common/Screen';
@@ -26,6 +28,7 @@ const signInSchema = z.object({
 });
 
 export function SignInScreen({navigation}) {
+  const hasSessionExpired = useAuthenticationStore(state => state.hasExpired);
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: {email: '', password: ''},
@@ -48,9 +51,17 @@ export function SignInScreen({navigation}) {
     <Screen isScrollable contentStyle={styles.content}>
       <Wordmark />
       <SignInIllustration style={styles.illustration} />
-      <Text role="heading" variant="display">
-        Every rally,{'\n'}ready to replay.
-      </Text>
+      {hasSessionExpired ? (
+        <Notice
+          icon="lock-outline"
+          title="You’ve been signed out"
+          message="Any unsent video is safe on this phone, and uploads when you sign in again."
+        />
+      ) : (
+        <Text role="heading" variant="display">
+          Every rally,{'\n'}ready to replay.
+        </Text>
+      )}
       <EmailField
         control={form.control}
         textContentType="username"

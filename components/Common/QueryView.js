@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import {isAccessLost} from '../../services/api/errors';
 import {useIsOnline} from '../../services/api/useIsOnline';
 import {ErrorState} from './ErrorState';
 import {ListSkeleton} from './ListSkeleton';
@@ -8,11 +9,8 @@ import {Notice} from './Notice';
 import {OfflineBanner} from './OfflineBanner';
 import {StateView} from './StateView';
 
-// After these the user may no longer see the resource, so its cached copy is hidden too.
-const ACCESS_LOST_STATUSES = new Set([403, 404]);
-
 export function hasUsableData({data, error}) {
-  return data !== undefined && !ACCESS_LOST_STATUSES.has(error?.status);
+  return data !== undefined && !isAccessLost(error);
 }
 
 /**

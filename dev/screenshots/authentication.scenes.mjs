@@ -26,3 +26,10 @@ test('signing in and up', async ({page, coach, saveScreenshot}) => {
   await getButton(page, 'Create account').click();
   await saveScreenshot('sign-up');
 });
+
+test('an expired session', async ({page, coach, saveScreenshot}) => {
+  await coach.post('/auth/logout');
+  await openApp(page, coach);
+  await page.getByText('You’ve been signed out').waitFor();
+  await saveScreenshot('sign-in-expired');
+});

@@ -10,6 +10,7 @@ export const notifications = {
   requestPermission: getPermission,
   scheduleReminder: async reminder => (window.reminders[reminder.matchId] = reminder),
   cancelReminder: async matchId => delete window.reminders[matchId],
+  removeAllReminders: async () => (window.reminders = {}),
   listPendingMatchIds: async () =>
     Object.keys(window.reminders).filter(id => window.reminders[id].date),
   subscribeToTaps(listener) {

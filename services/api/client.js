@@ -2,6 +2,7 @@ import {create as createAxios, isCancel} from 'axios';
 
 import {REQUEST_TIMEOUT_MS} from '../../config';
 import {signOut, useAuthenticationStore} from '../../stores/authentication';
+import {useCaptureStore} from '../../stores/capture';
 import {toApiError} from './errors';
 
 /** JSON client of the API. A request resolves with the response body and rejects with an ApiError. */
@@ -46,8 +47,9 @@ apiClient.interceptors.response.use(
     if (isCancel(error)) {
       throw error;
     }
-    if (isCurrentTokenRejected(error)) {
-      await signOut();
+    // Signing out would stop an unattended camera, so it waits for the first request after Stop.
+    if (isCurrentTokenRejected(error) && !useCaptureStore.getState().activeUploadId) {
+      await signOut({hasExpired: true});
     }
     throw toApiError(error);
   },

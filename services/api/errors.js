@@ -14,6 +14,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether the user may no longer see the resource, so that its cached copy must go too. */
+export function isAccessLost(error) {
+  return error?.status === 403 || error?.status === 404;
+}
+
 /** Converts an axios error. */
 export function toApiError({code, response}) {
   if (code === 'ETIMEDOUT') {

@@ -79,7 +79,7 @@ const selectPages = data => ({
 /** Every loaded page as `{matches, totalCount}`. The last result stays while new `filters` load. */
 export function useMatchPages(filters, queryOptions) {
   const queryClient = useQueryClient();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: matchKeys.pages(filters),
     queryFn: ({pageParam}) => fetchMatchPage(filters, pageParam),
     initialPageParam: null,
@@ -90,6 +90,9 @@ export function useMatchPages(filters, queryOptions) {
     refetchInterval: getListPollInterval,
     ...queryOptions,
   });
+  const {data, error, refetch} = query;
+  const offlinePages = !data && error?.isTransient && createOfflinePages(queryClient, filters);
+  return offlinePages ? {data: selectPages(offlinePages), error, refetch} : query;
 }
 
 /** One match, polled while it is live, uploading or processing. It starts from a list's copy. */

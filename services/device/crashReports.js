@@ -3,11 +3,14 @@ import Bugsnag from '@bugsnag/expo';
 // Bugsnag saves a fatal report with an asynchronous file write, which the default handler would cut short.
 const FATAL_HANDLER_DELAY_MS = 500;
 const URL_PATTERN = /\b[a-z]+:\/\/\S+/gi;
+const ENGINE_ERROR_CLASSES = new Set(['TypeError', 'ReferenceError', 'RangeError']);
 
-// URLs carry sign-in, scorer, share and media tokens.
-function redactUrls(event) {
+// Messages of the server, the system and libraries can hold tokens and athletes' names.
+function redactMessages(event) {
   for (const error of event.errors) {
-    error.errorMessage = error.errorMessage.replace(URL_PATTERN, '[URL]');
+    error.errorMessage = ENGINE_ERROR_CLASSES.has(error.errorClass)
+      ? error.errorMessage.replace(URL_PATTERN, '[URL]')
+      : String(event.originalError?.code ?? '[redacted]');
   }
 }
 
@@ -22,7 +25,7 @@ export const crashReports = {
       setTimeout(() => handleError(error, isFatal), FATAL_HANDLER_DELAY_MS),
     );
     // Request and log breadcrumbs would hold tokens and athletes' names.
-    Bugsnag.start({apiKey, enabledBreadcrumbTypes: ['state'], onError: redactUrls});
+    Bugsnag.start({apiKey, enabledBreadcrumbTypes: ['state'], onError: redactMessages});
   },
 
   reportError(error) {

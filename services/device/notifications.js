@@ -50,6 +50,12 @@ export const notifications = {
 
   cancelReminder: matchId => Notifications.cancelScheduledNotificationAsync(matchId),
 
+  /** Removes both the pending reminders and those that are showing. */
+  async removeAllReminders() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
   async listPendingMatchIds() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.map(request => request.identifier);

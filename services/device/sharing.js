@@ -1,11 +1,12 @@
-import {File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
+
+import {getCacheFile} from './fileCache';
 
 export const sharing = {
   /** Opens the share sheet with a file of `content`, which is a string or an ArrayBuffer. */
   async shareFile({fileName, mimeType, content}) {
     // The file stays in the cache: on Android the receiving app reads it after shareAsync resolves.
-    const file = new File(Paths.cache, fileName);
+    const file = getCacheFile(fileName);
     file.create({overwrite: true});
     await file.write(content);
     await shareAsync(file.uri, {mimeType});

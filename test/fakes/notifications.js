@@ -10,6 +10,7 @@ export function createFakeNotifications(permission = 'granted') {
     scheduleReminder: async reminder =>
       reminder.date ? pending.set(reminder.matchId, reminder) : shown.push(reminder),
     cancelReminder: async matchId => pending.delete(matchId),
+    removeAllReminders: async () => pending.clear(),
     listPendingMatchIds: async () => [...pending.keys()],
     subscribeToTaps: () => () => {},
   };

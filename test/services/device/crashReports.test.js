@@ -1,5 +1,6 @@
 import Bugsnag from '@bugsnag/expo';
 
+import {ApiError} from '../../../services/api/errors';
 import {crashReports} from '../../../services/device/crashReports';
 
 jest.mock('@bugsnag/expo', () => ({start: jest.fn()}));
@@ -11,15 +12,25 @@ test('does not start Bugsnag without a key', () => {
   expect(Bugsnag.start).not.toHaveBeenCalled();
 });
 
-test('removes signed URLs from error messages', () => {
+function getReportedMessage(originalError) {
   crashReports.start('key');
-  const event = {
-    errors: [{errorMessage: 'Cannot open https://example.com/media/secret/a.mp4 now'}],
-  };
+  const errors = [{errorClass: originalError.name, errorMessage: originalError.message}];
+  Bugsnag.start.mock.lastCall[0].onError({errors, originalError});
+  return errors[0].errorMessage;
+}
 
-  Bugsnag.start.mock.lastCall[0].onError(event);
+test('removes signed URLs from the message of an engine error', () => {
+  const error = new TypeError('Cannot open https://example.com/media/secret/a.mp4 now');
+  expect(getReportedMessage(error)).toBe('Cannot open [URL] now');
+});
 
-  expect(event.errors[0].errorMessage).toBe('Cannot open [URL] now');
+test('reports only the code of an API error', () => {
+  const error = new ApiError({code: 'jersey_used', message: 'Riley Okafor already wears 7'});
+  expect(getReportedMessage(error)).toBe('jersey_used');
+});
+
+test('omits the message of any other error', () => {
+  expect(getReportedMessage(new Error('Cannot write Riley Okafor.png'))).toBe('[redacted]');
 });
 
 test('delays the fatal handler so that the report is saved first', () => {

@@ -7,16 +7,10 @@ const mockContents = new Map();
 jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(uri => mockContents.get(uri)),
 }));
-jest.mock('expo-file-system', () => ({
-  Paths: {cache: 'file:///cache'},
-  File: class {
-    constructor(directory, name) {
-      this.uri = `${directory}/${name}`;
-    }
-    create() {}
-    async write(content) {
-      mockContents.set(this.uri, await content);
-    }
+jest.mock('../../../services/device/fileCache', () => ({
+  getCacheFile(fileName) {
+    const uri = `file:///cache/${fileName}`;
+    return {uri, create() {}, write: async content => mockContents.set(uri, await content)};
   },
 }));
 
