@@ -5,6 +5,8 @@ import {createMatch} from './api.mjs';
 import {encodeCameraFile} from './camera.mjs';
 import {addMember} from './membership.mjs';
 
+const PACKAGING_TIMEOUT_MS = 20000;
+
 export function addTeammate(team, displayName = 'Jamie Park') {
   return addMember(team, 'player', displayName);
 }
@@ -23,7 +25,9 @@ export async function sendLiveFiles(coach, session, fileCount) {
     await coach.put(path, encodeCameraFile(index, 10));
   }
   const getDurationMs = async () => (await coach.get(`/sessions/${session.id}`)).durationMs;
-  await expect.poll(getDurationMs).toBeGreaterThanOrEqual(10000 * fileCount);
+  await expect
+    .poll(getDurationMs, {timeout: PACKAGING_TIMEOUT_MS * fileCount})
+    .toBeGreaterThanOrEqual(10000 * fileCount);
 }
 
 /** Scores one point for each letter of `winners`: h for home, a for away. */
