@@ -18,6 +18,7 @@ import (
 
 	"rallyline/server/internal/analysis"
 	"rallyline/server/internal/analysis/evidence"
+	"rallyline/server/internal/analysis/observation"
 	"rallyline/server/internal/simulator"
 	"rallyline/server/internal/volleyball"
 )
@@ -60,7 +61,9 @@ func main() {
 
 func detectEvidence(truth *simulator.Match, cacheDirectory string) (*evidence.Match, error) {
 	if cacheDirectory == "" {
-		return analysis.Detect(truth.Observe(), truth.Config.Discipline, nil).Evidence, nil
+		observations := truth.Observe()
+		load := func(int, int) (*observation.Range, error) { return observations, nil }
+		return analysis.DetectEvidence(load, observations.EndMs, truth.Config.Discipline, nil)
 	}
 	path := filepath.Join(cacheDirectory, fmt.Sprintf("%d.json", truth.Config.Seed))
 	data, err := os.ReadFile(path)
