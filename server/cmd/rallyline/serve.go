@@ -7,11 +7,13 @@ import (
 
 	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"rallyline/server/internal/application"
 	"rallyline/server/internal/config"
 	"rallyline/server/internal/database"
 	"rallyline/server/internal/httpapi"
+	"rallyline/server/internal/metrics"
 )
 
 func newServeCommand() *cobra.Command {
@@ -38,5 +40,8 @@ func runServe(command *cobra.Command, _ []string) error {
 		return err
 	}
 	slog.Info("serving", "port", settings.Port, "publicUrl", settings.PublicURL)
-	return server.Serve(command.Context(), listener)
+	group, ctx := errgroup.WithContext(command.Context())
+	group.Go(func() error { return server.Serve(ctx, listener) })
+	group.Go(func() error { return metrics.Serve(ctx, settings.MetricsAddress, server.ListMetrics()...) })
+	return group.Wait()
 }

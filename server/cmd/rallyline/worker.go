@@ -11,6 +11,7 @@ import (
 	"rallyline/server/internal/application"
 	"rallyline/server/internal/config"
 	"rallyline/server/internal/database"
+	"rallyline/server/internal/metrics"
 	"rallyline/server/internal/worker"
 )
 
@@ -34,9 +35,11 @@ func runWorker(command *cobra.Command, _ []string) error {
 	}
 	defer observer.Close()
 
+	jobWorker := worker.New(services, observer, worker.DefaultIntervals, slog.Default())
 	slog.Info("working")
 	group, ctx := errgroup.WithContext(command.Context())
-	group.Go(func() error { return worker.New(services, observer, worker.DefaultIntervals, slog.Default()).Run(ctx) })
+	group.Go(func() error { return jobWorker.Run(ctx) })
+	group.Go(func() error { return metrics.Serve(ctx, settings.MetricsAddress, jobWorker.ListMetrics()...) })
 	group.Go(func() error { return services.Streams.RunMailer(ctx) })
 	return group.Wait()
 }

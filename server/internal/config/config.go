@@ -42,6 +42,9 @@ type Config struct {
 	// TrustedProxies lists the addresses and CIDR ranges whose X-Real-IP header is believed.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 
+	// MetricsAddress is the private host and port at which a process serves /metrics. Empty serves none.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
+
 	JWTSecret  string `env:"JWT_SECRET,notEmpty"`
 	BcryptCost int    `env:"BCRYPT_COST" envDefault:"12"`
 

@@ -60,6 +60,7 @@ func (s *Server) logRequest(c *fiber.Ctx) error {
 			level, attributes = slog.LevelError, append(attributes, slog.Any("error", err))
 		}
 	}
+	s.recordRequest(c, status, time.Since(startTime))
 	s.logger.LogAttrs(c.UserContext(), level, "request", append(attributes, slog.Int("status", status))...)
 	return err
 }

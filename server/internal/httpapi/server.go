@@ -13,7 +13,9 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/compress"
 	"github.com/gofiber/fiber/v2/middleware/cors"
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/valyala/fasthttp"
 
 	"rallyline/server/internal/application"
@@ -34,6 +36,8 @@ type Server struct {
 	logger     *slog.Logger
 	operations contract.Operations
 	app        *fiber.App
+
+	requestDurations *prometheus.HistogramVec
 }
 
 // NewServer returns a Server. The services must have been opened with database.APIRole.
@@ -42,7 +46,7 @@ func NewServer(services *application.Services, logger *slog.Logger) (*Server, er
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
-	s := &Server{Services: services, logger: logger, operations: operations}
+	s := &Server{Services: services, logger: logger, operations: operations, requestDurations: newRequestDurations()}
 	s.app = fiber.New(fiber.Config{
 		DisableStartupMessage: true,
 		ErrorHandler:          writeError,
@@ -67,7 +71,9 @@ func NewServer(services *application.Services, logger *slog.Logger) (*Server, er
 
 	// Any origin may call, because credentials travel only in a header that a page must set itself.
 	allowBrowsers := cors.New(cors.Config{ExposeHeaders: "Content-Disposition, Content-Range, Date", MaxAge: 7200})
-	s.app.Use(allowBrowsers, s.logRequest, recoverPanic, s.resolveOperation, limitBody, s.authenticate, validateRequest)
+	// Only text is compressed. Video and images pass unchanged.
+	compressText := compress.New(compress.Config{Level: compress.LevelBestSpeed})
+	s.app.Use(allowBrowsers, s.logRequest, compressText, recoverPanic, s.resolveOperation, limitBody, s.authenticate, validateRequest)
 	s.registerRoutes(s.app)
 	return s, nil
 }

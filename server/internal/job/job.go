@@ -10,24 +10,31 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // Kind names what a job does with its subject. Migrations request some kinds by these names.
 type Kind string
 
-// The kinds of job. The subject is an analysis range for the two that observe, a reel for the last three, and otherwise
-// a match.
+// The kinds of job. The subject is an analysis range for the two that observe, a part for TranscodeUploadPart, a reel
+// for the last three, and otherwise a match.
 const (
-	PackageRecording  Kind = "package_recording"
-	PrepareUpload     Kind = "prepare_upload"
-	ObserveCameraFile Kind = "observe_camera_file"
-	ObserveVideoRange Kind = "observe_video_range"
-	InterpretMatch    Kind = "interpret_match"
-	RemoveUnusedFiles Kind = "remove_unused_files"
-	RenderReel        Kind = "render_reel"
-	RenderLongReel    Kind = "render_long_reel"
-	RemoveReelFiles   Kind = "remove_reel_files"
+	PackageRecording       Kind = "package_recording"
+	PrepareUpload          Kind = "prepare_upload"
+	TranscodeUploadPart    Kind = "transcode_upload_part"
+	ObserveLiveRange       Kind = "observe_live_range"
+	ObserveVideoRange      Kind = "observe_video_range"
+	InterpretProvisionally Kind = "interpret_provisionally"
+	InterpretMatch         Kind = "interpret_match"
+	RemoveUnusedFiles      Kind = "remove_unused_files"
+	RenderReel             Kind = "render_reel"
+	RenderLongReel         Kind = "render_long_reel"
+	RemoveReelFiles        Kind = "remove_reel_files"
 )
+
+// maxUnclaimedCount is the number of jobs of one kind that may wait in Redis, which delivers in order of arrival. The
+// rest wait here, where another tenant's job can overtake them.
+const maxUnclaimedCount = 4
 
 // ErrSuperseded means that the job was cancelled, or handed to another worker.
 var ErrSuperseded = errors.New("job attempt is superseded")
@@ -53,9 +60,15 @@ func RequestAfter(tx *gorm.DB, kind Kind, subjectID uuid.UUID, matchID *uuid.UUI
 	return tx.Exec("SELECT request_job(?, ?, ?, make_interval(secs => ?))", kind, subjectID, matchID, delay.Seconds()).Error
 }
 
-// DispatchNew returns the due jobs that have not been sent to Redis, and records that they now are.
-func DispatchNew(tx *gorm.DB) ([]Job, error) {
-	return updateJobs(tx, "dispatched_at = now()", "dispatched_at IS NULL AND run_at <= now()")
+// DispatchNew returns the due jobs of the given kinds whose turn it is to be sent to Redis, and records that they now are.
+// Clubs, and teams without a club, take turns.
+func DispatchNew(tx *gorm.DB, kinds []Kind) ([]Job, error) {
+	kindList := clause.Expr{SQL: "?", Vars: []any{kinds}, WithoutParentheses: true}
+	return updateJobs(tx, "dispatched_at = now()", `dispatched_at IS NULL AND id = ANY(ARRAY(
+		SELECT next.id FROM unnest(ARRAY[?]::text[]) AS listed_kind, LATERAL (
+			SELECT id FROM jobs WHERE kind = listed_kind AND dispatched_at IS NULL AND run_at <= now() ORDER BY turn, run_at
+			LIMIT (SELECT greatest(0, ? - count(*)) FROM jobs WHERE kind = listed_kind AND dispatched_at IS NOT NULL AND heartbeat_at IS NULL)
+		) next))`, kindList, maxUnclaimedCount)
 }
 
 // DispatchUnclaimed is DispatchNew for the jobs that were sent more than timeout ago and have not started.

@@ -2,7 +2,6 @@ package media
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"math"
 	"os"
@@ -18,27 +17,36 @@ type PlayableVideo struct {
 	HasMissingParts bool
 }
 
-// WritePlayableCopy joins the videos at sourcePaths, in order, into one MP4. It copies the video streams when they
-// are playable and alike, and transcodes them otherwise. Invalid files are left out; when all are invalid, or the
-// total exceeds MaxDuration, the error is an *InvalidVideoError.
+// WritePlayableCopy joins the files, in order, into one MP4. It copies the video streams when they are playable and
+// alike, and transcodes them otherwise.
+func (u *Upload) WritePlayableCopy(
+	ctx context.Context, outputPath string, reportProgress func(fraction float64),
+) (video PlayableVideo, err error) {
+	if len(u.sources) == 1 {
+		video, err = u.sources[0].writeMP4(ctx, outputPath, u.buildVideoArguments(u.sources[0]), reportProgress)
+	} else {
+		video, err = u.joinSources(ctx, outputPath, reportProgress)
+	}
+	video.HasMissingParts = u.hasInvalidFiles
+	return video, err
+}
+
+// WritePlayableCopy opens sourcePaths as an Upload and writes its playable copy.
 func WritePlayableCopy(
 	ctx context.Context, sourcePaths []string, outputPath string, reportProgress func(fraction float64),
 ) (PlayableVideo, error) {
-	sources, err := openValidSources(ctx, sourcePaths)
+	upload, err := OpenUpload(ctx, sourcePaths)
 	if err != nil {
 		return PlayableVideo{}, err
 	}
-	if sumDurations(sources) > MaxDuration.Seconds() {
-		return PlayableVideo{}, ErrTooLong
+	return upload.WritePlayableCopy(ctx, outputPath, reportProgress)
+}
+
+func (u *Upload) buildVideoArguments(s source) []string {
+	if !u.needsTranscoding() || s.transcodedPicturePath != "" {
+		return copyVideoArguments
 	}
-	var video PlayableVideo
-	if len(sources) == 1 {
-		video, err = sources[0].writeMP4(ctx, outputPath, reportProgress)
-	} else {
-		video, err = joinSources(ctx, sources, outputPath, reportProgress)
-	}
-	video.HasMissingParts = len(sources) < len(sourcePaths)
-	return video, err
+	return s.buildTranscodeArguments(u.getLongest().getTranscodedGeometry(), u.getLongest().getTranscodedFrameRate())
 }
 
 // measureOutput compares a written video with what it should hold, because ffmpeg takes a read error for the end of
@@ -51,42 +59,11 @@ func measureOutput(ctx context.Context, path string, expected PlayableVideo) (Pl
 	return expected, err
 }
 
-func openValidSources(ctx context.Context, paths []string) ([]source, error) {
-	var sources []source
-	var invalidErr error = ErrEmpty
-	for _, path := range paths {
-		opened, err := openSource(ctx, path)
-		_, isInvalid := errors.AsType[*InvalidVideoError](err)
-		switch {
-		case err == nil:
-			sources = append(sources, opened)
-		case isInvalid && !errors.Is(err, ErrTooLong):
-			invalidErr = err
-		default:
-			return nil, err
-		}
-	}
-	if len(sources) == 0 {
-		return nil, invalidErr
-	}
-	return sources, nil
-}
-
-func sumDurations(sources []source) (seconds float64) {
-	for _, source := range sources {
-		seconds += source.duration
-	}
-	return seconds
-}
-
-func (s source) writeMP4(ctx context.Context, outputPath string, reportProgress func(float64)) (PlayableVideo, error) {
-	videoArguments := copyVideoArguments
-	// Some players ignore the full-range flag, and then clip shadows and highlights.
-	if !s.isPlayable() || s.isFullRange() {
-		videoArguments = s.buildTranscodeArguments(s.getTranscodedGeometry(), s.getTranscodedFrameRate())
-	}
+func (s source) writeMP4(
+	ctx context.Context, outputPath string, videoArguments []string, reportProgress func(float64),
+) (PlayableVideo, error) {
 	err := s.convert(ctx, func(audio *stream) []string {
-		return slices.Concat(buildMapArguments(&s.video), videoArguments, s.buildAudioArguments(audio),
+		return slices.Concat(s.buildPictureArguments(1), videoArguments, s.buildAudioArguments(audio),
 			noMetadataArguments, buildMP4Arguments(outputPath))
 	}, reportProgress)
 	if err != nil {
@@ -107,17 +84,10 @@ func (s source) buildAudioArguments(audio *stream) []string {
 	return slices.Concat(buildMapArguments(audio), []string{"-af", alignAudioFilter}, aacArguments)
 }
 
-func joinSources(
-	ctx context.Context, sources []source, outputPath string, reportProgress func(float64),
-) (PlayableVideo, error) {
-	// The longest file sets the format, so that a short clip in portrait does not shrink the match.
-	longest := slices.MaxFunc(sources, func(a, b source) int { return a.DurationMs - b.DurationMs })
-	geometry := longest.getGeometry()
-	needsTranscoding := slices.ContainsFunc(sources, func(s source) bool {
-		return !s.canCopyToSegment(geometry) || s.isFullRange() || s.video.ExtradataHash != longest.video.ExtradataHash
-	})
-	if needsTranscoding {
-		geometry = longest.getTranscodedGeometry()
+func (u *Upload) joinSources(ctx context.Context, outputPath string, reportProgress func(float64)) (PlayableVideo, error) {
+	sources, rotation := u.sources, 0
+	if !u.needsTranscoding() {
+		rotation = u.getLongest().video.getRotation()
 	}
 
 	var video PlayableVideo
@@ -125,10 +95,7 @@ func joinSources(
 	for index, source := range sources {
 		segmentPaths[index] = fmt.Sprintf("%s.%d.ts", outputPath, index)
 		defer os.Remove(segmentPaths[index])
-		videoArguments := copyVideoArguments
-		if needsTranscoding {
-			videoArguments = source.buildTranscodeArguments(geometry, longest.getTranscodedFrameRate())
-		}
+		videoArguments := u.buildVideoArguments(source)
 		reportFileProgress := func(fraction float64) {
 			reportProgress((sumDurations(sources[:index]) + fraction*source.duration) / sumDurations(sources))
 		}
@@ -138,7 +105,7 @@ func joinSources(
 		}
 		video.addSegment(segment)
 	}
-	if err := concatenateSegments(ctx, segmentPaths, outputPath, copyVideoArguments, geometry.Rotation); err != nil {
+	if err := concatenateSegments(ctx, segmentPaths, outputPath, copyVideoArguments, rotation); err != nil {
 		return PlayableVideo{}, err
 	}
 	return measureOutput(ctx, outputPath, video)

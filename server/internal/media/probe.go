@@ -27,6 +27,8 @@ type Info struct {
 	videoDelay float64
 	// hasPresentationTimes is false for containers, such as AVI, that do not store the display order of frames.
 	hasPresentationTimes bool
+	// isIndexed is true for MP4 and MOV, in which a seek lands on a key frame.
+	isIndexed bool
 	// toneMapFilter is set for HDR video.
 	toneMapFilter string
 }
@@ -88,6 +90,7 @@ func Probe(ctx context.Context, path string) (Info, error) {
 
 	info := Info{path: path, video: video, videoDelay: max(0, video.StartTime-header.Format.StartTime)}
 	info.hasPresentationTimes = !slices.Contains([]string{"avi", "asf", "mpeg"}, header.Format.Name)
+	info.isIndexed = strings.HasPrefix(header.Format.Name, "mov")
 	info.Width, info.Height = video.getDisplaySize()
 	if audioIndex := slices.IndexFunc(header.Streams, stream.isDecodableAudio); audioIndex >= 0 {
 		info.audio = &header.Streams[audioIndex]

@@ -65,29 +65,47 @@ func (s source) canCopyToSegment(geometry Geometry) bool {
 	return s.isPlayable() && !s.hasHiddenFrames && s.getGeometry() == geometry
 }
 
+// audioFrameRange is the time of a segment, in AAC frames from video time zero.
+type audioFrameRange struct{ startIndex, count int }
+
+func (r audioFrameRange) getEndMs() int {
+	return convertToMs(float64(r.startIndex+r.count) * aacFrameDuration)
+}
+
+// getAudioFrames returns the time of the source as the segment at startMs. Rounding to the AAC frame recovers the exact
+// time from startMs, so millisecond errors do not add up.
+func (s source) getAudioFrames(startMs int) audioFrameRange {
+	return audioFrameRange{
+		startIndex: int(math.Round(float64(startMs) / 1000 / aacFrameDuration)),
+		count:      max(2, int(math.Round(s.duration/aacFrameDuration))),
+	}
+}
+
+func buildTransportStreamArguments(startSeconds float64, outputPath string) []string {
+	return []string{
+		"-output_ts_offset", formatSeconds(timestampOrigin + startSeconds),
+		"-muxdelay", "0", "-mpegts_flags", "+initial_discontinuity", "-f", "mpegts", "file:" + outputPath,
+	}
+}
+
 // writeSegment writes the source from segment.StartMs on, and returns segment with EndMs and IsTruncated set.
 func (s source) writeSegment(
 	ctx context.Context, outputPath string, segment Segment, videoArguments []string, reportProgress func(float64),
 ) (Segment, error) {
-	// Rounding to the AAC frame recovers the exact time from StartMs, so millisecond errors do not add up.
-	startFrame := math.Round(float64(segment.StartMs) / 1000 / aacFrameDuration)
-	frameCount := max(2, math.Round(s.duration/aacFrameDuration))
-	segment.EndMs = convertToMs((startFrame + frameCount) * aacFrameDuration)
+	audioFrames := s.getAudioFrames(segment.StartMs)
+	segment.EndMs = audioFrames.getEndMs()
 	// The encoder's priming frame takes the place of the first frame.
 	audioFilter := fmt.Sprintf("%s,apad,atrim=start_sample=%d:end_sample=%d",
-		alignAudioFilter, aacFrameSampleCount, int(frameCount)*aacFrameSampleCount)
+		alignAudioFilter, aacFrameSampleCount, audioFrames.count*aacFrameSampleCount)
 
 	err := s.convert(ctx, func(audio *stream) []string {
 		streams := slices.Concat(
-			[]string{"-f", "lavfi", "-i", "anullsrc=r=48000"}, buildMapArguments(&s.video), []string{"-map", "1:a"})
+			[]string{"-f", "lavfi", "-i", "anullsrc=r=48000"}, s.buildPictureArguments(2), []string{"-map", "1:a"})
 		if audio != nil {
-			streams = slices.Concat(buildMapArguments(&s.video), buildMapArguments(audio))
+			streams = slices.Concat(s.buildPictureArguments(1), buildMapArguments(audio))
 		}
 		return slices.Concat(streams, videoArguments, []string{"-af", audioFilter}, aacArguments, noMetadataArguments,
-			[]string{
-				"-output_ts_offset", formatSeconds(timestampOrigin + startFrame*aacFrameDuration),
-				"-muxdelay", "0", "-mpegts_flags", "+initial_discontinuity", "-f", "mpegts", "file:" + outputPath,
-			})
+			buildTransportStreamArguments(float64(audioFrames.startIndex)*aacFrameDuration, outputPath))
 	}, reportProgress)
 	if err != nil {
 		return Segment{}, err
@@ -115,7 +133,7 @@ func JoinSegments(ctx context.Context, segments []Segment, paths []string, outpu
 	if slices.ContainsFunc(segments, func(s Segment) bool { return s.ParameterSetHash != first.ParameterSetHash }) {
 		filter := "scale=out_range=tv,format=yuv420p" + strings.Repeat(",transpose=clock", rotation/90)
 		keepTimestamps := []string{"-fps_mode", "vfr", "-enc_time_base:v", "1:90000"}
-		videoArguments, rotation = slices.Concat([]string{"-vf", filter}, keepTimestamps, h264Arguments), 0
+		videoArguments, rotation = slices.Concat([]string{"-vf", filter}, keepTimestamps, buildH264Arguments(threadCount)), 0
 	}
 	if err := concatenateSegments(ctx, paths, outputPath, videoArguments, rotation); err != nil {
 		return PlayableVideo{}, err

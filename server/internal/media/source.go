@@ -25,12 +25,7 @@ const durationToleranceMs = 1000
 
 var (
 	// threadCount is capped because every thread holds frames, which on many cores would exceed the memory limit.
-	threadCount   = strconv.Itoa(min(8, runtime.GOMAXPROCS(0)+1))
-	h264Arguments = []string{
-		"-c:v", "libx264", "-preset", "veryfast", "-crf", "21", "-maxrate", "8M", "-bufsize", "16M", "-g", "60",
-		"-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", "bt709", "-color_range", "tv",
-		"-threads", threadCount, "-filter_threads", threadCount,
-	}
+	threadCount  = min(8, runtime.GOMAXPROCS(0)+1)
 	aacArguments = []string{"-c:a", "aac", "-aac_coder", "fast", "-ac", "2", "-b:a", "128k"}
 	// noMetadataArguments drops every tag, the GPS position among them.
 	noMetadataArguments = []string{"-map_metadata", "-1", "-map_chapters", "-1"}
@@ -38,6 +33,14 @@ var (
 
 // alignAudioFilter pads or trims the audio so that it starts at time zero and follows its timestamps.
 const alignAudioFilter = "aresample=48000:async=1:first_pts=0"
+
+func buildH264Arguments(threadCount int) []string {
+	return []string{
+		"-c:v", "libx264", "-preset", "veryfast", "-crf", "21", "-maxrate", "8M", "-bufsize", "16M", "-g", "60",
+		"-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", "bt709", "-color_range", "tv",
+		"-threads", strconv.Itoa(threadCount), "-filter_threads", strconv.Itoa(threadCount),
+	}
+}
 
 // Geometry is the shape of a playable video.
 type Geometry struct {
@@ -51,6 +54,8 @@ type Geometry struct {
 type source struct {
 	Info
 	packetSummary
+	// transcodedPicturePath, if not empty, is a video that replaces the file's own picture.
+	transcodedPicturePath string
 }
 
 func openSource(ctx context.Context, path string) (source, error) {
@@ -109,14 +114,25 @@ func (s source) getTranscodedFrameRate() string {
 	return "30/1"
 }
 
-// buildTranscodeArguments returns the arguments that encode the video in geometry, with black bars if its aspect
+// buildTranscodeFilter returns the filter chain that converts the video to geometry, with black bars if its aspect
 // ratio differs.
-func (s source) buildTranscodeArguments(geometry Geometry, frameRate string) []string {
-	scale := min(float64(geometry.Width)/float64(s.Width), float64(geometry.Height)/float64(s.Height))
-	filter := buildPictureFilter(s.Info, scaleToEven(s.Width, scale), scaleToEven(s.Height, scale), frameRate) +
+func (info Info) buildTranscodeFilter(geometry Geometry, frameRate string) string {
+	scale := min(float64(geometry.Width)/float64(info.Width), float64(geometry.Height)/float64(info.Height))
+	return buildPictureFilter(info, scaleToEven(info.Width, scale), scaleToEven(info.Height, scale), frameRate) +
 		fmt.Sprintf(",pad=%d:%d:-1:-1", geometry.Width, geometry.Height) +
 		strings.Repeat(",transpose=cclock", geometry.Rotation/90)
-	return append([]string{"-vf", filter}, h264Arguments...)
+}
+
+func (s source) buildTranscodeArguments(geometry Geometry, frameRate string) []string {
+	return append([]string{"-vf", s.buildTranscodeFilter(geometry, frameRate)}, buildH264Arguments(threadCount)...)
+}
+
+// buildPictureArguments maps the source's picture to the output. It follows the inputCount other inputs of a command.
+func (s source) buildPictureArguments(inputCount int) []string {
+	if s.transcodedPicturePath == "" {
+		return buildMapArguments(&s.video)
+	}
+	return append(buildInputArguments(s.transcodedPicturePath), "-map", strconv.Itoa(inputCount)+":v")
 }
 
 // convert runs ffmpeg on the source, with the first frame at time zero. buildArguments returns what follows the
@@ -143,7 +159,7 @@ func readProgress(output io.Reader, duration float64, reportProgress func(fracti
 	lines := bufio.NewScanner(output)
 	for lines.Scan() {
 		if text, ok := strings.CutPrefix(lines.Text(), "out_time_us="); ok {
-			if microseconds, err := strconv.ParseFloat(text, 64); err == nil {
+			if microseconds, ok := parseFiniteNumber(text); ok {
 				reportProgress(min(1, max(0, microseconds/1e6/duration)))
 			}
 		}

@@ -21,7 +21,7 @@ const liveSegmentRetention = 3 * time.Hour
 // RemoveUnusedFiles removes the files of a match to which no row refers, and all of them once it is deleted.
 func (p *Processor) RemoveUnusedFiles(ctx context.Context, attempt Attempt) error {
 	directory := p.Storage.GetMatchDirectory(attempt.SubjectID)
-	return p.DB.Transact(ctx, func(tx *gorm.DB) error {
+	return p.transactRemoval(ctx, attempt, func(tx *gorm.DB) error {
 		state, err := lockState(tx, attempt.SubjectID)
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return os.RemoveAll(directory)
@@ -33,6 +33,11 @@ func (p *Processor) RemoveUnusedFiles(ctx context.Context, attempt Attempt) erro
 			return err
 		}
 
+		partPaths, err := p.retainUploadParts(tx, state)
+		if err != nil {
+			return err
+		}
+		usedPaths = append(usedPaths, partPaths...)
 		if state.needsChunks() {
 			usedPaths = append(usedPaths, p.listChunkPaths(state)...)
 		}
@@ -77,6 +82,20 @@ func (p *Processor) listResultPaths(tx *gorm.DB, target match.Match) ([]string, 
 	err := tx.Model(&analysisRange{}).Where("match_id = ?", target.ID).Pluck("id", &rangeIDs).Error
 	for _, id := range rangeIDs {
 		paths = append(paths, p.Storage.GetObservationsPath(target.ID, id))
+	}
+	return paths, err
+}
+
+// retainUploadParts returns the paths of the match's parts. Once its video is final, it deletes their rows instead.
+func (p *Processor) retainUploadParts(tx *gorm.DB, state matchState) (paths []string, err error) {
+	parts := tx.Model(&uploadPart{}).Where("match_id = ?", state.match.ID)
+	if state.isVideoFinal() {
+		return nil, parts.Delete(&uploadPart{}).Error
+	}
+	var partIDs []uuid.UUID
+	err = parts.Pluck("id", &partIDs).Error
+	for _, id := range partIDs {
+		paths = append(paths, p.Storage.GetUploadPartPath(state.match.ID, id))
 	}
 	return paths, err
 }

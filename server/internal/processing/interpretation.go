@@ -7,8 +7,11 @@ import (
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/analysis"
+	"rallyline/server/internal/analysis/correction"
+	"rallyline/server/internal/analysis/evidence"
 	"rallyline/server/internal/analysis/observation"
 	"rallyline/server/internal/capture"
+	"rallyline/server/internal/database"
 	"rallyline/server/internal/job"
 	"rallyline/server/internal/match"
 )
@@ -29,15 +32,12 @@ func (p *Processor) InterpretMatch(ctx context.Context, attempt Attempt) error {
 		return err
 	}
 
-	observations, err := p.readObservations(ranges)
+	matchEvidence, err := p.detectEvidence(ctx, state, ranges)
 	if err != nil {
 		return err
 	}
-	observations.Gaps = findGaps(state.cameraFiles)
-	detection := analysis.Detect(observations, state.match.Discipline, nil)
-
 	return p.commit(ctx, attempt, func(tx *gorm.DB) error {
-		if err := InterpretEvidence(tx, state.match.ID, detection.Evidence); err != nil {
+		if err := InterpretEvidence(tx, state.match.ID, matchEvidence); err != nil {
 			return err
 		}
 		err := whereMatchAtStage(tx, state.match.ID, match.Scoring).Updates(map[string]any{"status": match.Ready, "stage": nil}).Error
@@ -70,16 +70,31 @@ func startScoring(tx *gorm.DB, target match.Match) ([]analysisRange, error) {
 	return ranges, whereMatchAtStage(tx, target.ID, match.Analyzing).Update("stage", match.Scoring).Error
 }
 
-func (p *Processor) readObservations(ranges []analysisRange) (*observation.Range, error) {
-	parts := make([]*observation.Range, len(ranges))
-	for index, observed := range ranges {
-		part, err := observation.ReadFile(p.Storage.GetObservationsPath(observed.MatchID, observed.ID))
-		if err != nil {
-			return nil, err
-		}
-		parts[index] = part
+// detectEvidence reads ranges, which are consecutive from video time zero.
+func (p *Processor) detectEvidence(ctx context.Context, state matchState, ranges []analysisRange) (*evidence.Match, error) {
+	corrections, err := database.Query(ctx, p.DB, func(tx *gorm.DB) ([]correction.Correction, error) {
+		return ListCorrections(tx, state.match.ID)
+	})
+	if err != nil {
+		return nil, err
 	}
-	return observation.Merge(parts...), nil
+	loadObservations := func(startMs, endMs int) (*observation.Range, error) {
+		var parts []*observation.Range
+		for _, observed := range ranges {
+			if observed.EndMs <= startMs || observed.StartMs >= endMs {
+				continue
+			}
+			part, err := observation.ReadFile(p.Storage.GetObservationsPath(observed.MatchID, observed.ID))
+			if err != nil {
+				return nil, err
+			}
+			parts = append(parts, part)
+		}
+		merged := observation.Merge(parts...)
+		merged.Gaps = findGaps(state.cameraFiles)
+		return merged, nil
+	}
+	return analysis.DetectEvidence(loadObservations, ranges[len(ranges)-1].EndMs, state.match.Discipline, corrections)
 }
 
 // findGaps returns the real time that passed between consecutive camera files, which the video omits.

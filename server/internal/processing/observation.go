@@ -6,6 +6,7 @@ import (
 	"errors"
 	"os"
 	"path/filepath"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -19,17 +20,23 @@ import (
 	"rallyline/server/internal/storage"
 )
 
+// maxLiveDelay separates a match that is being played from a recording that is sent afterwards.
+const maxLiveDelay = 10 * time.Minute
+
 // analysisRange is a stretch of video time that one job observes.
 type analysisRange struct {
 	ID      uuid.UUID
 	TeamID  uuid.UUID
 	MatchID uuid.UUID
-	// CameraFileID is nil when the range is read from the match's video.
+	// CameraFileID and UploadPartID are both nil when the range is read from the match's video.
 	CameraFileID *uuid.UUID
+	UploadPartID *uuid.UUID
 	StartMs      int
 	EndMs        int
 	Progress     float64
 	IsComplete   bool
+	// IsLive puts the range ahead of all others.
+	IsLive bool
 }
 
 // rangeSource is a range with the file that holds it.
@@ -73,20 +80,36 @@ func (p *Processor) ObserveRange(ctx context.Context, attempt Attempt) error {
 		if err := source.saveProgress(tx, 1, true); err != nil {
 			return err
 		}
+		if err := requestProvisionalResult(tx, source.analysisRange); err != nil {
+			return err
+		}
 		return requestInterpretationIfObserved(tx, source.MatchID)
 	})
 }
 
-// DiscardCameraFileRange gives up on observing a camera file. The whole video is observed instead, once it exists.
-func DiscardCameraFileRange(tx *gorm.DB, failed job.Job, _ error) error {
-	if err := tx.Delete(&analysisRange{ID: failed.SubjectID}).Error; err != nil {
-		return err
+// RecordRangeFailure fails the match if the range was read from its video. Any other range is discarded, and the whole
+// video is observed instead, once it exists.
+func RecordRangeFailure(tx *gorm.DB, failed job.Job, cause error) error {
+	discarded := tx.Where("camera_file_id IS NOT NULL OR upload_part_id IS NOT NULL").Delete(&analysisRange{ID: failed.SubjectID})
+	if discarded.Error != nil {
+		return discarded.Error
+	}
+	if discarded.RowsAffected == 0 {
+		return RecordFailure(tx, failed, cause)
 	}
 	return job.Request(tx, job.InterpretMatch, *failed.MatchID, failed.MatchID)
 }
 
 func (p *Processor) findRangeSource(tx *gorm.DB, attempt Attempt) (source rangeSource, err error) {
 	if source.analysisRange, err = database.FindRow[analysisRange](tx, "id = ?", attempt.SubjectID); err != nil {
+		return source, err
+	}
+	if source.UploadPartID != nil {
+		part, err := database.FindRow[uploadPart](tx, "id = ?", source.UploadPartID)
+		if err == nil {
+			source.offsetMs = part.FileStartMs
+			source.path, err = p.resolvePartSource(part, attempt.Directory)
+		}
 		return source, err
 	}
 	if source.CameraFileID == nil {
@@ -118,8 +141,8 @@ func (r analysisRange) saveProgress(tx *gorm.DB, fraction float64, isComplete bo
 }
 
 func (r analysisRange) requestObservation(tx *gorm.DB) error {
-	if r.CameraFileID != nil {
-		return job.Request(tx, job.ObserveCameraFile, r.ID, &r.MatchID)
+	if r.IsLive {
+		return job.Request(tx, job.ObserveLiveRange, r.ID, &r.MatchID)
 	}
 	return job.Request(tx, job.ObserveVideoRange, r.ID, &r.MatchID)
 }
@@ -133,10 +156,19 @@ func requestInterpretationIfObserved(tx *gorm.DB, matchID uuid.UUID) error {
 	return tx.Exec("SELECT request_interpretation(?)", matchID).Error
 }
 
-func addCameraFileRange(tx *gorm.DB, matchID uuid.UUID, file capture.CameraFile) error {
-	added := analysisRange{
-		ID: uuid.New(), TeamID: file.TeamID, MatchID: matchID, CameraFileID: &file.ID, StartMs: file.StartMs, EndMs: file.EndMs,
+func (p *Processor) addCameraFileRange(tx *gorm.DB, session capture.Session, file capture.CameraFile) error {
+	isLive := session.Kind == capture.Live
+	if file.CapturedAt != nil {
+		isLive = p.Clock.Since(*file.CapturedAt) < maxLiveDelay
 	}
+	return addRange(tx, analysisRange{
+		TeamID: file.TeamID, MatchID: session.MatchID, CameraFileID: &file.ID, StartMs: file.StartMs, EndMs: file.EndMs, IsLive: isLive,
+	})
+}
+
+// addRange stores a range under a new id and requests its observation.
+func addRange(tx *gorm.DB, added analysisRange) error {
+	added.ID = uuid.New()
 	if err := tx.Create(&added).Error; err != nil {
 		return err
 	}

@@ -65,7 +65,7 @@ func (p *Processor) packageFile(
 		if err := saveAsLastFile(tx, file); err != nil || !file.IsReadable() {
 			return err
 		}
-		if err := addCameraFileRange(tx, session.MatchID, file); err != nil {
+		if err := p.addCameraFileRange(tx, session, file); err != nil {
 			return err
 		}
 		return storage.Publish(filepath.Join(attempt.Directory, segmentName), p.Storage.GetAssetPath(session.MatchID, segmentName))

@@ -21,28 +21,6 @@ const (
 	thumbnailFileName = "thumbnail.jpg"
 )
 
-// PrepareUpload writes the playable video of a closed upload, and starts its analysis.
-func (p *Processor) PrepareUpload(ctx context.Context, attempt Attempt) error {
-	state, err := p.loadState(ctx, attempt.SubjectID)
-	if err != nil {
-		return err
-	}
-	return p.prepareVideo(ctx, attempt, state, func(outputPath string) (media.PlayableVideo, error) {
-		var sourcePaths []string
-		for _, file := range capture.GroupChunks(state.chunks, true) {
-			path, err := capture.ResolveSourcePath(p.Storage, *state.session, file, attempt.Directory)
-			if err != nil {
-				return media.PlayableVideo{}, err
-			}
-			sourcePaths = append(sourcePaths, path)
-		}
-		reportProgress := p.newProgressReporter(ctx, attempt, func(tx *gorm.DB, fraction float64) error {
-			return whereMatchAtStage(tx, state.match.ID, match.Preparing).Update("stage_progress", fraction).Error
-		})
-		return media.WritePlayableCopy(ctx, sourcePaths, outputPath, reportProgress)
-	})
-}
-
 // prepareVideo takes a match through the Preparing stage. It calls writeVideo unless the match's video already holds
 // every chunk.
 func (p *Processor) prepareVideo(
@@ -74,7 +52,8 @@ func (p *Processor) prepareVideo(
 		if unchanged.Error != nil || unchanged.RowsAffected == 0 {
 			return unchanged.Error
 		}
-		if err := tx.Where("match_id = ? AND camera_file_id IS NULL", matchID).Delete(&analysisRange{}).Error; err != nil {
+		previousVideoRanges := tx.Where("match_id = ? AND camera_file_id IS NULL AND upload_part_id IS NULL", matchID)
+		if err := previousVideoRanges.Delete(&analysisRange{}).Error; err != nil {
 			return err
 		}
 		if err := p.publishVideo(tx, matchID, attempt.Directory, video); err != nil {

@@ -34,6 +34,7 @@ func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) error {
 
 	startTime := time.Now()
 	err := w.runAttempt(ctx, delivered)
+	w.recordAttempt(delivered.Kind, time.Since(startTime), err)
 	return w.services.DB.Transact(stateContext, func(tx *gorm.DB) error {
 		switch {
 		case err == nil:
@@ -73,15 +74,16 @@ func (w *Worker) runAttempt(ctx context.Context, claimed job.Job) (err error) {
 		})
 	})
 
-	directory, err := w.services.Storage.CreateTemporaryDirectory()
-	if err != nil {
-		return err
+	handler, attempt := w.handlers[claimed.Kind], processing.Attempt{Job: claimed}
+	if !handler.isRemoval {
+		if attempt.Directory, err = w.services.Storage.CreateTemporaryDirectory(); err != nil {
+			return err
+		}
+		defer os.RemoveAll(attempt.Directory)
 	}
-	defer os.RemoveAll(directory)
-	handler := w.handlers[claimed.Kind]
 	runContext, stopTimer := context.WithTimeout(ctx, handler.timeout)
 	defer stopTimer()
-	if err := handler.run(runContext, processing.Attempt{Job: claimed, Directory: directory}); err != nil {
+	if err := handler.run(runContext, attempt); err != nil {
 		return errors.Join(err, context.Cause(ctx))
 	}
 	return nil

@@ -4,7 +4,8 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
-	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -19,9 +20,13 @@ const temporaryFileTimeout = time.Hour
 
 var errWorkerLost = errors.New("the worker stopped sending heartbeats")
 
-func (w *Worker) dispatchNewJobs(ctx context.Context) error { return w.dispatch(ctx, job.DispatchNew) }
+func (w *Worker) dispatchNewJobs(ctx context.Context) error {
+	kinds := slices.Collect(maps.Keys(w.handlers))
+	return w.dispatch(ctx, func(tx *gorm.DB) ([]job.Job, error) { return job.DispatchNew(tx, kinds) })
+}
 
-// dispatch sends the jobs that selectJobs returns to Redis. A job that fails to get there is sent again by reconcile.
+// dispatch sends the jobs that selectJobs returns to Redis. A job that fails to get there is sent again by reconcile,
+// and Job.Claim discards any duplicate.
 func (w *Worker) dispatch(ctx context.Context, selectJobs func(tx *gorm.DB) ([]job.Job, error)) error {
 	jobs, err := database.Query(ctx, w.services.DB, selectJobs)
 	if err != nil {
@@ -35,10 +40,9 @@ func (w *Worker) dispatch(ctx context.Context, selectJobs func(tx *gorm.DB) ([]j
 		handler := w.handlers[waiting.Kind]
 		_, err = w.client.EnqueueContext(ctx, asynq.NewTask(string(waiting.Kind), payload),
 			asynq.Queue(w.getQueueName(handler.queue)),
-			asynq.TaskID(fmt.Sprintf("%s:%d", waiting.ID, waiting.Attempt)),
 			// The attempt enforces handler.timeout itself, and must do so first.
 			asynq.Timeout(handler.timeout+time.Minute))
-		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+		if err != nil {
 			return err
 		}
 	}

@@ -18,7 +18,9 @@ const (
 	uploadQueue       queue = "upload"
 	liveAnalysisQueue queue = "live-analysis"
 	analysisQueue     queue = "analysis"
+	transcodeQueue    queue = "transcode"
 	resultQueue       queue = "result"
+	provisionalQueue  queue = "provisional"
 	reelQueue         queue = "reel"
 	longReelQueue     queue = "long-reel"
 )
@@ -37,7 +39,9 @@ func listPools() []pool {
 		// ffmpeg uses several cores for one video.
 		{queues: []queue{uploadQueue}, concurrency: max(2, coreCount/2)},
 		{queues: []queue{liveAnalysisQueue, analysisQueue}, concurrency: coreCount},
-		{queues: []queue{resultQueue}, concurrency: max(2, coreCount/2)},
+		// These run at a lower priority than the analysis, with which they share the cores.
+		{queues: []queue{transcodeQueue}, concurrency: coreCount},
+		{queues: []queue{resultQueue, provisionalQueue}, concurrency: max(2, coreCount/2)},
 		// One reel uses up to four cores. Exporting a whole match takes minutes, which must not hold up a short reel.
 		{queues: []queue{reelQueue}, concurrency: max(2, coreCount/4)},
 		{queues: []queue{longReelQueue}, concurrency: max(1, coreCount/8)},
@@ -52,7 +56,11 @@ type handler struct {
 	// recordFailure runs in the transaction that ends the job after its last failed attempt. A job without it is
 	// retried until it succeeds.
 	recordFailure func(tx *gorm.DB, failed job.Job, cause error) error
+	// isRemoval runs the job without a temporary directory, which a full disk would refuse.
+	isRemoval bool
 }
+
+func ignoreFailure(*gorm.DB, job.Job, error) error { return nil }
 
 func newHandlers(processor *processing.Processor) map[job.Kind]handler {
 	return map[job.Kind]handler{
@@ -62,22 +70,28 @@ func newHandlers(processor *processing.Processor) map[job.Kind]handler {
 		job.PrepareUpload: {
 			queue: uploadQueue, timeout: 12 * time.Hour, run: processor.PrepareUpload, recordFailure: processing.RecordFailure,
 		},
-		job.ObserveCameraFile: {
-			queue: liveAnalysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.DiscardCameraFileRange,
+		job.TranscodeUploadPart: {
+			queue: transcodeQueue, timeout: 2 * time.Hour, run: processor.TranscodeUploadPart, recordFailure: processing.RecordFailure,
+		},
+		job.ObserveLiveRange: {
+			queue: liveAnalysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.RecordRangeFailure,
 		},
 		job.ObserveVideoRange: {
-			queue: analysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.RecordFailure,
+			queue: analysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.RecordRangeFailure,
+		},
+		job.InterpretProvisionally: {
+			queue: provisionalQueue, timeout: 30 * time.Minute, run: processor.InterpretProvisionally, recordFailure: ignoreFailure,
 		},
 		job.InterpretMatch: {
 			queue: resultQueue, timeout: 30 * time.Minute, run: processor.InterpretMatch, recordFailure: processing.RecordFailure,
 		},
-		job.RemoveUnusedFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveUnusedFiles},
+		job.RemoveUnusedFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveUnusedFiles, isRemoval: true},
 		job.RenderReel: {
 			queue: reelQueue, timeout: time.Hour, run: processor.RenderReel, recordFailure: processing.RecordReelFailure,
 		},
 		job.RenderLongReel: {
 			queue: longReelQueue, timeout: 6 * time.Hour, run: processor.RenderReel, recordFailure: processing.RecordReelFailure,
 		},
-		job.RemoveReelFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveReelFiles},
+		job.RemoveReelFiles: {queue: resultQueue, timeout: 10 * time.Minute, run: processor.RemoveReelFiles, isRemoval: true},
 	}
 }

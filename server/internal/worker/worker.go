@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"rallyline/server/internal/application"
 	"rallyline/server/internal/job"
@@ -48,6 +49,8 @@ type Worker struct {
 	client    *asynq.Client
 	intervals Intervals
 	logger    *slog.Logger
+
+	jobDurations *prometheus.HistogramVec
 }
 
 // New returns a Worker. The services must have been opened with database.WorkerRole.
@@ -59,6 +62,8 @@ func New(services *application.Services, observer processing.Observer, intervals
 		client:    asynq.NewClientFromRedisClient(services.Redis),
 		intervals: intervals,
 		logger:    logger,
+
+		jobDurations: newJobDurations(),
 	}
 }
 

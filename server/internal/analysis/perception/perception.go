@@ -32,11 +32,15 @@ type TimeRange struct {
 	StartMs, EndMs int
 }
 
-// SplitDuration returns the ranges that cover a file of durationMs. Each can run on a different worker.
+// SplitDuration returns the ranges that cover a file of durationMs. Each can run on a different worker. A remainder
+// that is shorter than a block joins the range before it.
 func SplitDuration(durationMs int) []TimeRange {
 	var ranges []TimeRange
-	for startMs := 0; startMs < durationMs; startMs += rangeDurationMs {
-		ranges = append(ranges, TimeRange{StartMs: startMs, EndMs: min(startMs+rangeDurationMs, durationMs)})
+	for startMs, endMs := 0, 0; startMs < durationMs; startMs = endMs {
+		if endMs = startMs + rangeDurationMs; durationMs-endMs < BlockDurationMs {
+			endMs = durationMs
+		}
+		ranges = append(ranges, TimeRange{StartMs: startMs, EndMs: endMs})
 	}
 	return ranges
 }
