@@ -26,6 +26,8 @@ function getTargetLinksQuery(targetId) {
     queryKey: linkKeys.ofTarget(targetId),
     queryFn: () => apiClient.get('/share-links', {params: {targetId}}),
     staleTime: 0,
+    // A paused request would publish the link whenever the connection returned.
+    networkMode: 'always',
   };
 }
 
