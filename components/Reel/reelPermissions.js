@@ -1,14 +1,13 @@
 // These rules only decide which controls are shown. The database enforces access.
-import {hasPermission, PERMISSIONS} from '../../constants/permissions';
+import {canActForAthlete, hasPermission, PERMISSIONS} from '../../constants/permissions';
 import {useTeam} from '../../services/api/teams';
 import {useAuthenticationStore} from '../../stores/authentication';
 
 /** Whether the user may build a reel of `playerId` in `team`, or without one, of the whole team. */
 export function canBuildReel(team, playerId) {
-  return (
-    hasPermission(team, PERMISSIONS.buildTeamReels) ||
-    (team?.athleteLinks.some(link => link.isConfirmed && link.playerId === playerId) ?? false)
-  );
+  return playerId
+    ? canActForAthlete(team, playerId)
+    : hasPermission(team, PERMISSIONS.buildTeamReels);
 }
 
 export function canBuildAnyReel(team) {
