@@ -84,7 +84,7 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 $$;
 
 -- Inserts the removed_reel_clips of an undone correction whose touch or rally is back, and renders their reels
--- again. A reel that has been edited since keeps that edit.
+-- again. A clip whose index has been taken since is left out.
 CREATE FUNCTION restore_reel_clips(clips jsonb) RETURNS integer
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"rallyline/server/internal/stats"
 	"rallyline/server/internal/volleyball"
 )
@@ -36,10 +38,16 @@ func describeChanges(before, after *stats.Match, clipCountChange int) []string {
 	changes.addCount(-clipCountChange, "reel clip", "reel clips", "removed")
 	changes.addCount(clipCountChange, "reel clip", "reel clips", "restored")
 	changes.addSetChanges(before.Sets, after.Sets)
+	old, current := indexRallies(before.Rallies), indexRallies(after.Rallies)
+	changes.addCount(countMissing(current.rallies, old.rallies), "rally", "rallies", "added")
+	changes.addCount(countMissing(old.rallies, current.rallies), "rally", "rallies", "removed")
 	changes.addBoxScoreChanges(before, after)
-	beforeIndex, afterIndex := indexRallies(before.Rallies), indexRallies(after.Rallies)
-	changes.addRallyChanges(beforeIndex, afterIndex)
-	changes.addTouchChanges(beforeIndex, afterIndex)
+	changes.addCount(countChanged(old.rallies, current.rallies, getWinner), "rally", "rallies", "changed winner")
+	changes.addCount(countChanged(old.rallies, current.rallies, getRotation), "rally", "rallies", "changed rotation")
+	changes.addCount(countMissing(current.actions, old.actions), "touch", "touches", "added")
+	changes.addCount(countMissing(old.actions, current.actions), "touch", "touches", "removed")
+	changes.addCount(countChanged(old.actions, current.actions, getPlayer), "touch", "touches", "changed player")
+	changes.addCount(countChanged(old.actions, current.actions, getOutcome), "touch", "touches", "changed outcome")
 	return changes
 }
 
@@ -94,44 +102,32 @@ func listDifferences(before, after stats.Counts) (differences []string) {
 	return differences
 }
 
-func (l *changeList) addRallyChanges(before, after rallyIndex) {
-	var keptCount, winnerCount, rotationCount int
-	for id, rally := range after.rallies {
-		earlier := before.rallies[id]
-		if earlier == nil {
-			continue
-		}
-		keptCount++
-		if !reflect.DeepEqual(earlier.Winner, rally.Winner) {
-			winnerCount++
-		}
-		if !reflect.DeepEqual(earlier.HomeRotation, rally.HomeRotation) {
-			rotationCount++
+// countMissing returns the number of records whose id others lacks.
+func countMissing[Record any](records, others map[uuid.UUID]*Record) (count int) {
+	for id := range records {
+		if others[id] == nil {
+			count++
 		}
 	}
-	l.addCount(len(after.rallies)-keptCount, "rally", "rallies", "added")
-	l.addCount(len(before.rallies)-keptCount, "rally", "rallies", "removed")
-	l.addCount(winnerCount, "rally", "rallies", "changed winner")
-	l.addCount(rotationCount, "rally", "rallies", "changed rotation")
+	return count
 }
 
-func (l *changeList) addTouchChanges(before, after rallyIndex) {
-	var keptCount, playerCount, outcomeCount int
-	for id, action := range after.actions {
-		earlier := before.actions[id]
-		if earlier == nil {
-			continue
-		}
-		keptCount++
-		if earlier.TeamSide != action.TeamSide || stats.GetPlayerKey(earlier.Identity) != stats.GetPlayerKey(action.Identity) {
-			playerCount++
-		}
-		if !reflect.DeepEqual(earlier.Outcome, action.Outcome) {
-			outcomeCount++
+// countChanged returns the number of records in both before and after for which getValue differs.
+func countChanged[Record any](before, after map[uuid.UUID]*Record, getValue func(*Record) any) (count int) {
+	for id, record := range after {
+		if earlier := before[id]; earlier != nil && !reflect.DeepEqual(getValue(earlier), getValue(record)) {
+			count++
 		}
 	}
-	l.addCount(len(after.actions)-keptCount, "touch", "touches", "added")
-	l.addCount(len(before.actions)-keptCount, "touch", "touches", "removed")
-	l.addCount(playerCount, "touch", "touches", "changed player")
-	l.addCount(outcomeCount, "touch", "touches", "changed outcome")
+	return count
+}
+
+func getWinner(rally *volleyball.Rally) any { return rally.Winner }
+
+func getRotation(rally *volleyball.Rally) any { return rally.HomeRotation }
+
+func getOutcome(action *volleyball.Action) any { return action.Outcome }
+
+func getPlayer(action *volleyball.Action) any {
+	return stats.Dimensions{TeamSide: action.TeamSide, Player: stats.GetPlayerKey(action.Identity)}
 }

@@ -34,6 +34,19 @@ func (r *correctionRow) restoreReelClips(tx *gorm.DB) (clipCount int, err error)
 	return clipCount, err
 }
 
+// restoreReturnedClips puts back the clips that earlier corrections removed with a rally or touch that is in after and not
+// in before, as when a rally that no longer fitted the score is confirmed. It returns their number.
+func restoreReturnedClips(tx *gorm.DB, matchID uuid.UUID, before, after []volleyball.Rally) (clipCount int, err error) {
+	known := indexRallies(before)
+	var returnedIDs []uuid.UUID
+	for _, rally := range after {
+		returnedIDs = append(returnedIDs, known.listMissingIDs(rally)...)
+	}
+	err = tx.Raw(`SELECT restore_reel_clips(jsonb_agg(clip)) FROM corrections, jsonb_array_elements(removed_reel_clips) AS clip
+		WHERE match_id = ? AND coalesce(clip ->> 'action_id', clip ->> 'rally_id')::uuid IN ?`, matchID, returnedIDs).Scan(&clipCount).Error
+	return clipCount, err
+}
+
 // rallyIndex finds the rallies and actions of one result by id.
 type rallyIndex struct {
 	rallies map[uuid.UUID]*volleyball.Rally

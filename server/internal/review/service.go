@@ -93,12 +93,16 @@ func (s *Service) correctMatch(ctx context.Context, matchID uuid.UUID, build fun
 		if err := saveResult(tx, before, row.Statement, interpreted); err != nil {
 			return Result{}, err
 		}
+		restoredClipCount, err := restoreReturnedClips(tx, matchID, before.Rallies, interpreted.Rallies)
+		if err != nil {
+			return Result{}, err
+		}
 
 		after := before.withResult(input, interpreted)
 		result := Result{
 			CorrectionID: &row.ID,
 			Summary:      before.completeSummary(row.Summary, row.PlayerID),
-			Changes:      describeChanges(before.Match, after.Match, -removedClipCount),
+			Changes:      describeChanges(before.Match, after.Match, restoredClipCount-removedClipCount),
 		}
 		result.Review, err = s.buildReview(ctx, tx, after)
 		return result, err

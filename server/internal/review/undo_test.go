@@ -84,3 +84,15 @@ func TestUndoSkipsAReelThatWasDeletedMeanwhile(t *testing.T) {
 
 	assert.NotContains(t, f.undoCorrection(deletion).Changes, "1 reel clip restored")
 }
+
+func TestAddingARemovedTouchAgainReturnsItsClip(t *testing.T) {
+	f := newFixture(t)
+	kill := f.findHomeKill()
+	reel := f.coach.CreateReel(kill.ID)
+	f.decodeResult(f.coach.Delete(apitest.BuildPath("actions", kill.ID)))
+
+	attack := apitest.JSON{"tMs": kill.TMs, "teamSide": "home", "type": "attack"}
+	f.decodeResult(f.coach.Post(apitest.BuildPath("rallies", kill.RallyID, "actions"), attack))
+
+	assert.Equal(t, []uuid.UUID{kill.ID}, f.coach.GetReel(reel.ID).ActionIds)
+}
