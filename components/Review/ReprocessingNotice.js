@@ -7,7 +7,7 @@ export function ReprocessingNotice() {
       icon="progress-clock"
       color={colors.accentText}
       title="Updating this match"
-      message="Rallies, positions and stats refresh in a moment. Anything you correct meanwhile is kept."
+      message="Stats refresh in a moment. Anything you correct meanwhile is kept."
     />
   );
 }

@@ -3,22 +3,21 @@ import {useEffect, useState} from 'react';
 
 import {corrections} from '../../../services/api/review';
 import {Button} from '../../Common/Button';
-import {Field} from '../../Common/Field';
 import {ListCard} from '../../Common/ListCard';
 import {ListRow} from '../../Common/ListRow';
 import {NavigationBar} from '../../Common/NavigationBar';
 import {QueryScreen} from '../../Common/QueryScreen';
 import {Screen} from '../../Common/Screen';
 import {ScrollContent} from '../../Common/ScrollContent';
-import {SegmentedControl} from '../../Common/SegmentedControl';
 import {CardsSkeleton} from '../../Stats/CardsSkeleton';
 import {usePlayback} from '../../Video/usePlayback';
 import {CorrectionButton} from '../CorrectionButton';
 import {CorrectionError} from '../CorrectionError';
-import {formatExactTime, getTeamOptions} from '../reviewFormats';
+import {formatExactTime} from '../reviewFormats';
 import {useCorrection} from '../useCorrection';
 import {useMatchWithReview} from '../useMatchWithReview';
 import {EditorPlayer} from './EditorPlayer';
+import {WinnerPicker} from './WinnerPicker';
 
 const TITLE = 'Add a rally';
 const BOUNDS = [
@@ -100,14 +99,11 @@ function NewRallyForm({match, rallies, review, range}) {
             />
           ))}
         </ListCard>
-        <Field label="Point to">
-          <SegmentedControl
-            label="Point to"
-            options={getTeamOptions(match)}
-            value={draft.winner}
-            onChange={winner => setDraft({...draft, winner})}
-          />
-        </Field>
+        <WinnerPicker
+          match={match}
+          value={draft.winner}
+          onChange={winner => setDraft({...draft, winner})}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -3,16 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../../constants/theme';
 import {corrections} from '../../../services/api/review';
-import {Field} from '../../Common/Field';
 import {Icon} from '../../Common/Icon';
 import {OfflineBanner} from '../../Common/OfflineBanner';
 import {ScrollContent} from '../../Common/ScrollContent';
-import {SegmentedControl} from '../../Common/SegmentedControl';
 import {showErrorToast} from '../../Common/Toast';
 import {useSheet} from '../../Common/useSheet';
 import {usePlayback} from '../../Video/usePlayback';
 import {ChoiceTile, TileGrid} from '../ChoiceTile';
-import {getTeamOptions} from '../reviewFormats';
 import {useCorrection} from '../useCorrection';
 import {EditorPlayer} from './EditorPlayer';
 import {RallyOptions} from './RallyOptions';
@@ -20,6 +17,7 @@ import {getRallyRange} from './rallyRanges';
 import {suggestTouch} from './touchForm';
 import {TouchList} from './TouchList';
 import {TouchSheet} from './TouchSheet';
+import {WinnerPicker} from './WinnerPicker';
 
 /** Edits `rally`. Every change is saved at once. */
 export function RallyEditor({match, rallies, rally, frame}) {
@@ -80,14 +78,11 @@ export function RallyEditor({match, rallies, rally, frame}) {
               </ChoiceTile>
             ))}
           </TileGrid>
-          <Field label="Point to">
-            <SegmentedControl
-              label="Point to"
-              options={getTeamOptions(match)}
-              value={rally.winner}
-              onChange={winner => updateRally({winner})}
-            />
-          </Field>
+          <WinnerPicker
+            match={match}
+            value={rally.winner}
+            onChange={winner => updateRally({winner})}
+          />
           <TouchList actions={rally.actions} playback={playback} onEdit={touchSheet.openFor} />
           <RallyOptions match={match} rallies={rallies} rally={rally} onRequest={sendRequest} />
         </View>

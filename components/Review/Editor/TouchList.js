@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 import {actionStyles, colors, spacing} from '../../../constants/theme';
-import {Field} from '../../Common/Field';
 import {Icon} from '../../Common/Icon';
 import {IconButton} from '../../Common/IconButton';
 import {ListCard} from '../../Common/ListCard';
@@ -20,49 +19,47 @@ export function TouchList({actions, playback, onEdit}) {
   }
 
   return (
-    <Field label="Touches">
-      <ListCard style={styles.card}>
-        {actions.length === 0 && (
-          <ListRow
-            title="No touches yet"
-            subtitle="Stop the video on a touch, then tap Add touch. The last one is enough for a kill, an ace or an error."
-          />
-        )}
-        {actions.map((action, index) => (
-          <ListRow
-            key={action.id}
-            aria-label={`Change touch ${index + 1}: ${formatTouch(action)}`}
-            leading={
-              <Icon name={actionStyles[action.type].icon} color={actionStyles[action.type].color} />
-            }
-            title={formatTouch(action)}
-            subtitle={[
-              formatExactTime(action.tMs),
-              formatOutcome(action.outcome),
-              action.isFlagged && 'Not sure',
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            value={
-              <Icon
-                name={action.isFlagged ? 'flag' : 'pencil-outline'}
-                size={18}
-                color={action.isFlagged ? colors.warning : colors.textMuted}
-              />
-            }
-            trailing={
-              <IconButton
-                icon="play-circle-outline"
-                label={`Play touch ${index + 1}`}
-                color={colors.accentText}
-                onPress={() => playApproach(action)}
-              />
-            }
-            onPress={() => onEdit(action)}
-          />
-        ))}
-      </ListCard>
-    </Field>
+    <ListCard style={styles.card}>
+      {actions.length === 0 && (
+        <ListRow
+          title="No touches yet"
+          subtitle="Stop the video on a touch, then tap Add touch. The last one is enough for a kill, an ace or an error."
+        />
+      )}
+      {actions.map((action, index) => (
+        <ListRow
+          key={action.id}
+          aria-label={`Change touch ${index + 1}: ${formatTouch(action)}`}
+          leading={
+            <Icon name={actionStyles[action.type].icon} color={actionStyles[action.type].color} />
+          }
+          title={formatTouch(action)}
+          subtitle={[
+            formatExactTime(action.tMs),
+            formatOutcome(action.outcome),
+            action.isFlagged && 'Not sure',
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          value={
+            <Icon
+              name={action.isFlagged ? 'flag' : 'pencil-outline'}
+              size={18}
+              color={action.isFlagged ? colors.warning : colors.textMuted}
+            />
+          }
+          trailing={
+            <IconButton
+              icon="play-circle-outline"
+              label={`Play touch ${index + 1}`}
+              color={colors.accentText}
+              onPress={() => playApproach(action)}
+            />
+          }
+          onPress={() => onEdit(action)}
+        />
+      ))}
+    </ListCard>
   );
 }
 

@@ -44,7 +44,7 @@ export function SetupSection({match, review, onAssign}) {
           <ListRow
             icon="tshirt-crew-outline"
             title="Jersey numbers"
-            subtitle="Reassign a number if players swapped shirts"
+            subtitle="For when players swapped shirts"
             onPress={jerseySheet.open}
           />
         )}

@@ -26,11 +26,18 @@ async function uploadPlainVideo(account, match, durationSec) {
   }
 }
 
+/** Returns a ready match in whose video the analysis has found no rally. */
+export async function createPlainMatch(account, team, durationSec, overrides) {
+  const match = await createMatch(account, team, overrides);
+  await uploadPlainVideo(account, match, durationSec);
+  await waitForStatus(account, match, 'ready');
+  return match;
+}
+
 /** `rallies` are in the notation of the server's `statstest.ParseRallies`. */
 export async function createScriptedMatch(account, team, rallies, overrides) {
-  const match = await createMatch(account, team, overrides);
-  await uploadPlainVideo(account, match, (rallies.length + 1) * RALLY_INTERVAL_SEC);
-  await waitForStatus(account, match, 'ready');
+  const durationSec = (rallies.length + 1) * RALLY_INTERVAL_SEC;
+  const match = await createPlainMatch(account, team, durationSec, overrides);
   await runProcess(getBinaryPath('script'), [match.id, ...rallies]);
   return match;
 }
