@@ -3,6 +3,7 @@ import {NewMatchScreen} from '../components/Capture/NewMatchScreen';
 import {UploadsScreen} from '../components/Capture/UploadsScreen';
 import {LiveViewerScreen} from '../components/Live/LiveViewerScreen';
 import {TeamLinkScreen} from '../components/Live/TeamLinkScreen';
+import {ProvisionalStatsScreen} from '../components/Provisional/ProvisionalStatsScreen';
 import {ScheduleStreamScreen} from '../components/Schedule/ScheduleStreamScreen';
 import {ScanScorerCodeScreen} from '../components/Scorer/ScanScorerCodeScreen';
 import {ScorerScreen} from '../components/Scorer/ScorerScreen';
@@ -24,6 +25,7 @@ export const matchDayScreens = [
   {name: 'ScanScorerCode', component: ScanScorerCodeScreen, options: SLIDE_UP},
   {name: 'Scorer', component: ScorerScreen, options: {...SLIDE_UP, gestureEnabled: false}},
   {name: 'LiveViewer', component: LiveViewerScreen, options: SLIDE_UP},
+  {name: 'ProvisionalStats', component: ProvisionalStatsScreen},
   {name: 'ScheduleStream', component: ScheduleStreamScreen, options: SLIDE_UP},
   {name: 'TeamLink', component: TeamLinkScreen, options: {animation: 'none'}},
 ];

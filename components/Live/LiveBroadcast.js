@@ -13,6 +13,7 @@ import {ScrollContent} from '../Common/ScrollContent';
 import {Section} from '../Common/Section';
 import {Skeleton} from '../Common/Skeleton';
 import {Switch} from '../Common/Switch';
+import {ProvisionalStatsLink} from '../Provisional/ProvisionalStatsLink';
 import {LivePlayer} from './LivePlayer';
 import {LiveScoreboard} from './LiveScoreboard';
 import {PointByPoint} from './PointByPoint';
@@ -92,6 +93,7 @@ export function LiveBroadcast({match, stream, fullscreen, onEnd}) {
           {scoreboard ? (
             <>
               <LiveScoreboard match={match} scoreboard={scoreboard} />
+              <ProvisionalStatsLink match={match} />
               <Section title="Last 5 points">
                 <RecentPoints match={match} scoreboard={scoreboard} />
               </Section>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {actionStyles, colors, radii} from '../../constants/theme';
@@ -6,13 +7,13 @@ import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 
 /** One touch with its player. A flagged touch has a dashed outline. */
-export function ActionChip({action, isSelected, width, onPress}) {
+export const ActionChip = memo(function Chip({action, isSelected, width, onSelect}) {
   const {icon, color, label} = actionStyles[action.type];
   return (
     <Touchable
       aria-label={`${label}, ${action.player.label}${action.isFlagged ? ', not sure' : ''}`}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(action)}
       style={[
         styles.chip,
         action.isFlagged && styles.flagged,
@@ -35,7 +36,7 @@ export function ActionChip({action, isSelected, width, onPress}) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

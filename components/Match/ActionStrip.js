@@ -1,5 +1,5 @@
 /** @import {Action} from '../../services/api/schema' */
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
@@ -41,6 +41,7 @@ export function ActionStrip({actions, playback, onPlayFrom, children}) {
   // Part of a further chip shows that the strip scrolls.
   const visibleCount = VISIBLE_CHIP_COUNT - (actions.length > VISIBLE_CHIP_COUNT ? 0.4 : 0);
   const chipStride = (width + CHIP_GAP) / visibleCount;
+  const playAction = useCallback(action => onPlayFrom(action.tMs - ACTION_LEAD_MS), [onPlayFrom]);
 
   useEffect(() => {
     scrollView.current.scrollTo({x: Math.max(0, currentIndex - 2) * chipStride, animated});
@@ -60,7 +61,7 @@ export function ActionStrip({actions, playback, onPlayFrom, children}) {
             action={action}
             isSelected={index === currentIndex}
             width={Math.max(0, chipStride - CHIP_GAP)}
-            onPress={() => onPlayFrom(action.tMs - ACTION_LEAD_MS)}
+            onSelect={playAction}
           />
         ))}
       </ScrollView>

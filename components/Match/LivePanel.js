@@ -10,7 +10,7 @@ export function LivePanel({match}) {
       <StatusHeading
         status="live"
         title="This match is on air"
-        message="Rallies and stats appear here after the stream ends."
+        message="Stats build up as it is played. Replays appear here after the stream ends."
       />
       <Button
         label="Watch live"

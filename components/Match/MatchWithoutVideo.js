@@ -5,6 +5,7 @@ import {spacing} from '../../constants/theme';
 import {UploadCard} from '../Capture/UploadCard';
 import {ScrollContent} from '../Common/ScrollContent';
 import {Thumbnail} from '../Common/Thumbnail';
+import {ProvisionalStatsLink} from '../Provisional/ProvisionalStatsLink';
 import {MatchStatusPanel} from './MatchStatusPanel';
 
 /** A match that cannot be played yet. `upload` is its entry in this phone's upload queue. */
@@ -18,6 +19,7 @@ export function MatchWithoutVideo({match, upload}) {
       ) : (
         <MatchStatusPanel match={match} />
       )}
+      <ProvisionalStatsLink match={match} />
     </ScrollContent>
   );
 }

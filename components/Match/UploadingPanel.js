@@ -8,7 +8,7 @@ export function UploadingPanel({match}) {
     <StatusHeading
       status="uploading"
       title="The video is on its way"
-      message={`${formatBytes(byteCount)} has arrived from the phone that has the video. The analysis starts when the rest is here.`}
+      message={`${formatBytes(byteCount)} has arrived from the phone that has the video. The match can be watched when the rest is here.`}
       progress={expectedByteCount ? Math.min(1, byteCount / expectedByteCount) : null}
     />
   );

@@ -39,9 +39,10 @@ export function HeaderCell({field, title, name, sort, onSort, style}) {
 
 export function NameCell({row, side, style, onPress}) {
   const otherColor = {home: colors.warning, away: colors.away}[side];
+  const Cell = onPress ? Touchable : View;
   return (
-    <Touchable
-      aria-label={`Box score of ${row.name}`}
+    <Cell
+      aria-label={onPress && `Box score of ${row.name}`}
       onPress={onPress}
       style={[style, styles.nameCell]}>
       {row.kind === 'roster' ? (
@@ -62,7 +63,7 @@ export function NameCell({row, side, style, onPress}) {
           {row.name}
         </Text>
       )}
-    </Touchable>
+    </Cell>
   );
 }
 

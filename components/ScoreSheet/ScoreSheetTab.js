@@ -20,6 +20,7 @@ import {ScoreTable} from './ScoreTable';
 
 const SKELETON_HEIGHTS = [46, 30, 30, 30, 30, 30, 30, 30, 30];
 
+/** Without `onPlayClips` the sheet is provisional: it can be read, but not played or exported. */
 export function ScoreSheetTab({match, onPlayClips}) {
   const [setNo, setSetNo] = useState(null);
   const [teamSide, setTeamSide] = useState('home');
@@ -55,8 +56,8 @@ export function ScoreSheetTab({match, onPlayClips}) {
             team={sheet[teamSide]}
             side={teamSide}
             isStale={sheetQuery.isPlaceholderData}
-            onSelectPlayer={boxScoreSheet.openFor}
-            onSelectFigure={({name, stats}, row) => playFigure(name, {stats}, row)}
+            onSelectPlayer={onPlayClips && boxScoreSheet.openFor}
+            onSelectFigure={onPlayClips && (({name, stats}, row) => playFigure(name, {stats}, row))}
             onRefresh={sheetQuery.refetch}
             header={
               <View style={styles.toolbar}>
@@ -67,13 +68,14 @@ export function ScoreSheetTab({match, onPlayClips}) {
                   onChange={setTeamSide}
                   style={styles.teams}
                 />
-                <ExportButton match={match} setNo={setNo} />
+                {onPlayClips && <ExportButton match={match} setNo={setNo} />}
               </View>
             }
             footer={
               <View style={styles.footer}>
                 <Text variant="caption" color={colors.textMuted}>
-                  Tap a number to watch it. Swipe for serves, digs, blocks and passing.
+                  {onPlayClips && 'Tap a number to watch it. '}Swipe for serves, digs, blocks and
+                  passing.
                 </Text>
                 <FlaggedNote flaggedCount={sheet[teamSide].flaggedCount} />
                 <ColumnKey />

@@ -61,7 +61,7 @@ export function ScoreTable({
         ownerName={row?.name ?? team.name}
         width={column.width * scale}
         isEmphasized={!row || column.field === sort.field}
-        onPress={() => onSelectFigure(column, row)}
+        onPress={onSelectFigure && (() => onSelectFigure(column, row))}
       />
     ));
 
@@ -103,7 +103,7 @@ export function ScoreTable({
               row={row}
               side={side}
               style={getRowStyle(index)}
-              onPress={() => onSelectPlayer(row)}
+              onPress={onSelectPlayer && (() => onSelectPlayer(row))}
             />
           ))}
           <TotalsNameCell name={team.name} style={totalsStyle} />
