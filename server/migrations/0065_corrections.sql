@@ -106,14 +106,15 @@ BEGIN
 END $$;
 
 -- A new roster entry claims the touches with its number in the matches that have them unassigned.
+-- A match that is being scored may already have read the roster.
 CREATE FUNCTION request_interpretation_for_new_player() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM request_interpretation(id) FROM matches
-  WHERE team_id = NEW.team_id AND status = 'ready' AND EXISTS (
+  WHERE team_id = NEW.team_id AND (stage = 'scoring' OR status = 'ready' AND EXISTS (
     SELECT FROM actions
     WHERE match_id = matches.id AND jersey_detected = NEW.jersey AND player_id IS NULL
-      AND (team_side = 'home' OR is_side_provisional))
+      AND (team_side = 'home' OR is_side_provisional)))
   ORDER BY id;
   RETURN NULL;
 END $$;

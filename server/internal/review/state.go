@@ -45,8 +45,9 @@ func lockState(tx *gorm.DB, matchID uuid.UUID) (*matchState, error) {
 	if err := tx.Where("match_id = ?", matchID).Find(&stored).Error; err != nil {
 		return nil, err
 	}
-	// Video times can still move while chunks arrive.
-	if stored.Evidence == nil || row.Status == match.Live || row.Status == match.Uploading {
+	// While the video is arriving or being joined, the result is provisional and its times can still move.
+	isProvisional := row.Status == match.Live || row.Status == match.Uploading || row.Status != match.Ready && row.VideoAssetID == nil
+	if stored.Evidence == nil || isProvisional {
 		return nil, errNotAnalyzed
 	}
 
