@@ -1,0 +1,1 @@
+"""Training of the four networks that the Rallyline server embeds."""

@@ -1,0 +1,1 @@
+"""The ball detector: ball candidates in a window of gray frames."""

@@ -1,0 +1,1 @@
+"""The court detector: keypoints and lines of the court and the net."""

@@ -1,0 +1,1 @@
+"""The jersey reader: the number of the player in one crop."""

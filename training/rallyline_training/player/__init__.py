@@ -1,0 +1,1 @@
+"""The player detector: a box around each person in a frame."""

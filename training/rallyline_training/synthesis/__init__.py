@@ -1,0 +1,1 @@
+"""Procedural people, equipment and camera defects, shared by all tasks."""
