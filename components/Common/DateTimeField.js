@@ -7,13 +7,17 @@ import {useSheet} from './useSheet';
 
 const FORMATTERS = {datetime: formatDateTime, date: formatDay, time: formatTime};
 
-/** Edits the Date `value` with the system's picker: a dialog on Android, a sheet elsewhere. */
+/**
+ * Edits the Date `value` with the system's picker: a dialog on Android, a sheet elsewhere.
+ * `Trigger` is the control that opens it, and receives `label`, `text` and `onPress`.
+ */
 export function DateTimeField({
   label,
   value,
   onChange,
   mode = 'datetime',
   minimumDate,
+  Trigger = PickerField,
   ...fieldProps
 }) {
   const {InlinePicker, openDialog} = useServices().datePicker;
@@ -21,7 +25,7 @@ export function DateTimeField({
   const pickerProps = {value, mode, minimumDate, onChange};
   return (
     <>
-      <PickerField
+      <Trigger
         label={label}
         text={FORMATTERS[mode](value)}
         icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}

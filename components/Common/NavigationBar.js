@@ -1,3 +1,4 @@
+import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, sizes, spacing} from '../../constants/theme';
@@ -6,9 +7,11 @@ import {Text} from './Text';
 
 /** A stack screen's top bar. `children` are the buttons at its trailing edge. */
 export function NavigationBar({title, subtitle, backIcon, onBack, children}) {
+  // Equal sides keep the title centered.
+  const sideWidth = sizes.target * Math.max(1, Children.toArray(children).length);
   return (
     <View style={styles.bar}>
-      <View style={styles.leading}>
+      <View style={{width: sideWidth}}>
         <BackButton icon={backIcon} onPress={onBack} />
       </View>
       <View style={styles.titles}>
@@ -27,7 +30,7 @@ export function NavigationBar({title, subtitle, backIcon, onBack, children}) {
           </Text>
         )}
       </View>
-      <View style={styles.trailing}>{children}</View>
+      <View style={[styles.trailing, {minWidth: sideWidth}]}>{children}</View>
     </View>
   );
 }
@@ -39,7 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  leading: {width: 2 * sizes.target},
   titles: {flex: 1, alignItems: 'center'},
-  trailing: {minWidth: 2 * sizes.target, flexDirection: 'row', justifyContent: 'flex-end'},
+  trailing: {flexDirection: 'row', justifyContent: 'flex-end'},
 });

@@ -1,12 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../constants/theme';
 import {isAccessLost} from '../../services/api/errors';
-import {useIsOnline} from '../../services/api/useIsOnline';
 import {ErrorState} from './ErrorState';
 import {ListSkeleton} from './ListSkeleton';
-import {Notice} from './Notice';
-import {OfflineBanner} from './OfflineBanner';
+import {StaleDataBanner} from './StaleDataBanner';
 import {StateView} from './StateView';
 
 export function hasUsableData({data, error}) {
@@ -23,6 +20,7 @@ export function QueryView({
   subject = 'This page',
   skeleton = <ListSkeleton />,
   hasOfflineBanner = true,
+  isBannerCompact = false,
   isCompact = false,
   children,
 }) {
@@ -31,7 +29,11 @@ export function QueryView({
     return (
       <>
         {hasOfflineBanner && (
-          <StaleDataBanner hasRefreshFailed={Boolean(error)} onRetry={refetch} />
+          <StaleDataBanner
+            hasRefreshFailed={Boolean(error)}
+            isCompact={isBannerCompact}
+            onRetry={refetch}
+          />
         )}
         {children(data)}
       </>
@@ -60,24 +62,6 @@ export function QueryView({
   );
 }
 
-function StaleDataBanner({hasRefreshFailed, onRetry}) {
-  const isOnline = useIsOnline();
-  if (isOnline && hasRefreshFailed) {
-    return (
-      <Notice
-        icon="cloud-alert"
-        title="Showing what was saved"
-        message="The latest changes didn’t load."
-        actionLabel="Try again"
-        onAction={() => onRetry()}
-        style={styles.banner}
-      />
-    );
-  }
-  return <OfflineBanner style={styles.banner} />;
-}
-
 const styles = StyleSheet.create({
   skeleton: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
-  banner: {marginHorizontal: spacing.gutter, marginTop: spacing.sm},
 });

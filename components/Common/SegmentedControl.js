@@ -23,6 +23,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
               <Text
                 variant="bodyStrong"
                 align="center"
+                numberOfLines={2}
                 color={isSelected ? colors.textPrimary : colors.textMuted}>
                 {option.label}
               </Text>

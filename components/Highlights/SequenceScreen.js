@@ -33,6 +33,7 @@ export function SequenceScreen({query, teamId, playerId, title, clips = [], empt
         query={query}
         subject="These clips"
         skeleton={<MatchSkeleton />}
+        isBannerCompact
         hasOfflineBanner={!fullscreen.isFullscreen}>
         {() =>
           hasClips ? (

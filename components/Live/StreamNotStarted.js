@@ -8,14 +8,13 @@ import {Button} from '../Common/Button';
 import {OfflineBanner} from '../Common/OfflineBanner';
 import {ScrollContent} from '../Common/ScrollContent';
 import {Text} from '../Common/Text';
-import {useReminder} from '../Schedule/useReminder';
+import {StreamButtons} from '../Schedule/StreamButtons';
 import {FixtureCard} from './FixtureCard';
 import {StreamPoster} from './StreamPoster';
 
 export function StreamNotStarted({match, team}) {
   const navigation = useNavigation();
   const stream = useScheduledStream(match.id);
-  const reminder = useReminder(match.id);
   const canFilm = hasPermission(team, PERMISSIONS.captureVideo);
   return (
     <ScrollContent contentStyle={styles.page}>
@@ -38,23 +37,7 @@ export function StreamNotStarted({match, team}) {
             onPress={() => navigation.replace('NewMatch', {matchId: match.id})}
           />
         )}
-        {stream && !canFilm && (
-          <Button
-            label={reminder.isOn ? 'Turn off the reminder' : 'Remind me'}
-            icon={reminder.isOn ? 'bell-off-outline' : 'bell-outline'}
-            variant={reminder.isOn ? 'outline' : 'primary'}
-            onPress={reminder.toggle}
-          />
-        )}
-        {hasPermission(team, PERMISSIONS.scheduleStreams) && (
-          <Button
-            label={stream ? 'Move or cancel the stream' : 'Schedule a stream'}
-            variant="text"
-            onPress={() =>
-              navigation.navigate('ScheduleStream', {teamId: team.id, matchId: match.id})
-            }
-          />
-        )}
+        <StreamButtons match={match} team={team} stream={stream} />
       </View>
     </ScrollContent>
   );

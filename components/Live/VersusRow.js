@@ -27,7 +27,7 @@ function TeamColumn({name, side}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  row: {flexDirection: 'row', gap: spacing.xs},
   team: {flex: 1, alignItems: 'center', gap: 6},
-  center: {maxWidth: '50%', alignItems: 'center'},
+  center: {maxWidth: '50%', alignItems: 'center', justifyContent: 'center'},
 });

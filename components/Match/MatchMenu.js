@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useRetryAnalysis} from '../../services/api/matches';
+import {ConfirmRequestSheet} from '../Common/ConfirmRequestSheet';
 import {IconButton} from '../Common/IconButton';
 import {OptionSheet} from '../Common/OptionSheet';
-import {showErrorToast} from '../Common/Toast';
 import {useSheet} from '../Common/useSheet';
 import {DeleteMatchSheet} from './DeleteMatchSheet';
 
 export function MatchMenu({match}) {
   const navigation = useNavigation();
   const menuSheet = useSheet();
+  const analyzeSheet = useSheet();
   const deleteSheet = useSheet();
   const analysis = useRetryAnalysis();
 
@@ -21,7 +22,7 @@ export function MatchMenu({match}) {
   ].filter(Boolean);
   const handlers = {
     edit: () => navigation.navigate('EditMatch', {matchId: match.id}),
-    analyze: () => analysis.mutate(match.id, {onError: error => showErrorToast(error.message)}),
+    analyze: analyzeSheet.open,
     delete: deleteSheet.open,
   };
 
@@ -33,6 +34,13 @@ export function MatchMenu({match}) {
         title={`vs ${match.opponent}`}
         options={options}
         onSelect={value => handlers[value]()}
+      />
+      <ConfirmRequestSheet
+        {...analyzeSheet.props}
+        title="Analyze this match again?"
+        message="Its page shows only the video until the analysis finishes. Your corrections are kept."
+        confirmLabel="Start analysis"
+        onConfirm={() => analysis.mutateAsync(match.id)}
       />
       <DeleteMatchSheet {...deleteSheet.props} match={match} onDeleted={navigation.goBack} />
     </>

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
 import {UploadCard} from '../Capture/UploadCard';
 import {ScrollContent} from '../Common/ScrollContent';
 import {Thumbnail} from '../Common/Thumbnail';
+import {StreamPoster} from '../Live/StreamPoster';
 import {ProvisionalStatsLink} from '../Provisional/ProvisionalStatsLink';
 import {MatchStatusPanel} from './MatchStatusPanel';
 
@@ -13,7 +14,13 @@ export function MatchWithoutVideo({match, upload}) {
   const navigation = useNavigation();
   return (
     <ScrollContent>
-      <Thumbnail url={match.thumbnailUrl} style={styles.picture} />
+      <View style={styles.picture}>
+        {match.status === 'scheduled' && !upload ? (
+          <StreamPoster status="scheduled" />
+        ) : (
+          <Thumbnail url={match.thumbnailUrl} style={styles.thumbnail} />
+        )}
+      </View>
       {upload ? (
         <UploadCard upload={upload} onCancelled={navigation.goBack} />
       ) : (
@@ -25,5 +32,6 @@ export function MatchWithoutVideo({match, upload}) {
 }
 
 const styles = StyleSheet.create({
-  picture: {margin: -spacing.gutter, marginBottom: 0, borderRadius: 0},
+  picture: {margin: -spacing.gutter, marginBottom: 0},
+  thumbnail: {borderRadius: 0},
 });

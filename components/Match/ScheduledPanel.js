@@ -1,35 +1,39 @@
-import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 
-import {PERMISSIONS} from '../../constants/permissions';
+import {colors, spacing} from '../../constants/theme';
+import {useScheduledStream} from '../../services/api/streams';
 import {useTeam} from '../../services/api/teams';
-import {Button} from '../Common/Button';
 import {formatDateTime} from '../Common/formatting';
-import {PermissionGate} from '../Common/PermissionGate';
+import {Text} from '../Common/Text';
+import {FixtureCard} from '../Live/FixtureCard';
+import {StreamButtons} from '../Schedule/StreamButtons';
 import {AddVideoButton} from './AddVideoButton';
-import {StatusHeading} from './StatusHeading';
 
 export function ScheduledPanel({match}) {
-  const navigation = useNavigation();
   const {data: team} = useTeam(match.teamId);
-  const venue = match.location ? `At ${match.location}. ` : '';
+  const stream = useScheduledStream(match.id);
   return (
     <>
-      <StatusHeading
-        status="scheduled"
-        title={formatDateTime(match.date)}
-        message={`${venue}Rallies and stats appear here once this match has video.`}
-      />
-      <AddVideoButton match={match} label="Add the video" />
-      <PermissionGate team={team} permission={PERMISSIONS.scheduleStreams}>
-        <Button
-          label="Schedule a stream"
-          icon="calendar-clock"
-          variant="outline"
-          onPress={() =>
-            navigation.navigate('ScheduleStream', {teamId: match.teamId, matchId: match.id})
-          }
-        />
-      </PermissionGate>
+      <FixtureCard match={match} startsAt={match.date} />
+      <View style={styles.message}>
+        <Text role="heading" variant="stat" align="center">
+          {stream ? 'This match will be streamed' : 'No video yet'}
+        </Text>
+        <Text color={colors.textSecondary} align="center">
+          {stream
+            ? formatDateTime(stream.scheduledAt)
+            : 'Rallies and stats follow once it is filmed.'}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <AddVideoButton match={match} label="Add the video" />
+        <StreamButtons match={match} team={team} stream={stream} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  message: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs},
+  actions: {gap: spacing.xs},
+});

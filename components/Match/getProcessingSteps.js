@@ -7,11 +7,21 @@ const STAGES = [
   {stage: 'scoring', label: 'Rallies, touches and score'},
 ];
 
+const toPendingStep = ({label}) => ({label, state: 'pending'});
+
 /**
- * Returns the ProgressSteps of a processing or failed match. A failed step is the last one.
+ * Returns the ProgressSteps of an uploading, processing or failed match. A failed step is the last one.
  * @param {Match} match
  */
 export function getProcessingSteps({status, stage, byteCount}) {
+  if (status === 'uploading') {
+    const uploadStep = {
+      label: 'Receiving the video',
+      state: 'active',
+      value: formatBytes(byteCount),
+    };
+    return [uploadStep, ...STAGES.map(toPendingStep)];
+  }
   const stageIndex = Math.max(
     0,
     STAGES.findIndex(step => step.stage === stage),
@@ -24,6 +34,6 @@ export function getProcessingSteps({status, stage, byteCount}) {
   if (status === 'failed') {
     return [...doneSteps, {label: currentLabel, state: 'failed', value: 'Stopped'}];
   }
-  const pendingSteps = STAGES.slice(stageIndex + 1).map(({label}) => ({label, state: 'pending'}));
+  const pendingSteps = STAGES.slice(stageIndex + 1).map(toPendingStep);
   return [...doneSteps, {label: currentLabel, state: 'active'}, ...pendingSteps];
 }

@@ -1,13 +1,10 @@
-import {StyleSheet} from 'react-native';
-
-import {spacing} from '../../constants/theme';
 import {combineQueries} from '../../services/api/combineQueries';
 import {usePlayer} from '../../services/api/players';
 import {usePlayerStats} from '../../services/api/playerStats';
 import {useTeam} from '../../services/api/teams';
-import {OfflineBanner} from '../Common/OfflineBanner';
 import {QueryScreen} from '../Common/QueryScreen';
 import {Screen} from '../Common/Screen';
+import {StaleDataBanner} from '../Common/StaleDataBanner';
 import {TopTabs} from '../Common/TopTabs';
 import {PlayerHighlightsTab} from '../Highlights/PlayerHighlightsTab';
 import {CardsSkeleton} from '../Stats/CardsSkeleton';
@@ -49,7 +46,7 @@ export function PlayerScreen({navigation, route}) {
       {({player, team}) => (
         <Screen
           header={<PlayerHeader player={player} team={team} isLarge={activeKey === TABS[0].key} />}>
-          <OfflineBanner style={styles.banner} />
+          <StaleDataBanner hasRefreshFailed={Boolean(query.error)} onRetry={query.refetch} />
           <TopTabs
             tabs={TABS}
             activeKey={activeKey}
@@ -61,7 +58,3 @@ export function PlayerScreen({navigation, route}) {
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {marginHorizontal: spacing.gutter},
-});

@@ -15,7 +15,7 @@ export function ReelAction({reel, canEdit, onEdit}) {
     return <Button label="Add clips" icon="plus" onPress={onEdit} />;
   }
   return reel.status === 'failed' ? (
-    <Button label="Try again" icon="refresh" {...renderAction} />
+    <Button label="Retry" icon="refresh" {...renderAction} />
   ) : (
     <Button label="Export reel" {...renderAction} />
   );

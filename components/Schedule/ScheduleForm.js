@@ -63,7 +63,7 @@ export function ScheduleForm({matches, initialMatchId, isNewMatch = false, teamN
   }
 
   function cancelStream() {
-    cancellation.mutate(match.id, {onSuccess: () => closeWithMessage('Stream cancelled')});
+    cancellation.mutate(match.id, {onSuccess: () => closeWithMessage('Stream canceled')});
   }
 
   return (

@@ -1,7 +1,8 @@
 import {addDays, addMinutes, differenceInCalendarDays, format, isSameDay} from 'date-fns';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {Card} from '../Common/Card';
 import {DateTimeField} from '../Common/DateTimeField';
 import {formatDay} from '../Common/formatting';
 import {IconButton} from '../Common/IconButton';
@@ -49,30 +50,36 @@ export function StartTimePicker({value, onChange}) {
           />
         ))}
       </View>
-      <View style={styles.stepper}>
+      <Card style={styles.stepper}>
         <IconButton
           icon="minus"
           label={`${STEP_MINUTES} minutes earlier`}
           variant="filled"
           onPress={() => onChange(addMinutes(value, -STEP_MINUTES))}
-          style={styles.step}
         />
         <DateTimeField
           label="Time"
           mode="time"
           value={value}
           onChange={onChange}
-          style={styles.time}
+          Trigger={TimeButton}
         />
         <IconButton
           icon="plus"
           label={`${STEP_MINUTES} minutes later`}
           variant="filled"
           onPress={() => onChange(addMinutes(value, STEP_MINUTES))}
-          style={styles.step}
         />
-      </View>
+      </Card>
     </View>
+  );
+}
+
+function TimeButton({label, text, onPress}) {
+  return (
+    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.time}>
+      <Text variant="stat">{text}</Text>
+    </Touchable>
   );
 }
 
@@ -110,7 +117,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceElevated,
   },
   selectedDay: {backgroundColor: colors.accentFill},
-  stepper: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
-  step: {marginBottom: spacing.xs},
-  time: {flex: 1},
+  stepper: {flexDirection: 'row', alignItems: 'center', padding: spacing.sm},
+  time: {flex: 1, minHeight: sizes.target, alignItems: 'center', justifyContent: 'center'},
 });

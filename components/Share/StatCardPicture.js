@@ -25,7 +25,7 @@ export function StatCardPicture({card, isLoading = false, onRetry}) {
       ) : (
         <>
           <Text color={colors.textSecondary}>The card didn’t load</Text>
-          <TextLink label="Try again" onPress={retryLoading} />
+          <TextLink label="Retry" onPress={retryLoading} />
         </>
       )}
       {hasImage && (
