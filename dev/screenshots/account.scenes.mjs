@@ -29,10 +29,28 @@ test('profile, account and club', async ({page, coach, saveScreenshot}) => {
   await getHeading(page, 'Staff').waitFor();
   await saveScreenshot('club-new');
 
+  await getButton(page, /^Role of Taylor/).click();
+  await getButton(page, 'Change to Admin').click();
+  await getButton(page, 'Change role').waitFor();
+  await saveScreenshot('club-role-change');
+
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Club settings').click();
   await saveScreenshot('club-settings');
 
   await page.goto('/club-invite/token');
   await getButton(page, 'Accept invitation').waitFor();
   await saveScreenshot('club-invitation');
+});
+
+test('a club without teams or staff', async ({page, coach, saveScreenshot}) => {
+  await coach.post('/clubs', {name: 'Northern Lakes Junior Volleyball Association'});
+  await openApp(page, coach);
+  await openTab(page, 'Profile');
+  await getButton(page, /Club dashboard/).click();
+  await getHeading(page, 'No teams yet').waitFor();
+  await saveScreenshot('club-empty');
+
+  await getButton(page, 'Invite').click();
+  await saveScreenshot('club-invite-staff');
 });

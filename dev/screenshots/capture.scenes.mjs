@@ -10,6 +10,15 @@ import {test} from './fixtures.mjs';
 
 const pressButton = (page, name) => page.getByRole('button', {name}).last().click();
 
+async function pickFiles(page, names) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Files');
+  const buffer = Buffer.alloc(400000);
+  await (
+    await fileChooser
+  ).setFiles(names.map(name => ({name, mimeType: 'video/quicktime', buffer})));
+}
+
 let camera;
 
 test.beforeEach(async ({page, coach, team, saveScreenshot: _}) => {
@@ -27,14 +36,7 @@ test('upload', async ({page, context, saveScreenshot}) => {
 
   await pressButton(page, 'Upload video');
   await saveScreenshot('new-match-picker');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Files');
-  const files = ['Set 1.mov', 'Set 2.mov', 'Set 3.mov'].map(name => ({
-    name,
-    mimeType: 'video/quicktime',
-    buffer: Buffer.alloc(400000),
-  }));
-  await (await fileChooser).setFiles(files);
+  await pickFiles(page, ['Set 1.mov', 'Set 2.mov', 'Set 3.mov']);
   await page.getByText('Check the order').waitFor();
   await saveScreenshot('new-match-order');
 
@@ -48,6 +50,47 @@ test('upload', async ({page, context, saveScreenshot}) => {
   await pressButton(page, 'Cancel upload');
   await context.setOffline(false);
   await saveScreenshot('uploads-empty');
+});
+
+test('a failed upload', async ({page, saveScreenshot}) => {
+  await page.route('**/chunks/*', route =>
+    route.fulfill({status: 404, json: {code: 'not_found', message: 'Not found'}}),
+  );
+  await chooseVideoSource(page, 'Upload video');
+  await pickFiles(page, ['Match.mov']);
+  await page.getByText('Failed', {exact: true}).last().waitFor();
+  await saveScreenshot('upload-failed');
+});
+
+test('a video over the size limit', async ({page, saveScreenshot}) => {
+  await page.evaluate(() => {
+    Object.defineProperty(File.prototype, 'size', {value: 5.2 * 1024 ** 3});
+  });
+  await chooseVideoSource(page, 'Upload video');
+  await pickFiles(page, ['Match.mov']);
+  await page.getByText('over the 4 GB limit').waitFor();
+  await saveScreenshot('new-match-too-large');
+});
+
+test('an unavailable microphone, camera and storage', async ({page, saveScreenshot}) => {
+  await page.evaluate(() => (globalThis.deniedPermissions = ['microphone']));
+  await chooseVideoSource(page, 'Record');
+  await page.getByText('Microphone access is off').waitFor();
+  await saveScreenshot('record-microphone-denied');
+  await pressButton(page, 'Close');
+
+  await page.evaluate(() => {
+    Object.assign(globalThis, {deniedPermissions: [], isCameraUnavailable: true, freeBytes: 6e8});
+  });
+  await pressButton(page, 'Record');
+  await page.getByText('Turn your phone sideways').waitFor();
+  await rotatePhone(page);
+  await page.getByText('The camera didn’t open').waitFor();
+  await saveScreenshot('record-camera-failed');
+
+  await page.evaluate(() => (globalThis.isCameraUnavailable = false));
+  await pressButton(page, 'Retry');
+  await saveScreenshot('record-low-storage');
 });
 
 test('record', async ({page, saveScreenshot}) => {
@@ -66,6 +109,9 @@ test('record', async ({page, saveScreenshot}) => {
   await page.goto('/');
   await page.getByText('Pick up where you left off?').waitFor();
   await saveScreenshot('record-resume');
+  await pressButton(page, 'Discard');
+  await saveScreenshot('record-discard');
+  await pressButton(page, 'Keep it');
   await page.evaluate(() => (globalThis.deniedPermissions = ['camera']));
   await pressButton(page, 'Resume');
   await saveScreenshot('record-camera-denied');
@@ -84,6 +130,10 @@ test('go live', async ({page, context, coach, team, saveScreenshot}) => {
   await saveScreenshot('go-live-scorer-qr');
   await pressButton(page, 'Done');
   await saveScreenshot('go-live');
+  await page.route('**/chunks/*', () => {});
+  await camera.recordFiles(3);
+  await page.getByText('Weak signal. Still recording.').waitFor();
+  await saveScreenshot('go-live-weak-signal');
   await context.setOffline(true);
   await saveScreenshot('go-live-offline');
 });

@@ -1,6 +1,6 @@
 import {addDays, startOfHour} from 'date-fns';
 
-import {createMatch} from '../../test/e2e/support/api.mjs';
+import {createMatch, createTeam} from '../../test/e2e/support/api.mjs';
 import {rotatePhone} from '../../test/e2e/support/camera.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {
@@ -45,6 +45,14 @@ test('scorer', async ({page, context, coach, team, saveScreenshot}) => {
   await saveScreenshot('scorer-conflict');
   await pressButton(page, 'Keep their score');
   await saveScreenshot('scorer-set-won');
+  await scorePoints(coach, match, 'h'.repeat(25));
+  await page.getByText('won the match').waitFor();
+  await saveScreenshot('scorer-match-won');
+
+  await pressButton(page, 'Close');
+  await page.evaluate(() => (globalThis.deniedPermissions = ['camera']));
+  await pressButton(page, 'Keep score');
+  await saveScreenshot('scorer-camera-denied');
 });
 
 test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
@@ -73,6 +81,27 @@ test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
   await context.setOffline(false);
   await page.getByText('The stream has ended').waitFor();
   await saveScreenshot('live-ended');
+});
+
+test('match day with long names', async ({page, coach, saveScreenshot}) => {
+  const team = await createTeam(coach, {name: 'Harbor Volleyball Academy 17U National'});
+  const {match, session} = await startStream(coach, team, {
+    opponent: 'Saint Mary’s of the Northern Lakes Elite',
+    location: 'Northern Lakes Convention Center, hall C, court 47',
+  });
+  await scorePoints(coach, match, 'hah'.repeat(10));
+  await openApp(page, coach, `/scorer/${session.scorerToken}`);
+  await page.getByText('Last 5 points').waitFor();
+  await saveScreenshot('scorer-long-names');
+  await pressButton(page, 'Close');
+  await page.getByText('20–10').first().waitFor();
+  await saveScreenshot('live-banner-long-names');
+
+  await sendLiveFiles(coach, session, 1);
+  await page.route(/\.m3u8/, () => {});
+  await pressButton(page, /^Watch/);
+  await page.locator('video').waitFor();
+  await saveScreenshot('live-buffering-long-names');
 });
 
 test('schedule', async ({page, coach, team, saveScreenshot}) => {

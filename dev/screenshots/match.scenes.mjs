@@ -3,6 +3,16 @@ import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {findDemoMatch, findDemoVideo, logInAs} from './demoClub.mjs';
 import {test} from './fixtures.mjs';
 
+/** Opens the demo match with `changes` applied to it, for states that the demo club does not have. */
+async function openChangedMatch(page, changes) {
+  const coach = await logInAs('coach');
+  const match = await findDemoVideo(coach);
+  await page.route(`**/matches/${match.id}`, route =>
+    route.fulfill({json: {...match, ...changes}}),
+  );
+  await openApp(page, coach, `/match/${match.id}`);
+}
+
 test('rallies', async ({page, context, saveScreenshot}) => {
   const coach = await logInAs('coach');
   await openApp(page, coach, `/match/${(await findDemoVideo(coach)).id}`);
@@ -24,6 +34,16 @@ test('rallies', async ({page, context, saveScreenshot}) => {
 
   await getButton(page, 'Match options').click();
   await saveScreenshot('match-menu');
+  await getButton(page, 'Edit match').click();
+  await page.getByLabel('Opponent').waitFor();
+  await saveScreenshot('match-edit');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Match options').click();
+  await getButton(page, 'Analyze again').click();
+  await getButton(page, 'Cancel').waitFor();
+  await saveScreenshot('match-analyze-again');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Match options').click();
   await getButton(page, 'Delete match').click();
   await getButton(page, 'Keep match').waitFor();
   await saveScreenshot('match-delete');
@@ -42,6 +62,24 @@ for (const status of ['scheduled', 'live', 'uploading', 'processing', 'failed'])
   });
 }
 
+test('retryable failure', async ({page, saveScreenshot}) => {
+  await openChangedMatch(page, {
+    status: 'failed',
+    stage: 'analyzing',
+    isRetryable: true,
+    failureReason:
+      'Something went wrong on our side. Your video is safe, and retrying does not upload it again.',
+  });
+  await getButton(page, 'Retry analysis').waitFor();
+  await saveScreenshot('match-failed-retryable');
+});
+
+test('notices', async ({page, saveScreenshot}) => {
+  await openChangedMatch(page, {notices: ['no_court', 'uncertain_score', 'portrait_video']});
+  await getButton(page, /^The court lines/).click();
+  await saveScreenshot('match-notices');
+});
+
 test('loading', async ({page, saveScreenshot}) => {
   const coach = await logInAs('coach');
   await page.route(/\/matches/, () => {});
@@ -50,11 +88,13 @@ test('loading', async ({page, saveScreenshot}) => {
   await saveScreenshot('match-loading');
 });
 
-test('video error', async ({page, saveScreenshot}) => {
+test('video error', async ({page, context, saveScreenshot}) => {
   const coach = await logInAs('coach');
   const match = await findDemoVideo(coach);
   await page.route(match.videoUrl, route => route.abort());
   await openApp(page, coach, `/match/${match.id}`);
   await getButton(page, 'Reload video').waitFor();
   await saveScreenshot('match-video-error');
+  await context.setOffline(true);
+  await saveScreenshot('match-offline-without-video');
 });

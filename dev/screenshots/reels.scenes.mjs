@@ -104,7 +104,7 @@ test('failed reel', async ({page, saveScreenshot}) => {
   await getButton(page, /Couldn’t render/)
     .first()
     .click();
-  await getButton(page, 'Try again').waitFor();
+  await getButton(page, 'Retry').waitFor();
   await saveScreenshot('reel-failed');
 });
 

@@ -89,7 +89,11 @@ test('managing a team', async ({page, coach, saveScreenshot}) => {
   await getButton(page, 'Options for Dani Park').click();
   await saveScreenshot('roster-player-menu');
 
-  await page.keyboard.press('Escape');
+  await getButton(page, /^Remove from roster/).click();
+  await getButton(page, 'Remove player').waitFor();
+  await saveScreenshot('roster-remove');
+
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Team settings').click();
   await saveScreenshot('team-settings');
 

@@ -8,10 +8,16 @@ import {createScriptedRecorder} from './scriptedRecorder';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
 
-function RecorderView({onReady, style}) {
+function RecorderView({onReady, onError, style}) {
   const canvas = useRef(null);
   const reportReady = useEffectEvent(onReady);
+  const reportError = useEffectEvent(onError);
   useEffect(() => {
+    // Tests set window.isCameraUnavailable to see the failure state.
+    if (window.isCameraUnavailable) {
+      reportError();
+      return undefined;
+    }
     const context = canvas.current.getContext('2d');
     drawScene(context, 600);
     // Tests define window.scriptedCamera and supply the files themselves.
