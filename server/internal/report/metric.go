@@ -19,7 +19,7 @@ type metric struct {
 	// priorSize is the number of observations at which the data and the prior weigh the same.
 	priorSize float64
 	// positionEffects is a position's offset from everyone's mean or, for a per-set metric, one player's share of the
-	// team's count. docs/players.md gives the source.
+	// team's count. docs/stats.md gives the source.
 	positionEffects map[volleyball.Position]float64
 	// significanceLevel is the accepted probability of a false claim of improvement. At 0, no trend is tested.
 	significanceLevel float64

@@ -1,4 +1,4 @@
-// Package report writes a player's personal report from their counts, with no I/O. docs/players.md has the method.
+// Package report writes a player's personal report from their counts, with no I/O. docs/stats.md has the method.
 package report
 
 import (
