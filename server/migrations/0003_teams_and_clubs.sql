@@ -98,17 +98,31 @@ RETURN to_jsonb(ARRAY(
 CREATE FUNCTION is_staff_role(role text) RETURNS boolean LANGUAGE sql IMMUTABLE
 RETURN role IN ('admin', 'coach');
 
+CREATE FUNCTION has_team_staff(target_team_id uuid) RETURNS boolean LANGUAGE sql STABLE
+RETURN EXISTS (SELECT FROM memberships WHERE team_id = target_team_id AND is_staff_role(role));
+
 -- Raises memberships_keep_staff, with the team's name as its detail, when a team that still exists
--- has lost its last coach or admin. The lock orders two coaches who leave at once.
+-- has lost its last coach or admin and has no club to manage it. The lock orders two coaches who leave at once.
 -- +goose StatementBegin
 CREATE FUNCTION require_team_staff() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  team_name text;
+  team teams;
 BEGIN
-  SELECT name INTO team_name FROM teams WHERE id = OLD.team_id FOR NO KEY UPDATE;
-  IF FOUND AND NOT EXISTS (SELECT FROM memberships WHERE team_id = OLD.team_id AND is_staff_role(role)) THEN
-    RAISE check_violation USING CONSTRAINT = 'memberships_keep_staff', DETAIL = team_name;
+  SELECT * INTO team FROM teams WHERE id = OLD.team_id FOR NO KEY UPDATE;
+  IF FOUND AND team.club_id IS NULL AND NOT has_team_staff(team.id) THEN
+    RAISE check_violation USING CONSTRAINT = 'memberships_keep_staff', DETAIL = team.name;
+  END IF;
+  RETURN NULL;
+END $$;
+
+-- A team that leaves its club with no staff goes to the club admin who removed it.
+CREATE FUNCTION assign_team_admin() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF NOT has_team_staff(NEW.id) THEN
+    INSERT INTO memberships (team_id, user_id, role) VALUES (NEW.id, get_user_id(), 'admin')
+    ON CONFLICT (team_id, user_id) DO UPDATE SET role = excluded.role;
   END IF;
   RETURN NULL;
 END $$;
@@ -116,3 +130,5 @@ END $$;
 
 CREATE TRIGGER memberships_keep_staff AFTER UPDATE OF role OR DELETE ON memberships
 FOR EACH ROW WHEN (is_staff_role(OLD.role)) EXECUTE FUNCTION require_team_staff();
+CREATE TRIGGER team_left_club AFTER UPDATE OF club_id ON teams
+FOR EACH ROW WHEN (OLD.club_id IS NOT NULL AND NEW.club_id IS NULL) EXECUTE FUNCTION assign_team_admin();

@@ -158,3 +158,37 @@ func TestClubInvitation(t *testing.T) {
 		apitest.RequireError(t, acceptAsNewUser(token), 404, "invitation_expired")
 	})
 }
+
+func TestClubTeamWithoutACoach(t *testing.T) {
+	server := apitest.NewServer(t)
+	removeOnlyCoach := func(t *testing.T) (apitest.Club, apitest.Team) {
+		team := server.CreateTeam()
+		club := server.CreateClub(team)
+		apitest.RequireStatus(t, club.Owner.Delete(buildClubStaffPath(club, team.Coach)), 204)
+		apitest.RequireStatus(t, club.Owner.Delete(buildMemberPath(team, team.Coach)), 204)
+		return club, team
+	}
+
+	t.Run("is closed to the coach whom an admin removed", func(t *testing.T) {
+		_, team := removeOnlyCoach(t)
+		apitest.RequireStatus(t, team.Coach.Get(apitest.BuildPath("teams", team.ID)), 404)
+	})
+
+	t.Run("goes to the admin who takes it out of the club", func(t *testing.T) {
+		club, team := removeOnlyCoach(t)
+		apitest.RequireStatus(t, club.Owner.Delete(buildClubTeamPath(club, team)), 204)
+		assert.Equal(t, api.TeamRoleAdmin, getTeam(t, club.Owner, team.ID).Role)
+	})
+
+	t.Run("goes to the owner who deletes the club", func(t *testing.T) {
+		club, team := removeOnlyCoach(t)
+		apitest.RequireStatus(t, club.Owner.Delete(apitest.BuildPath("clubs", club.ID)), 204)
+		assert.Equal(t, api.TeamRoleAdmin, getTeam(t, club.Owner, team.ID).Role)
+	})
+
+	t.Run("keeps the club's last admin from deleting their account", func(t *testing.T) {
+		club, _ := removeOnlyCoach(t)
+		apitest.RequireStatus(t, club.Owner.Delete(buildClubStaffPath(club, club.Coach)), 204)
+		apitest.RequireError(t, club.Owner.Delete("/me"), 409, "last_coach")
+	})
+}
