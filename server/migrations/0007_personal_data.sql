@@ -5,6 +5,7 @@
 -- exported without a change here, and it runs as the caller, so it shows nothing that policies hide.
 CREATE FUNCTION export_account() RETURNS jsonb LANGUAGE plpgsql STABLE AS $$
 DECLARE
+  secret_columns CONSTANT text[] := ARRAY['token', 'scorer_token'];
   result jsonb := jsonb_build_object(
     'users', ARRAY(SELECT users FROM users WHERE id = get_user_id()),
     'teams', ARRAY(SELECT teams FROM teams),
@@ -19,8 +20,8 @@ BEGIN
       AND has_table_privilege(conrelid, 'SELECT')
     GROUP BY conrelid
   LOOP
-    EXECUTE format('SELECT to_jsonb(ARRAY(SELECT entry FROM %s AS entry WHERE get_user_id() IN (%s)))',
-      reference.table_name, reference.column_names) INTO table_rows;
+    EXECUTE format('SELECT to_jsonb(ARRAY(SELECT to_jsonb(entry) - $1 FROM %s AS entry WHERE get_user_id() IN (%s)))',
+      reference.table_name, reference.column_names) INTO table_rows USING secret_columns;
     result := result || jsonb_build_object(reference.table_name::text, table_rows);
   END LOOP;
   RETURN result;

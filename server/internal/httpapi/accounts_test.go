@@ -157,6 +157,11 @@ func TestExportAccount(t *testing.T) {
 		assert.NotContains(t, string(team.Parent.Get("/me/export").Body), "$2a$")
 	})
 
+	t.Run("holds no token of a share link", func(t *testing.T) {
+		link := team.Parent.CreateShareLink("stat", team.AthleteID)
+		assert.NotContains(t, string(team.Parent.Get("/me/export").Body), link.Token)
+	})
+
 	t.Run("holds nothing about a coach's members", func(t *testing.T) {
 		assert.NotContains(t, string(team.Coach.Get("/me/export").Body), team.Parent.UserID.String())
 	})

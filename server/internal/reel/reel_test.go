@@ -194,3 +194,17 @@ func decodeReelIDs(t *testing.T, response apitest.Response) (ids []uuid.UUID) {
 	}
 	return ids
 }
+
+func TestErasureRemovesANameFromReelTitles(t *testing.T) {
+	f := newFixture(apitest.NewServer(t))
+	athleteReel, teamReel := f.Coach.CreateReel(f.killIDs[0]), f.Coach.CreateReel(f.killIDs...)
+	otherReel := f.Coach.CreateReel(f.killIDs...)
+	f.server.UpdateColumns("reels", athleteReel.ID, map[string]any{"title": "Riley's kills"})
+	f.server.UpdateColumns("reels", teamReel.ID, map[string]any{"title": "Riley Okafor and the middles"})
+
+	apitest.RequireStatus(t, f.Coach.Post(apitest.BuildPath("players", f.AthleteID, "erasure"), nil), http.StatusNoContent)
+
+	assert.Equal(t, "Highlights", f.Coach.GetReel(athleteReel.ID).Title)
+	assert.Equal(t, "Highlights", f.Coach.GetReel(teamReel.ID).Title)
+	assert.Equal(t, otherReel.Title, f.Coach.GetReel(otherReel.ID).Title)
+}
