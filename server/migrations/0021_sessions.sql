@@ -34,6 +34,7 @@ CREATE TABLE chunks (
   session_id uuid NOT NULL,
   index integer NOT NULL,
   file_index integer NOT NULL,
+  is_file_start boolean NOT NULL,
   is_file_end boolean NOT NULL,
   captured_at timestamptz,
   byte_count bigint NOT NULL,

@@ -35,7 +35,10 @@ type Chunk struct {
 	// Index counts from 0 across all files of the session.
 	Index     int
 	FileIndex int
-	IsFileEnd bool
+	// IsFileStart is true when the chunk opens an MP4 or QuickTime file. Without it, whole files sent under one FileIndex
+	// would be joined, and all but the first lost.
+	IsFileStart bool
+	IsFileEnd   bool
 	// CapturedAt is when the camera started the file.
 	CapturedAt *time.Time
 	ByteCount  int64
@@ -69,28 +72,37 @@ func (s *Service) receiveChunk(ctx context.Context, chunk Chunk, body io.Reader)
 	}
 	defer os.RemoveAll(directory)
 	temporaryPath := filepath.Join(directory, "chunk")
-	if chunk.Checksum, err = writeBody(temporaryPath, body, chunk.ByteCount); err != nil {
+	if err := chunk.writeBody(temporaryPath, body); err != nil {
 		return err
 	}
 	return s.DB.Transact(ctx, func(tx *gorm.DB) error { return s.commitChunk(tx, chunk, temporaryPath) })
 }
 
-func writeBody(path string, body io.Reader, expectedByteCount int64) (checksum uint32, err error) {
+// writeBody stores body at path, and sets Checksum and IsFileStart from it.
+func (c *Chunk) writeBody(path string, body io.Reader) error {
 	file, err := os.Create(path)
 	if err != nil {
-		return 0, err
+		return err
 	}
 	defer file.Close()
 	hash := crc32.NewIEEE()
 	byteCount, err := io.CopyBuffer(io.MultiWriter(file, hash), body, make([]byte, copyBufferByteCount))
 	if _, isWriteError := errors.AsType[*fs.PathError](err); isWriteError {
-		return 0, err
+		return err
 	}
 	// fasthttp ends the body of a dropped connection with a plain io.EOF.
-	if err != nil || byteCount != expectedByteCount {
-		return 0, errChunkIncomplete
+	if err != nil || byteCount != c.ByteCount {
+		return errChunkIncomplete
 	}
-	return hash.Sum32(), file.Sync()
+	c.Checksum, c.IsFileStart = hash.Sum32(), hasFileTypeBox(file)
+	return file.Sync()
+}
+
+// hasFileTypeBox reports whether content starts with the box that opens an MP4 or QuickTime file: a size, then "ftyp".
+func hasFileTypeBox(content io.ReaderAt) bool {
+	var header [8]byte
+	_, err := content.ReadAt(header[:], 0)
+	return err == nil && string(header[4:]) == "ftyp"
 }
 
 func (s *Service) commitChunk(tx *gorm.DB, chunk Chunk, temporaryPath string) error {

@@ -58,7 +58,7 @@ func GroupChunks(chunks []Chunk, isSessionClosed bool) []SourceFile {
 }
 
 func isSameFile(previous, next Chunk) bool {
-	return !previous.IsFileEnd && next.FileIndex == previous.FileIndex && next.Index == previous.Index+1
+	return !previous.IsFileEnd && !next.IsFileStart && next.FileIndex == previous.FileIndex && next.Index == previous.Index+1
 }
 
 // HasMissingChunks reports whether an index is skipped in chunks, which are in index order.

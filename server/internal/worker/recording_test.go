@@ -204,3 +204,15 @@ func TestCaptureTimeMapsToVideoTime(t *testing.T) {
 		})
 	}
 }
+
+func TestWholeFilesSentWithoutFileIndexesAreAllKept(t *testing.T) {
+	f := newFixture(t, "record")
+	f.startWorker(observeNothing)
+
+	for index := range 3 {
+		f.putChunk(apitest.Chunk{Index: index, Content: createClip(t, index)})
+	}
+	f.finish(3)
+
+	requireClips(t, f.waitForOutcome(api.MatchStatusReady).VideoURL, 0, 1, 2)
+}
