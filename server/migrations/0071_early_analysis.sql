@@ -39,6 +39,8 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   DELETE FROM analysis_ranges WHERE match_id = OLD.match_id;
   DELETE FROM match_analyses WHERE match_id = OLD.match_id;
+  DELETE FROM comments WHERE match_id = OLD.match_id;
+  DELETE FROM playlists WHERE match_id = OLD.match_id;
   DELETE FROM rallies WHERE match_id = OLD.match_id;
   DELETE FROM match_totals WHERE match_id = OLD.match_id;
   DELETE FROM tally_cells WHERE match_id = OLD.match_id;

@@ -264,3 +264,15 @@ func TestDeleteComment(t *testing.T) {
 		})
 	}
 }
+
+func TestDiscardingARecordingDeletesTheCommentsOnIt(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	match := server.CreateScriptedMatch(team, "home#7 serve point")
+	session := team.Coach.CreateSession(match.ID, "record")
+	created := team.Coach.CreateComment(match.ID, apitest.JSON{"rallyId": match.Rallies[0].ID, "text": "Great serve"})
+
+	apitest.RequireStatus(t, team.Coach.Delete(apitest.BuildPath("sessions", session.ID)), 204)
+
+	apitest.RequireStatus(t, team.Coach.Get(apitest.BuildPath("comments", created.ID)), 404)
+}
