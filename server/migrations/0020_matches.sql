@@ -8,6 +8,8 @@ CREATE TABLE matches (
   discipline text NOT NULL CHECK (discipline IN ('indoor', 'beach')),
   location text NOT NULL DEFAULT '',
   best_of integer NOT NULL CHECK (best_of IN (3, 5)),
+  -- best_of was left at its default, so the sets that were played decide it.
+  is_best_of_assumed boolean NOT NULL DEFAULT false,
   set_target integer NOT NULL,
   deciding_set_target integer NOT NULL,
   point_cap integer CONSTRAINT point_cap_reaches_targets CHECK (point_cap >= greatest(set_target, deciding_set_target)),
@@ -44,8 +46,9 @@ CREATE INDEX ON matches (created_by);
 CALL enable_row_security('matches');
 -- The other columns are written by workers and by triggers on sessions.
 GRANT SELECT, DELETE,
-  INSERT (id, team_id, opponent, date, discipline, location, best_of, set_target, deciding_set_target, point_cap, created_at),
-  UPDATE (opponent, date, discipline, location, best_of, set_target, deciding_set_target, point_cap)
+  INSERT (id, team_id, opponent, date, discipline, location, best_of, is_best_of_assumed, set_target, deciding_set_target,
+    point_cap, created_at),
+  UPDATE (opponent, date, discipline, location, best_of, is_best_of_assumed, set_target, deciding_set_target, point_cap)
   ON matches TO rallyline_api;
 CREATE POLICY member_select ON matches FOR SELECT TO rallyline_api
   USING (team_id = ANY(ARRAY(SELECT get_member_team_ids())));

@@ -90,7 +90,11 @@ BEGIN
   PERFORM require_access(target.team_id IN (SELECT get_member_team_ids()), target.team_id IN (SELECT get_staff_team_ids()));
   IF target.status = 'ready' AND target.video_asset_id IS NOT NULL THEN
     DELETE FROM analysis_ranges WHERE match_id = target.id;
-    UPDATE match_analyses SET roster = NULL WHERE match_id = target.id;
+    -- Whoever played keeps the number that they wore. The others get their current one, which repairs a mistyped number.
+    UPDATE match_analyses SET roster = (
+      SELECT jsonb_agg(player) FROM jsonb_path_query(roster, '$[*]') AS player
+      WHERE (player ->> 'id')::uuid IN (SELECT player_id FROM actions WHERE actions.match_id = target.id))
+    WHERE match_id = target.id;
   ELSIF target.status <> 'failed' THEN
     RETURN target.status = 'processing';
   END IF;
@@ -162,9 +166,11 @@ CREATE TRIGGER session_deleted AFTER DELETE ON sessions
   FOR EACH ROW EXECUTE FUNCTION reset_match_of_deleted_session();
 CREATE TRIGGER chunk_stored AFTER INSERT ON chunks
   FOR EACH ROW EXECUTE FUNCTION request_packaging();
+-- An assumed best_of is a result of the interpretation, so its change requests none.
 CREATE TRIGGER match_format_changed AFTER UPDATE ON matches
-  FOR EACH ROW WHEN ((OLD.discipline, OLD.best_of, OLD.set_target, OLD.deciding_set_target, OLD.point_cap)
-    IS DISTINCT FROM (NEW.discipline, NEW.best_of, NEW.set_target, NEW.deciding_set_target, NEW.point_cap))
+  FOR EACH ROW WHEN ((OLD.best_of <> NEW.best_of AND NOT NEW.is_best_of_assumed)
+    OR (OLD.discipline, OLD.set_target, OLD.deciding_set_target, OLD.point_cap)
+    IS DISTINCT FROM (NEW.discipline, NEW.set_target, NEW.deciding_set_target, NEW.point_cap))
   EXECUTE FUNCTION request_interpretation_of_new_format();
 -- A trigger, because deleting a team or an account deletes matches by cascade.
 CREATE TRIGGER match_deleted AFTER DELETE ON matches

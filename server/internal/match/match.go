@@ -33,6 +33,8 @@ type Match struct {
 	Discipline volleyball.Discipline
 	Location   string
 	Format     volleyball.Format `gorm:"embedded"`
+	// IsBestOfAssumed is true when Format.BestOf was left at its default, so the sets that were played decide it.
+	IsBestOfAssumed bool
 
 	Status            Status
 	Stage             *Stage

@@ -1,6 +1,7 @@
 package match
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -60,10 +61,10 @@ type Update struct {
 
 // Create stores a scheduled match, unless its id exists. It requires permission to film.
 func (s *Service) Create(ctx context.Context, match Match) (Details, error) {
-	match.CreatedAt = s.Clock.Now()
+	match.CreatedAt, match.IsBestOfAssumed = s.Clock.Now(), hasDefaultBestOf(match.Format, match.Discipline)
 	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Details, error) {
 		columns := tx.Select("id", "team_id", "opponent", "date", "discipline", "location",
-			"best_of", "set_target", "deciding_set_target", "point_cap", "created_at")
+			"best_of", "is_best_of_assumed", "set_target", "deciding_set_target", "point_cap", "created_at")
 		if _, err := database.InsertOnce(columns, &match); err != nil {
 			return Details{}, translateFormatError(err)
 		}
@@ -100,8 +101,11 @@ func (u Update) getColumns(current Match) map[string]any {
 	database.SetIfPresent(columns, "discipline", u.Discipline)
 	database.SetIfPresent(columns, "location", u.Location)
 	format := u.Format
-	if format == nil && u.Discipline != nil && *u.Discipline != current.Discipline {
-		format = new(volleyball.DefaultFormat(*u.Discipline))
+	if u.Discipline != nil && *u.Discipline != current.Discipline {
+		format = cmp.Or(format, new(volleyball.DefaultFormat(*u.Discipline)))
+		columns["is_best_of_assumed"] = hasDefaultBestOf(*format, *u.Discipline)
+	} else if format != nil && format.BestOf != current.Format.BestOf {
+		columns["is_best_of_assumed"] = false
 	}
 	if format != nil {
 		columns["best_of"] = format.BestOf
@@ -110,6 +114,10 @@ func (u Update) getColumns(current Match) map[string]any {
 		columns["point_cap"] = format.PointCap
 	}
 	return columns
+}
+
+func hasDefaultBestOf(format volleyball.Format, discipline volleyball.Discipline) bool {
+	return format.BestOf == volleyball.DefaultFormat(discipline).BestOf
 }
 
 // Delete removes a match and everything that refers to it; a job then removes its files. It requires a staff role,
@@ -153,7 +161,9 @@ func joinTeams(tx *gorm.DB) *gorm.DB {
 
 func selectDetails(query *gorm.DB) *gorm.DB {
 	return query.Select(`matches.*, teams.name AS team_name, teams.season,
-		(SELECT to_jsonb(sessions) FROM sessions WHERE match_id = matches.id) AS session`)
+		(SELECT to_jsonb(summary) FROM (
+			SELECT id, state, byte_count, expected_byte_count, duration_ms, rotation, last_activity_at, created_at
+			FROM sessions WHERE match_id = matches.id) AS summary) AS session`)
 }
 
 func translateFormatError(err error) error {

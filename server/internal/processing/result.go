@@ -49,7 +49,7 @@ func InterpretEvidence(tx *gorm.DB, matchID uuid.UUID, matchEvidence *evidence.M
 // PrepareInput returns matchEvidence with the format, roster, score events and corrections of target. It adds new
 // players to the match's stored roster. tx must hold the match's lock until the result is saved.
 func PrepareInput(tx *gorm.DB, target match.Match, matchEvidence *evidence.Match) (input analysis.Input, err error) {
-	input = analysis.Input{MatchID: target.ID, Evidence: matchEvidence, Format: target.Format}
+	input = analysis.Input{MatchID: target.ID, Evidence: matchEvidence, Format: getEnteredFormat(target)}
 	if input.Roster, err = updateRoster(tx, target); err != nil {
 		return input, err
 	}
@@ -86,6 +86,9 @@ func SaveResult(tx *gorm.DB, target match.Match, result analysis.Result) error {
 	}
 	err := tx.Select("notices", "is_side_provisional", "sets", "sets_home", "sets_away", "rally_count").Updates(&digest).Error
 	if err != nil {
+		return err
+	}
+	if err := updateAssumedBestOf(tx, target, result.Sets); err != nil {
 		return err
 	}
 	return rally.ReplaceResult(tx, rally.Result{TeamID: target.TeamID, MatchID: target.ID, Rallies: result.Rallies})

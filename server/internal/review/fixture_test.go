@@ -20,6 +20,8 @@ import (
 
 const (
 	rallyCount = 16
+	// networkShiftMs is how far another version of the networks might move a touch.
+	networkShiftMs = 120
 	// spareJersey is on no roster.
 	spareJersey = 88
 	// The indices of two simulated players.
@@ -73,9 +75,8 @@ func (f *fixture) analyzeNewMatch() {
 // analyzeAgain stores f.evidence as the result of another analysis of the same video.
 func (f *fixture) analyzeAgain() { f.StoreEvidence(f.matchID, f.evidence) }
 
-// shiftEvidence moves every rally and touch a little later, as another version of the networks might.
-func (f *fixture) shiftEvidence() {
-	const shiftMs = 120
+// shiftEvidence moves every rally and touch later by shiftMs.
+func (f *fixture) shiftEvidence(shiftMs int) {
 	for index := range f.evidence.Rallies {
 		rally := &f.evidence.Rallies[index]
 		rally.StartMs, rally.EndMs = rally.StartMs+shiftMs, rally.EndMs+shiftMs

@@ -100,7 +100,7 @@ func TestCorrectionSurvivesANewAnalysis(t *testing.T) {
 	kill := f.findHomeKill()
 	f.updateAction(kill.ID, apitest.JSON{"playerId": f.getSubstituteID()})
 
-	f.shiftEvidence()
+	f.shiftEvidence(networkShiftMs)
 	f.analyzeAgain()
 
 	assert.Equal(t, new(f.getSubstituteID()), f.getAction(kill.ID).PlayerID)

@@ -15,7 +15,7 @@ import (
 func TestUndoRestoresADeletedRallyWithItsIDs(t *testing.T) {
 	f := newFixture(t)
 	// After this, the ids are no longer those that the rally's times would give.
-	f.shiftEvidence()
+	f.shiftEvidence(networkShiftMs)
 	f.analyzeAgain()
 	expected := f.listRallies()
 

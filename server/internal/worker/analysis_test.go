@@ -74,7 +74,7 @@ func TestReinterpretationKeepsEarlierJerseyNumbers(t *testing.T) {
 	assert.Equal(t, []int{7, 9}, f.listAnalyzedJerseys())
 }
 
-func TestNewAnalysisUsesCurrentJerseyNumbers(t *testing.T) {
+func TestNewAnalysisUsesTheCurrentNumberOfAPlayerWithoutTouches(t *testing.T) {
 	f := newRenumberedFixture(t)
 	f.startWorker(observeNothing)
 
