@@ -12,8 +12,8 @@ import (
 	"rallyline/server/internal/database"
 )
 
-// lateStartAllowance keeps a match upcoming after its start time, since tournaments run late.
-const lateStartAllowance = 3 * time.Hour
+// LateStartWindow keeps a match or a stream upcoming after its start time, since tournaments run late.
+const LateStartWindow = 3 * time.Hour
 
 var errInvalidCursor = apperror.NewInvalidField("cursor", "This list has changed. Refresh it.")
 
@@ -78,7 +78,7 @@ func (f Filter) buildQuery(tx *gorm.DB, now time.Time) *gorm.DB {
 		query = query.Where("matches.status IN ?", f.Statuses)
 	}
 	if f.IsUpcoming != nil {
-		query = query.Where("(matches.status = ? AND matches.date >= ?) = ?", Scheduled, now.Add(-lateStartAllowance), *f.IsUpcoming)
+		query = query.Where("(matches.status = ? AND matches.date >= ?) = ?", Scheduled, now.Add(-LateStartWindow), *f.IsUpcoming)
 	}
 	for word := range strings.FieldsSeq(f.Search) {
 		query = query.Where(

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/database"
+	"rallyline/server/internal/match"
 )
 
 const (
@@ -57,7 +58,7 @@ func (s *Service) SendDueMail(ctx context.Context) error {
 		if err != nil || pending.ID == 0 {
 			return err
 		}
-		isObsolete := s.Clock.Since(pending.StartsAt) > lateStartWindow || pending.AttemptCount > maxMailAttemptCount
+		isObsolete := s.Clock.Since(pending.StartsAt) > match.LateStartWindow || pending.AttemptCount > maxMailAttemptCount
 		if !isObsolete {
 			if err := s.Mail.Send(ctx, composeMessage(pending, s.PublicURL, s.Clock.Now())); err != nil {
 				slog.Warn("send stream mail", "mailId", pending.ID, "attemptCount", pending.AttemptCount, "error", err)

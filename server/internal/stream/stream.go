@@ -17,9 +17,6 @@ import (
 	"rallyline/server/internal/ratelimit"
 )
 
-// lateStartWindow is how long after its start time a stream is still expected, since matches run late.
-const lateStartWindow = 3 * time.Hour
-
 var (
 	// scheduleLimit admits a whole season at once, and keeps a schedule from being used to send bulk mail.
 	scheduleLimit = ratelimit.Limit{Name: "schedule", Count: 200, Period: 24 * time.Hour}
@@ -62,7 +59,7 @@ func (schedule) TableName() string { return "stream_schedules" }
 func (s *Service) List(ctx context.Context) ([]Stream, error) {
 	return database.Query(ctx, s.DB, func(tx *gorm.DB) (streams []Stream, err error) {
 		err = selectStreams(tx).
-			Where("status = ? OR (status = ? AND scheduled_at > ?)", match.Live, match.Scheduled, s.Clock.Now().Add(-lateStartWindow)).
+			Where("status = ? OR (status = ? AND scheduled_at > ?)", match.Live, match.Scheduled, s.Clock.Now().Add(-match.LateStartWindow)).
 			Order("is_live DESC, scheduled_at, matches.id").Find(&streams).Error
 		return streams, err
 	})

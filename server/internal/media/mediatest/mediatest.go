@@ -20,8 +20,6 @@ const (
 	FrameRate = 30
 	// ToneStartMs is when a clip's only sound starts.
 	ToneStartMs = 200
-	// MarkerCount is the number of distinct markers.
-	MarkerCount = 20
 
 	markerLumaStep = 10
 	minimumLuma    = 20
@@ -29,7 +27,7 @@ const (
 
 // Clip describes a 128×72 H.264 and AAC file, like one that a phone's camera writes.
 type Clip struct {
-	// Marker, below MarkerCount, is the brightness of every frame. ReadMarkers recovers it.
+	// Marker, from 0 to 19, is the brightness of every frame. ReadMarkers recovers it.
 	Marker     int
 	FrameCount int
 	// AudioExcessMs is how much longer the audio is than the video. It may be negative.
