@@ -5,12 +5,15 @@ info:
   description: |
     `npm run generate` joins the files in `server/openapi/` into `server/openapi.yaml`.
 
-    Strings in JSON bodies, passwords excepted, are trimmed before validation. A create that carries
+    Before a JSON body is validated, its strings are trimmed (passwords excepted), options are matched
+    in any letter case, and unknown fields are dropped. Outside a PATCH, an optional field that is
+    null counts as omitted. A create that carries
     the client's `id` is idempotent. A row that the caller cannot see gives 404; one that they can
     see but not change gives 403.
 
     An operation may set `x-max-body-bytes` (default 262144) and `x-timeout-seconds` (default 15).
     A schema may set `x-error-message`, the text shown when its `pattern` does not match.
+    A `date-time` with `x-default-time` also accepts a date alone, and adds that time to it.
 tags:
   - name: manual
     description: Streams bytes or serves a page; its handler is not generated.
@@ -3202,7 +3205,7 @@ components:
         id: {type: string, format: uuid}
         teamId: {type: string, format: uuid}
         opponent: {type: string, minLength: 1, maxLength: 100}
-        date: {type: string, format: date-time}
+        date: {type: string, format: date-time, x-default-time: '12:00:00Z'}
         discipline: {$ref: '#/components/schemas/Discipline'}
         location: {type: string, maxLength: 200}
         format: {$ref: '#/components/schemas/MatchFormat'}
@@ -3210,7 +3213,7 @@ components:
       type: object
       properties:
         opponent: {type: string, minLength: 1, maxLength: 100}
-        date: {type: string, format: date-time}
+        date: {type: string, format: date-time, x-default-time: '12:00:00Z'}
         discipline: {$ref: '#/components/schemas/Discipline'}
         location: {type: string, maxLength: 200}
         format: {$ref: '#/components/schemas/MatchFormat'}
@@ -3840,9 +3843,10 @@ components:
           description: When the scorer tapped, on the server's clock. Without it, `tsMs` is never corrected.
     ScoreEvent:
       type: object
-      required: [id, seq, tsMs, type, server, occurredAt]
+      required: [id, matchId, seq, tsMs, type, server, occurredAt]
       properties:
         id: {type: string, format: uuid}
+        matchId: {type: string, format: uuid}
         seq: {type: integer}
         tsMs:
           type: integer

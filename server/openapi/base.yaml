@@ -5,12 +5,15 @@ info:
   description: |
     `npm run generate` joins the files in `server/openapi/` into `server/openapi.yaml`.
 
-    Strings in JSON bodies, passwords excepted, are trimmed before validation. A create that carries
+    Before a JSON body is validated, its strings are trimmed (passwords excepted), options are matched
+    in any letter case, and unknown fields are dropped. Outside a PATCH, an optional field that is
+    null counts as omitted. A create that carries
     the client's `id` is idempotent. A row that the caller cannot see gives 404; one that they can
     see but not change gives 403.
 
     An operation may set `x-max-body-bytes` (default 262144) and `x-timeout-seconds` (default 15).
     A schema may set `x-error-message`, the text shown when its `pattern` does not match.
+    A `date-time` with `x-default-time` also accepts a date alone, and adds that time to it.
 tags:
   - name: manual
     description: Streams bytes or serves a page; its handler is not generated.

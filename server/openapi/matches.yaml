@@ -284,7 +284,7 @@ components:
         id: {type: string, format: uuid}
         teamId: {type: string, format: uuid}
         opponent: {type: string, minLength: 1, maxLength: 100}
-        date: {type: string, format: date-time}
+        date: {type: string, format: date-time, x-default-time: '12:00:00Z'}
         discipline: {$ref: '#/components/schemas/Discipline'}
         location: {type: string, maxLength: 200}
         format: {$ref: '#/components/schemas/MatchFormat'}
@@ -292,7 +292,7 @@ components:
       type: object
       properties:
         opponent: {type: string, minLength: 1, maxLength: 100}
-        date: {type: string, format: date-time}
+        date: {type: string, format: date-time, x-default-time: '12:00:00Z'}
         discipline: {$ref: '#/components/schemas/Discipline'}
         location: {type: string, maxLength: 200}
         format: {$ref: '#/components/schemas/MatchFormat'}

@@ -95,9 +95,10 @@ components:
           description: When the scorer tapped, on the server's clock. Without it, `tsMs` is never corrected.
     ScoreEvent:
       type: object
-      required: [id, seq, tsMs, type, server, occurredAt]
+      required: [id, matchId, seq, tsMs, type, server, occurredAt]
       properties:
         id: {type: string, format: uuid}
+        matchId: {type: string, format: uuid}
         seq: {type: integer}
         tsMs:
           type: integer

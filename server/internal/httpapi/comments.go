@@ -11,70 +11,62 @@ import (
 	"rallyline/server/internal/httpapi/api"
 )
 
-// ListMatchComments implements GET /matches/{id}/comments.
 func (s *Server) ListMatchComments(
 	ctx context.Context, request api.ListMatchCommentsRequestObject,
 ) (api.ListMatchCommentsResponseObject, error) {
 	threads, err := s.Comments.ListByMatch(ctx, request.ID)
-	return api.ListMatchComments200JSONResponse{Items: s.convertThreads(ctx, threads)}, err
+	return api.ListMatchComments200JSONResponse{Items: s.toAPIComments(ctx, threads)}, err
 }
 
-// ListTeamComments implements GET /teams/{id}/comments.
 func (s *Server) ListTeamComments(
 	ctx context.Context, request api.ListTeamCommentsRequestObject,
 ) (api.ListTeamCommentsResponseObject, error) {
 	page, err := s.Comments.ListByTeam(ctx, comment.Filter{
 		TeamID: request.ID, IsPersonal: request.Params.IsPersonal, ActiveBefore: request.Params.Cursor,
 	})
-	return api.ListTeamComments200JSONResponse{Items: s.convertThreads(ctx, page.Items), NextCursor: page.NextCursor}, err
+	return api.ListTeamComments200JSONResponse{Items: s.toAPIComments(ctx, page.Items), NextCursor: page.NextCursor}, err
 }
 
-// CreateComment implements POST /matches/{id}/comments.
 func (s *Server) CreateComment(ctx context.Context, request api.CreateCommentRequestObject) (api.CreateCommentResponseObject, error) {
 	body := request.Body
 	thread, err := s.Comments.Create(ctx, comment.Input{
 		ID: getOrGenerateID(body.ID), MatchID: request.ID, MomentID: cmp.Or(getOrZero(body.ActionID), body.RallyID),
 		PlayerID: body.PlayerID, Text: body.Text,
 	})
-	return api.CreateComment201JSONResponse(s.convertThread(ctx, thread)), err
+	return api.CreateComment201JSONResponse(s.toAPIComment(ctx, thread)), err
 }
 
-// GetComment implements GET /comments/{id}.
 func (s *Server) GetComment(ctx context.Context, request api.GetCommentRequestObject) (api.GetCommentResponseObject, error) {
 	thread, err := s.Comments.Get(ctx, request.ID)
-	return api.GetComment200JSONResponse(s.convertThread(ctx, thread)), err
+	return api.GetComment200JSONResponse(s.toAPIComment(ctx, thread)), err
 }
 
-// DeleteComment implements DELETE /comments/{id}.
 func (s *Server) DeleteComment(ctx context.Context, request api.DeleteCommentRequestObject) (api.DeleteCommentResponseObject, error) {
 	return api.DeleteComment204Response{}, s.Comments.Delete(ctx, request.ID)
 }
 
-// MarkCommentViewed implements PUT /comments/{id}/view.
 func (s *Server) MarkCommentViewed(
 	ctx context.Context, request api.MarkCommentViewedRequestObject,
 ) (api.MarkCommentViewedResponseObject, error) {
 	return api.MarkCommentViewed204Response{}, s.Comments.MarkViewed(ctx, request.ID)
 }
 
-// CreateReply implements POST /comments/{id}/replies.
 func (s *Server) CreateReply(ctx context.Context, request api.CreateReplyRequestObject) (api.CreateReplyResponseObject, error) {
 	thread, err := s.Comments.CreateReply(ctx, comment.Reply{
 		ID: getOrGenerateID(request.Body.ID), CommentID: request.ID, Text: request.Body.Text,
 	})
-	return api.CreateReply201JSONResponse(s.convertThread(ctx, thread)), err
+	return api.CreateReply201JSONResponse(s.toAPIComment(ctx, thread)), err
 }
 
-// DeleteReply implements DELETE /replies/{id}.
 func (s *Server) DeleteReply(ctx context.Context, request api.DeleteReplyRequestObject) (api.DeleteReplyResponseObject, error) {
 	return api.DeleteReply204Response{}, s.Comments.DeleteReply(ctx, request.ID)
 }
 
-func (s *Server) convertThreads(ctx context.Context, threads []comment.Thread) []api.Comment {
-	return convertEach(threads, func(thread comment.Thread) api.Comment { return s.convertThread(ctx, thread) })
+func (s *Server) toAPIComments(ctx context.Context, threads []comment.Thread) []api.Comment {
+	return convertEach(threads, func(thread comment.Thread) api.Comment { return s.toAPIComment(ctx, thread) })
 }
 
-func (s *Server) convertThread(ctx context.Context, thread comment.Thread) api.Comment {
+func (s *Server) toAPIComment(ctx context.Context, thread comment.Thread) api.Comment {
 	findAuthor := func(authorID uuid.UUID) api.CommentAuthor {
 		return api.CommentAuthor{Name: thread.Authors[authorID].Name, Role: thread.Authors[authorID].Role}
 	}

@@ -13,29 +13,27 @@ import (
 
 const defaultMatchPageSize = 30
 
-// ListMatches implements GET /matches.
 func (s *Server) ListMatches(ctx context.Context, request api.ListMatchesRequestObject) (api.ListMatchesResponseObject, error) {
-	parameters := request.Params
+	params := request.Params
 	page, err := s.Matches.List(ctx, match.Filter{
-		TeamID:     getOrZero(parameters.TeamID),
-		Season:     getOrZero(parameters.Season),
-		Statuses:   convertEach(getOrZero(parameters.Status), func(status api.MatchStatus) match.Status { return match.Status(status) }),
-		Search:     getOrZero(parameters.Search),
-		IsUpcoming: parameters.Upcoming,
-		Cursor:     getOrZero(parameters.Cursor),
-		Limit:      cmp.Or(getOrZero(parameters.Limit), defaultMatchPageSize),
+		TeamID:     getOrZero(params.TeamID),
+		Season:     getOrZero(params.Season),
+		Statuses:   convertEach(getOrZero(params.Status), func(status api.MatchStatus) match.Status { return match.Status(status) }),
+		Search:     getOrZero(params.Search),
+		IsUpcoming: params.Upcoming,
+		Cursor:     getOrZero(params.Cursor),
+		Limit:      cmp.Or(getOrZero(params.Limit), defaultMatchPageSize),
 	})
 	if err != nil {
 		return nil, err
 	}
 	return api.ListMatches200JSONResponse{
-		Items:      convertEach(page.Items, func(details match.Details) api.Match { return s.convertMatch(ctx, details) }),
+		Items:      convertEach(page.Items, func(details match.Details) api.Match { return s.toAPIMatch(ctx, details) }),
 		NextCursor: page.NextCursor,
 		TotalCount: int(page.TotalCount),
 	}, nil
 }
 
-// CreateMatch implements POST /matches.
 func (s *Server) CreateMatch(ctx context.Context, request api.CreateMatchRequestObject) (api.CreateMatchResponseObject, error) {
 	body := request.Body
 	discipline := volleyball.Discipline(body.Discipline)
@@ -46,24 +44,22 @@ func (s *Server) CreateMatch(ctx context.Context, request api.CreateMatchRequest
 		Date:       body.Date,
 		Discipline: discipline,
 		Location:   getOrZero(body.Location),
-		Format:     *cmp.Or(parseMatchFormat(body.Format), new(volleyball.DefaultFormat(discipline))),
+		Format:     *cmp.Or(fromAPIMatchFormat(body.Format), new(volleyball.DefaultFormat(discipline))),
 	})
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateMatch201JSONResponse(s.convertMatch(ctx, details)), nil
+	return api.CreateMatch201JSONResponse(s.toAPIMatch(ctx, details)), nil
 }
 
-// GetMatch implements GET /matches/{id}.
 func (s *Server) GetMatch(ctx context.Context, request api.GetMatchRequestObject) (api.GetMatchResponseObject, error) {
 	details, err := s.Matches.Get(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return api.GetMatch200JSONResponse(s.convertMatch(ctx, details)), nil
+	return api.GetMatch200JSONResponse(s.toAPIMatch(ctx, details)), nil
 }
 
-// UpdateMatch implements PATCH /matches/{id}.
 func (s *Server) UpdateMatch(ctx context.Context, request api.UpdateMatchRequestObject) (api.UpdateMatchResponseObject, error) {
 	body := request.Body
 	details, err := s.Matches.Update(ctx, request.ID, match.Update{
@@ -71,29 +67,27 @@ func (s *Server) UpdateMatch(ctx context.Context, request api.UpdateMatchRequest
 		Date:       body.Date,
 		Discipline: (*volleyball.Discipline)(body.Discipline),
 		Location:   body.Location,
-		Format:     parseMatchFormat(body.Format),
+		Format:     fromAPIMatchFormat(body.Format),
 	})
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateMatch200JSONResponse(s.convertMatch(ctx, details)), nil
+	return api.UpdateMatch200JSONResponse(s.toAPIMatch(ctx, details)), nil
 }
 
-// DeleteMatch implements DELETE /matches/{id}.
 func (s *Server) DeleteMatch(ctx context.Context, request api.DeleteMatchRequestObject) (api.DeleteMatchResponseObject, error) {
 	return api.DeleteMatch204Response{}, s.Matches.Delete(ctx, request.ID)
 }
 
-// RestartAnalysis implements POST /matches/{id}/analysis.
 func (s *Server) RestartAnalysis(ctx context.Context, request api.RestartAnalysisRequestObject) (api.RestartAnalysisResponseObject, error) {
 	details, err := s.Matches.RestartAnalysis(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return api.RestartAnalysis202JSONResponse(s.convertMatch(ctx, details)), nil
+	return api.RestartAnalysis202JSONResponse(s.toAPIMatch(ctx, details)), nil
 }
 
-func (s *Server) convertMatch(ctx context.Context, details match.Details) api.Match {
+func (s *Server) toAPIMatch(ctx context.Context, details match.Details) api.Match {
 	result := api.Match{
 		ID:            details.ID,
 		TeamID:        details.TeamID,
@@ -103,19 +97,19 @@ func (s *Server) convertMatch(ctx context.Context, details match.Details) api.Ma
 		Date:          details.Date.UTC(),
 		Discipline:    api.Discipline(details.Discipline),
 		Location:      details.Location,
-		Format:        convertMatchFormat(details.Format),
+		Format:        toAPIMatchFormat(details.Format),
 		Status:        api.MatchStatus(details.Status),
 		Stage:         (*api.MatchStage)(details.Stage),
 		Progress:      details.GetProgress(),
 		RemainingSec:  details.EstimateRemainingSeconds(s.Clock.Now()),
 		FailureReason: details.FailureReason,
 		IsRetryable:   details.IsRetryable,
-		Notices:       listMatchNotices(details.Match),
+		Notices:       toAPIMatchNotices(details.Match),
 		VideoAssetID:  details.VideoAssetID,
 		DurationSec:   (details.DurationMs + 500) / 1000,
 		SetsHome:      details.SetsHome,
 		SetsAway:      details.SetsAway,
-		Sets:          convertEach(details.Sets, convertMatchSet),
+		Sets:          convertEach(details.Sets, toAPIMatchSet),
 		RallyCount:    details.RallyCount,
 	}
 	if details.VideoAssetID != nil {
@@ -127,13 +121,13 @@ func (s *Server) convertMatch(ctx context.Context, details match.Details) api.Ma
 	if session := details.Session; session != nil {
 		result.SessionID, result.ByteCount, result.ExpectedByteCount = &session.ID, session.ByteCount, session.ExpectedByteCount
 		if details.Status == match.Live {
-			result.Live = s.convertLiveStream(ctx, details)
+			result.Live = s.toAPILiveStream(ctx, details)
 		}
 	}
 	return result
 }
 
-func (s *Server) convertLiveStream(ctx context.Context, details match.Details) *api.LiveStream {
+func (s *Server) toAPILiveStream(ctx context.Context, details match.Details) *api.LiveStream {
 	session := *details.Session
 	stream := &api.LiveStream{
 		Rotation:      session.Rotation,
@@ -148,7 +142,7 @@ func (s *Server) convertLiveStream(ctx context.Context, details match.Details) *
 	return stream
 }
 
-func listMatchNotices(source match.Match) []api.MatchNotice {
+func toAPIMatchNotices(source match.Match) []api.MatchNotice {
 	notices := convertEach(source.Notices, func(code string) api.MatchNotice { return api.MatchNotice(code) })
 	if source.IsVideoTruncated {
 		notices = append(notices, api.MatchNoticeVideoTruncated)
@@ -159,17 +153,17 @@ func listMatchNotices(source match.Match) []api.MatchNotice {
 	return notices
 }
 
-func convertMatchSet(set volleyball.SetScore) api.MatchSet {
+func toAPIMatchSet(set volleyball.SetScore) api.MatchSet {
 	return api.MatchSet{SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway, IsComplete: set.Winner != nil}
 }
 
-func convertMatchFormat(format volleyball.Format) api.MatchFormat {
+func toAPIMatchFormat(format volleyball.Format) api.MatchFormat {
 	return api.MatchFormat{
 		BestOf: format.BestOf, SetTarget: format.SetTarget, DecidingSetTarget: format.DecidingSetTarget, PointCap: format.PointCap,
 	}
 }
 
-func parseMatchFormat(format *api.MatchFormat) *volleyball.Format {
+func fromAPIMatchFormat(format *api.MatchFormat) *volleyball.Format {
 	if format == nil {
 		return nil
 	}

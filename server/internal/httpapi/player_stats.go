@@ -9,13 +9,11 @@ import (
 	"rallyline/server/internal/report"
 )
 
-// GetPlayerStats implements GET /players/{id}/stats.
 func (s *Server) GetPlayerStats(ctx context.Context, request api.GetPlayerStatsRequestObject) (api.GetPlayerStatsResponseObject, error) {
 	profile, err := s.Analytics.GetProfile(ctx, request.ID)
 	return api.GetPlayerStats200JSONResponse(profile), err
 }
 
-// GetPlayerReport implements GET /players/{id}/report.
 func (s *Server) GetPlayerReport(ctx context.Context, request api.GetPlayerReportRequestObject) (api.GetPlayerReportResponseObject, error) {
 	matchID := request.Params.MatchID
 	written, err := s.Analytics.GetReport(ctx, request.ID, matchID)

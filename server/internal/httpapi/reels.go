@@ -18,65 +18,56 @@ var errTwoClipLists = apperror.NewInvalidField("clips", "Send either actionIds o
 
 func (s *Server) registerReelRoutes(router fiber.Router) {
 	router.Get("/reel-media/:token/:name", s.getReelMedia)
-	router.Get("/stills/:token/:name", s.getStill)
 }
 
-// ListReels implements GET /reels.
 func (s *Server) ListReels(ctx context.Context, request api.ListReelsRequestObject) (api.ListReelsResponseObject, error) {
-	parameters := request.Params
-	page, err := s.Reels.List(ctx, reel.Filter{PlayerID: parameters.PlayerID, IsOwn: getOrZero(parameters.IsOwn), Cursor: parameters.Cursor})
-	items := convertEach(page.Items, func(details reel.Details) api.Reel { return s.convertReel(ctx, details) })
+	params := request.Params
+	page, err := s.Reels.List(ctx, reel.Filter{PlayerID: params.PlayerID, IsOwn: getOrZero(params.IsOwn), Cursor: params.Cursor})
+	items := convertEach(page.Items, func(details reel.Details) api.Reel { return s.toAPIReel(ctx, details) })
 	return api.ListReels200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
 }
 
-// CreateReel implements POST /reels.
 func (s *Server) CreateReel(ctx context.Context, request api.CreateReelRequestObject) (api.CreateReelResponseObject, error) {
-	input, err := parseReelInput(getOrGenerateID(request.Body.ID), request.Body)
+	input, err := fromAPIReelInput(getOrGenerateID(request.Body.ID), request.Body)
 	if err != nil {
 		return nil, err
 	}
 	details, err := s.Reels.Create(ctx, input)
-	return api.CreateReel201JSONResponse(s.convertReel(ctx, details)), err
+	return api.CreateReel201JSONResponse(s.toAPIReel(ctx, details)), err
 }
 
-// GetReel implements GET /reels/{id}.
 func (s *Server) GetReel(ctx context.Context, request api.GetReelRequestObject) (api.GetReelResponseObject, error) {
 	details, err := s.Reels.Get(ctx, request.ID)
-	return api.GetReel200JSONResponse(s.convertReel(ctx, details)), err
+	return api.GetReel200JSONResponse(s.toAPIReel(ctx, details)), err
 }
 
-// SaveReel implements PUT /reels/{id}.
 func (s *Server) SaveReel(ctx context.Context, request api.SaveReelRequestObject) (api.SaveReelResponseObject, error) {
-	input, err := parseReelInput(request.ID, request.Body)
+	input, err := fromAPIReelInput(request.ID, request.Body)
 	if err != nil {
 		return nil, err
 	}
 	details, err := s.Reels.Save(ctx, input)
-	return api.SaveReel200JSONResponse(s.convertReel(ctx, details)), err
+	return api.SaveReel200JSONResponse(s.toAPIReel(ctx, details)), err
 }
 
-// DeleteReel implements DELETE /reels/{id}.
 func (s *Server) DeleteReel(ctx context.Context, request api.DeleteReelRequestObject) (api.DeleteReelResponseObject, error) {
 	return api.DeleteReel204Response{}, s.Reels.Delete(ctx, request.ID)
 }
 
-// ListReelClips implements GET /reels/{id}/clips.
 func (s *Server) ListReelClips(ctx context.Context, request api.ListReelClipsRequestObject) (api.ListReelClipsResponseObject, error) {
 	moments, err := s.Reels.ListClips(ctx, request.ID)
-	return api.ListReelClips200JSONResponse{Items: s.signMoments(ctx, moments)}, err
+	return api.ListReelClips200JSONResponse{Items: s.toAPIMoments(ctx, moments)}, err
 }
 
-// RenderReel implements POST /reels/{id}/render.
 func (s *Server) RenderReel(ctx context.Context, request api.RenderReelRequestObject) (api.RenderReelResponseObject, error) {
 	details, err := s.Reels.Render(ctx, request.ID)
-	return api.RenderReel202JSONResponse(s.convertReel(ctx, details)), err
+	return api.RenderReel202JSONResponse(s.toAPIReel(ctx, details)), err
 }
 
-// ListMatchReels implements GET /matches/{id}/reels.
 func (s *Server) ListMatchReels(ctx context.Context, request api.ListMatchReelsRequestObject) (api.ListMatchReelsResponseObject, error) {
 	reels, err := s.Reels.ListByMatch(ctx, request.ID)
 	items := convertEach(reels, func(details reel.Details) api.MatchReel {
-		return api.MatchReel{Reel: s.convertReel(ctx, details), MatchClipCount: details.CountMatchClips(request.ID)}
+		return api.MatchReel{Reel: s.toAPIReel(ctx, details), MatchClipCount: details.CountMatchClips(request.ID)}
 	})
 	return api.ListMatchReels200JSONResponse{Items: items}, err
 }
@@ -90,7 +81,7 @@ func (s *Server) getReelMedia(c *fiber.Ctx) error {
 	return sendMediaFile(c, s.Storage.GetReelAssetPath(target.ID, c.Params("name")))
 }
 
-func parseReelInput(id uuid.UUID, body *api.ReelInput) (reel.Input, error) {
+func fromAPIReelInput(id uuid.UUID, body *api.ReelInput) (reel.Input, error) {
 	if body.ActionIds != nil && body.Clips != nil {
 		return reel.Input{}, errTwoClipLists
 	}
@@ -108,7 +99,7 @@ func parseReelInput(id uuid.UUID, body *api.ReelInput) (reel.Input, error) {
 	return input, nil
 }
 
-func (s *Server) convertReel(ctx context.Context, details reel.Details) api.Reel {
+func (s *Server) toAPIReel(ctx context.Context, details reel.Details) api.Reel {
 	result := api.Reel{
 		ID:           details.ID,
 		TeamID:       details.TeamID,

@@ -12,6 +12,6 @@ func (s *Server) registerRoutes(router fiber.Router) {
 	s.registerLinkRoutes(router)
 	s.registerVideoRoutes(router)
 	s.registerReelRoutes(router)
-	s.registerReviewRoutes(router)
+	s.registerStillRoutes(router)
 	s.registerShareRoutes(router)
 }

@@ -51,11 +51,11 @@ func (s *Server) toAPIScore(current score.Score) api.Score {
 		SetsHome:         current.SetsHome,
 		SetsAway:         current.SetsAway,
 		Server:           (*api.TeamSide)(current.Server),
-		Sets:             convertEach(current.Sets, convertMatchSet),
+		Sets:             convertEach(current.Sets, toAPIMatchSet),
 		RecentPoints:     convertEach(current.RecentPoints, func(side volleyball.TeamSide) api.TeamSide { return api.TeamSide(side) }),
 		IsSetComplete:    current.IsSetComplete,
 		IsMatchComplete:  current.IsMatchComplete,
-		Format:           convertMatchFormat(current.Format),
+		Format:           toAPIMatchFormat(current.Format),
 		MatchStatus:      api.MatchStatus(current.MatchStatus),
 		LastSeq:          current.LastSeq,
 		Events:           convertEach(current.Events, toAPIScoreEvent),
@@ -67,7 +67,7 @@ func (s *Server) toAPIScore(current score.Score) api.Score {
 
 func toAPIScoreEvent(event score.Event) api.ScoreEvent {
 	return api.ScoreEvent{
-		ID: event.ID, Seq: event.Seq, TSMs: event.TsMs, OccurredAt: event.OccurredAt,
+		ID: event.ID, MatchID: event.MatchID, Seq: event.Seq, TSMs: event.TsMs, OccurredAt: event.OccurredAt,
 		Type: api.ScoreEventType(event.Type), Server: api.TeamSide(event.Server),
 	}
 }

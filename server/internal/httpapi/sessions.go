@@ -15,7 +15,6 @@ import (
 	"rallyline/server/internal/httpapi/api"
 )
 
-// CreateSession implements POST /matches/{id}/sessions.
 func (s *Server) CreateSession(ctx context.Context, request api.CreateSessionRequestObject) (api.CreateSessionResponseObject, error) {
 	body := request.Body
 	details, err := s.Capture.Create(ctx, capture.NewSession{
@@ -27,27 +26,23 @@ func (s *Server) CreateSession(ctx context.Context, request api.CreateSessionReq
 		ExpectedByteCount:  body.ByteCount,
 		ExpectedDurationMs: getOrZero(body.DurationMs),
 	})
-	return api.CreateSession201JSONResponse(s.convertSession(details)), err
+	return api.CreateSession201JSONResponse(s.toAPISession(details)), err
 }
 
-// GetSession implements GET /sessions/{id}.
 func (s *Server) GetSession(ctx context.Context, request api.GetSessionRequestObject) (api.GetSessionResponseObject, error) {
 	details, err := s.Capture.Get(ctx, request.ID)
-	return api.GetSession200JSONResponse(s.convertSession(details)), err
+	return api.GetSession200JSONResponse(s.toAPISession(details)), err
 }
 
-// UpdateSession implements PATCH /sessions/{id}.
 func (s *Server) UpdateSession(ctx context.Context, request api.UpdateSessionRequestObject) (api.UpdateSessionResponseObject, error) {
 	details, err := s.Capture.ReportState(ctx, request.ID, capture.State(request.Body.State))
-	return api.UpdateSession200JSONResponse(s.convertSession(details)), err
+	return api.UpdateSession200JSONResponse(s.toAPISession(details)), err
 }
 
-// DiscardSession implements DELETE /sessions/{id}.
 func (s *Server) DiscardSession(ctx context.Context, request api.DiscardSessionRequestObject) (api.DiscardSessionResponseObject, error) {
 	return api.DiscardSession204Response{}, s.Capture.Discard(ctx, request.ID)
 }
 
-// FinishSession implements POST /sessions/{id}/finish.
 func (s *Server) FinishSession(ctx context.Context, request api.FinishSessionRequestObject) (api.FinishSessionResponseObject, error) {
 	details, err := s.Capture.Finish(ctx, request.ID, request.Body.ChunkCount)
 	if missing, ok := errors.AsType[*capture.MissingChunksError](err); ok {
@@ -55,7 +50,7 @@ func (s *Server) FinishSession(ctx context.Context, request api.FinishSessionReq
 			Code: "missing_chunks", Message: "Part of the video hasn't arrived yet", MissingChunks: missing.Indexes,
 		}, nil
 	}
-	return api.FinishSession200JSONResponse(s.convertSession(details)), err
+	return api.FinishSession200JSONResponse(s.toAPISession(details)), err
 }
 
 // putChunk implements PUT /sessions/{id}/chunks/{n}. A generated handler would hold the body in memory.
@@ -92,7 +87,7 @@ func parseChunk(c *fiber.Ctx) (capture.Chunk, error) {
 	return chunk, errors.Join(idErr, indexErr, timeErr)
 }
 
-func (s *Server) convertSession(details capture.Details) api.Session {
+func (s *Server) toAPISession(details capture.Details) api.Session {
 	state := details.State
 	if details.IsAbandoned {
 		state = capture.Ended

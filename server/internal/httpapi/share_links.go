@@ -8,27 +8,23 @@ import (
 	"rallyline/server/internal/share"
 )
 
-// ListShareLinks implements GET /share-links.
 func (s *Server) ListShareLinks(ctx context.Context, request api.ListShareLinksRequestObject) (api.ListShareLinksResponseObject, error) {
 	page, err := s.Shares.List(ctx, share.Filter(request.Params))
-	return api.ListShareLinks200JSONResponse{Items: convertEach(page.Items, s.convertShareLink), NextCursor: page.NextCursor}, err
+	return api.ListShareLinks200JSONResponse{Items: convertEach(page.Items, s.toAPIShareLink), NextCursor: page.NextCursor}, err
 }
 
-// CreateShareLink implements POST /share-links.
 func (s *Server) CreateShareLink(ctx context.Context, request api.CreateShareLinkRequestObject) (api.CreateShareLinkResponseObject, error) {
 	body := request.Body
 	details, err := s.Shares.Create(ctx, share.Input{
 		ID: getOrGenerateID(body.ID), TargetType: share.TargetType(body.TargetType), TargetID: body.TargetID, MatchID: body.MatchID,
 	})
-	return api.CreateShareLink201JSONResponse(s.convertShareLink(details)), err
+	return api.CreateShareLink201JSONResponse(s.toAPIShareLink(details)), err
 }
 
-// RevokeShareLink implements DELETE /share-links/{id}.
 func (s *Server) RevokeShareLink(ctx context.Context, request api.RevokeShareLinkRequestObject) (api.RevokeShareLinkResponseObject, error) {
 	return api.RevokeShareLink204Response{}, s.Shares.Revoke(ctx, request.ID)
 }
 
-// GetShareTarget implements GET /shares/{token}/target.
 func (s *Server) GetShareTarget(ctx context.Context, request api.GetShareTargetRequestObject) (api.GetShareTargetResponseObject, error) {
 	target, err := s.Shares.FindTarget(ctx, request.Token)
 	return api.GetShareTarget200JSONResponse{
@@ -36,7 +32,7 @@ func (s *Server) GetShareTarget(ctx context.Context, request api.GetShareTargetR
 	}, err
 }
 
-func (s *Server) convertShareLink(details share.Details) api.ShareLink {
+func (s *Server) toAPIShareLink(details share.Details) api.ShareLink {
 	return api.ShareLink{
 		ID:          details.ID,
 		TeamID:      details.TeamID,

@@ -46,7 +46,6 @@ func getPageScript(c *fiber.Ctx) error {
 	return c.Send(content)
 }
 
-// GetSharePreview implements GET /shares/{token}.
 func (s *Server) GetSharePreview(ctx context.Context, request api.GetSharePreviewRequestObject) (api.GetSharePreviewResponseObject, error) {
 	content, err := s.Shares.GetContent(ctx, request.Token)
 	preview := api.GetSharePreview200JSONResponse{
@@ -59,7 +58,6 @@ func (s *Server) GetSharePreview(ctx context.Context, request api.GetSharePrevie
 	return preview, err
 }
 
-// GetShareStatus implements GET /shares/{token}/status.
 func (s *Server) GetShareStatus(ctx context.Context, request api.GetShareStatusRequestObject) (api.GetShareStatusResponseObject, error) {
 	afterSeq := getOrZero(request.Params.AfterSeq)
 	status, err := s.Shares.GetStatus(ctx, request.Token, afterSeq)

@@ -11,7 +11,6 @@ import (
 	"rallyline/server/internal/statcard"
 )
 
-// GetStatCard implements GET /players/{id}/stat-card.
 func (s *Server) GetStatCard(ctx context.Context, request api.GetStatCardRequestObject) (api.GetStatCardResponseObject, error) {
 	card, err := s.Shares.GetStatCard(ctx, request.ID, request.Params.MatchID)
 	if err != nil {

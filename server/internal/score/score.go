@@ -90,7 +90,7 @@ func parseHistory(history string) []volleyball.ScoreEvent {
 
 func findEventsAfter(tx *gorm.DB, matchID uuid.UUID, afterSeq int) ([]Event, error) {
 	var events []Event
-	err := tx.Select("id, seq, type, server, occurred_at, coalesce(get_video_time_ms(match_id, occurred_at), ts_ms) AS ts_ms").
+	err := tx.Select("id, match_id, seq, type, server, occurred_at, coalesce(get_video_time_ms(match_id, occurred_at), ts_ms) AS ts_ms").
 		Order("seq").Find(&events, "match_id = ? AND seq > ?", matchID, afterSeq).Error
 	return events, err
 }

@@ -71,6 +71,14 @@ func describeViolation(err error) string {
 		return describeRange(schema.Min, schema.Max)
 	case "enum":
 		return "Choose one of the options"
+	case "format":
+		if schema.Format == "date-time" {
+			return "Enter a date, time and time zone, like 2027-03-06T18:30:00Z"
+		}
+	case "type":
+		if schema.Type.Is(openapi3.TypeInteger) {
+			return "Enter a whole number"
+		}
 	case "pattern":
 		if message, ok := schema.Extensions["x-error-message"].(string); ok {
 			return message

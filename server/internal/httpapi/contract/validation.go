@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -55,42 +54,16 @@ func (o *Operation) ValidateParameters(ctx context.Context, request *http.Reques
 	return messages.toError()
 }
 
-// ParseBody decodes a JSON body, trims its strings and validates it. It fails with invalid_request.
+// ParseBody decodes a JSON body, normalizes it and validates it. It fails with invalid_request.
 func (o *Operation) ParseBody(body []byte) (any, error) {
 	var value any
 	if err := json.Unmarshal(body, &value); err != nil {
 		return nil, apperror.ErrInvalidRequest
 	}
-	value = trimStrings(value, o.BodySchema)
+	value = o.normalizeValue(value, o.BodySchema)
 	messages := fieldMessages{}
 	if err := o.BodySchema.VisitJSON(value, bodyOptions...); err != nil {
 		messages.addViolations(err)
 	}
 	return value, messages.toError()
-}
-
-// trimStrings removes the space that keyboards and pasting leave around text. Passwords stay as typed.
-func trimStrings(value any, schema *openapi3.Schema) any {
-	for _, part := range schema.AllOf {
-		value = trimStrings(value, part.Value)
-	}
-	switch typed := value.(type) {
-	case string:
-		if schema.Type.Is(openapi3.TypeString) && schema.Format != "password" {
-			return strings.TrimSpace(typed)
-		}
-	case []any:
-		if schema.Items != nil {
-			for index, item := range typed {
-				typed[index] = trimStrings(item, schema.Items.Value)
-			}
-		}
-	case map[string]any:
-		for name, field := range typed {
-			if property := schema.Properties[name]; property != nil {
-				typed[name] = trimStrings(field, property.Value)
-			}
-		}
-	}
-	return value
 }
