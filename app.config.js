@@ -52,8 +52,11 @@ module.exports = () => {
       allowBackup: false,
       intentFilters: linkHost ? [createIntentFilter(linkHost)] : undefined,
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // The project template asks to draw over other apps, which only a debug build does.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      './plugins/withLeftToRightLayout',
       '@react-native-community/datetimepicker',
       'expo-background-task',
       [
