@@ -4,6 +4,8 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import {RECORDING_VIDEO_BITRATE} from '../../constants/videoLimits';
 
+// On Android, a view that is being removed unbinds every camera, also that of the view replacing it.
+const MOUNT_DELAY_MS = 200;
 // On iOS, a recording that starts right after onCameraReady can hang without an error.
 const READY_DELAY_MS = 500;
 const PROGRESS_TIMEOUT_MS = 8000;
@@ -58,6 +60,7 @@ async function recordFile(view, progressListener, {maxDurationSec, onProgress}) 
 function RecorderView({isMuted, onReady, onError, style}) {
   const view = useRef(null);
   const progressListener = useRef(null);
+  const [canMount, setCanMount] = useState(false);
   const [isOpen, setIsOpen] = useState(false);
   const reportReady = useEffectEvent(() =>
     onReady({
@@ -66,10 +69,18 @@ function RecorderView({isMuted, onReady, onError, style}) {
     }),
   );
   useEffect(() => {
+    const timeout = setTimeout(() => setCanMount(true), MOUNT_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  useEffect(() => {
     const timeout = isOpen ? setTimeout(() => reportReady(), READY_DELAY_MS) : undefined;
     return () => clearTimeout(timeout);
   }, [isOpen]);
 
+  if (!canMount) {
+    return null;
+  }
   return (
     <CameraView
       ref={view}

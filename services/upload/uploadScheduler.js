@@ -117,7 +117,9 @@ export function startUploadScheduler(store, steps) {
   function handleChange(_, previousState) {
     // A listener that changes the store makes the first argument outdated for later listeners.
     const state = store.getState();
-    if (state.isOnline && !previousState.isOnline) {
+    const hasReconnected = state.isOnline && !previousState.isOnline;
+    const hasEnteredForeground = state.isForeground && !previousState.isForeground;
+    if (hasReconnected || hasEnteredForeground) {
       retryTimers.forEach(clearTimeout);
       store.setState({backoffs: {}});
     } else if (activeRequest) {

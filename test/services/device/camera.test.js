@@ -10,6 +10,7 @@ jest.useFakeTimers();
 async function startRecording() {
   const onReady = jest.fn();
   await render(<camera.RecorderView onReady={onReady} />);
+  await act(() => jest.runOnlyPendingTimers());
   const [props] = CameraView.mock.lastCall;
   const {promise, resolve: finishFile} = Promise.withResolvers();
   const view = {recordAsync: jest.fn(() => promise), stopRecording: jest.fn()};
