@@ -18,7 +18,7 @@ import {useAuthenticationStore} from './stores/authentication';
 
 /** The whole app. `services` holds everything that needs a phone; see services/device. */
 export function App({services}) {
-  const [areFontsLoaded] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useAuthenticationStore(state => state.isRestored);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -28,7 +28,7 @@ export function App({services}) {
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <UploadQueueProvider>
               <ErrorBoundary onError={services.crashReports.reportError}>
-                {areFontsLoaded && isSessionRestored && <RootNavigator />}
+                {(areFontsLoaded || fontError) && isSessionRestored && <RootNavigator />}
               </ErrorBoundary>
             </UploadQueueProvider>
           </PersistQueryClientProvider>

@@ -61,6 +61,12 @@ export const colors = {
   dig: '#4FE0B5',
 };
 
+/** The fill of each side's crest and score, with the text color for it. */
+export const sideColors = {
+  home: {fill: colors.accentFill, text: colors.textPrimary},
+  away: {fill: colors.away, text: colors.background},
+};
+
 export const actionStyles = {
   serve: {color: colors.serve, icon: 'volleyball', label: 'Serve'},
   pass: {color: colors.pass, icon: 'redo', label: 'Pass'},

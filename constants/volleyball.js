@@ -15,4 +15,6 @@ export const POSITION_LABELS = {
   other: 'Other',
 };
 
+export const OPPOSITE_SIDES = {home: 'away', away: 'home'};
+
 export const MAX_JERSEY = 99;

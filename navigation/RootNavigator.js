@@ -25,7 +25,13 @@ const THEME = {
     card: colors.barBackground,
   },
 };
-const SCREEN_OPTIONS = {headerShown: false, orientation: 'portrait_up', title: 'Rallyline'};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  orientation: 'portrait_up',
+  title: 'Rallyline',
+  // From iOS 26, a swipe anywhere goes back by default, which competes with scrubbing.
+  fullScreenGestureEnabled: false,
+};
 
 /** Mount it after the stored session is restored: the launch link is resolved once, against that session. */
 export function RootNavigator() {

@@ -72,7 +72,7 @@ export function TrendCard({analytics, rateKey, onChangeRate, onPlay}) {
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.xs, paddingBottom: 0},
-  header: {flexDirection: 'row', justifyContent: 'space-between'},
+  header: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
   title: {minHeight: sizes.target, flexDirection: 'row', alignItems: 'center'},
   emptyMessage: {paddingVertical: spacing.xxl},
 });

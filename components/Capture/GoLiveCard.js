@@ -35,7 +35,11 @@ export function GoLiveCard({caption, disabled, onPress}) {
         <Text variant="stat">Go Live</Text>
         <Icon name="chevron-right" size={22} color={colors.textMuted} />
       </View>
-      <Text variant="caption" color={colors.textSecondary} style={styles.caption}>
+      <Text
+        variant="caption"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={1.5}
+        style={styles.caption}>
         {caption}
       </Text>
     </Card>

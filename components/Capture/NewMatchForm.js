@@ -2,9 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import {PERMISSIONS} from '../../constants/permissions';
-import {apiClient} from '../../services/api/client';
-import {matchKeys} from '../../services/api/matches';
-import {useApiMutation} from '../../services/api/useApiMutation';
+import {useCreateMatch} from '../../services/api/matches';
 import {useIsOnline} from '../../services/api/useIsOnline';
 import {Button} from '../Common/Button';
 import {DiscardGuard} from '../Common/DiscardGuard';
@@ -20,7 +18,7 @@ export function NewMatchForm({team}) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const form = useMatchForm(team);
-  const creation = useApiMutation(match => apiClient.post('/matches', match), [matchKeys.lists]);
+  const creation = useCreateMatch();
   const id = useClientId();
 
   const withMatch = action =>

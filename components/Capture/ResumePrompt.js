@@ -6,11 +6,11 @@ import {colors, spacing} from '../../constants/theme';
 import {useMatch} from '../../services/api/matches';
 import {useUpload, useUploadQueue} from '../../services/upload/useUploads';
 import {dismissResumePrompt, useCaptureStore} from '../../stores/capture';
-import {BottomSheet} from '../Common/BottomSheet';
 import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {Confirmation} from '../Common/Confirmation';
 import {formatDuration} from '../Common/formatting';
+import {QueuedSheet} from '../Common/QueuedSheet';
 import {Text} from '../Common/Text';
 import {Thumbnail} from '../Common/Thumbnail';
 import {DISCARD_RECORDING_PROMPT} from './UploadCard';
@@ -36,8 +36,7 @@ function ResumeSheet({upload}) {
   }
 
   return (
-    <BottomSheet
-      isVisible
+    <QueuedSheet
       title={isDiscarding ? DISCARD_RECORDING_PROMPT.title : 'Pick up where you left off?'}
       onClose={() => dismissResumePrompt(upload.id)}>
       {isDiscarding ? (
@@ -70,7 +69,7 @@ function ResumeSheet({upload}) {
           <Button label="Discard" variant="dangerText" onPress={() => setIsDiscarding(true)} />
         </>
       )}
-    </BottomSheet>
+    </QueuedSheet>
   );
 }
 

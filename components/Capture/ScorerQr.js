@@ -1,4 +1,4 @@
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import {colors, radii, scaleSize, spacing} from '../../constants/theme';
@@ -6,6 +6,7 @@ import {getScorerLink} from '../../services/score/scorerLink';
 import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
 import {Icon} from '../Common/Icon';
+import {OverlayModal} from '../Common/OverlayModal';
 import {Text} from '../Common/Text';
 
 const CODE_SIZE = scaleSize(168);
@@ -14,14 +15,7 @@ const QUIET_ZONE = 20;
 /** The code that a second phone scans to keep score. `token` is null until the server has the session. */
 export function ScorerQr({isVisible, token, scorerName, onClose}) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      visible={isVisible}
-      onRequestClose={onClose}>
+    <OverlayModal isVisible={isVisible} onClose={onClose}>
       <View style={styles.backdrop}>
         <Card variant="feature" style={styles.card}>
           {token ? (
@@ -60,7 +54,7 @@ export function ScorerQr({isVisible, token, scorerName, onClose}) {
           </View>
         </Card>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -14,6 +14,7 @@ export function Legend({items}) {
             variant="caption"
             color={colors.textSecondary}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.label}>
             {label}
           </Text>

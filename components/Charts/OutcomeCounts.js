@@ -32,7 +32,7 @@ export function OutcomeCounts({outcomes, counts, onPlay}) {
           <Svg width={10} height={10}>
             <OutcomeMark outcome={outcome} x={5} y={5} radius={4.5} />
           </Svg>
-          <Text color={colors.textSecondary} style={styles.label}>
+          <Text color={colors.textSecondary} maxFontSizeMultiplier={1.3} style={styles.label}>
             {label}
           </Text>
           <Text variant="title">{counts[index]}</Text>

@@ -17,7 +17,7 @@ export function StatTile({value, label, isSelected, onPress}) {
       <Text variant="stat" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" color={colors.textMuted} align="center">
+      <Text variant="caption" color={colors.textMuted} align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Container>

@@ -1,4 +1,3 @@
-import {VideoView} from 'expo-video';
 import {useEffect, useEffectEvent} from 'react';
 import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
@@ -10,6 +9,7 @@ import {PlayDisc} from '../Video/PlayDisc';
 import {useClipCue} from '../Video/useClipSequence';
 import {usePlayback} from '../Video/usePlayback';
 import {VideoError} from '../Video/VideoError';
+import {VideoSurface} from '../Video/VideoSurface';
 
 /**
  * A player with no controls but play and pause. It shows the picture of `clip` until there is a
@@ -52,16 +52,13 @@ function PreviewVideo({videoUrl, cue, onPositionChange, onEnd}) {
   }
   return (
     <>
-      {/* Android's default SurfaceView ignores clipping. */}
-      <VideoView
-        player={playback.player}
-        nativeControls={false}
-        surfaceType="textureView"
-        playsInline
-        style={styles.video}
-      />
+      <VideoSurface playback={playback} style={styles.video} />
       {status === 'loading' ? (
-        <ActivityIndicator aria-label="Loading video" color={colors.textPrimary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading video"
+          color={colors.textPrimary}
+        />
       ) : (
         <PlayToggle
           isPlaying={isPlaying || isHeld}

@@ -1,8 +1,8 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 
 import {actionStyles, colors, radii, sizes, spacing} from '../../constants/theme';
+import {useLayoutWidth} from '../Charts/useLayoutWidth';
 import {Icon} from '../Common/Icon';
 import {Text} from '../Common/Text';
 import {getDurationMs} from './clipFormats';
@@ -16,7 +16,7 @@ const TICK_INTERVAL_MS = 1000;
  * `onMove(bound, timeMs)` and then `onRelease()`.
  */
 export function TrimBar({clip, positionMs, onMove, onRelease}) {
-  const [barWidth, setBarWidth] = useState(0);
+  const [barWidth, handleLayout] = useLayoutWidth();
   const rangeMs = clip.maxEndMs - clip.minStartMs;
   // Android ignores touches outside a parent, so the bar leaves room for a handle at each end.
   const pointsPerMs = Math.max(1, barWidth - 2 * sizes.target) / rangeMs;
@@ -25,7 +25,7 @@ export function TrimBar({clip, positionMs, onMove, onRelease}) {
 
   return (
     <View style={styles.trimmer}>
-      <View onLayout={({nativeEvent}) => setBarWidth(nativeEvent.layout.width)} style={styles.bar}>
+      <View onLayout={handleLayout} style={styles.bar}>
         <View style={styles.track}>
           {Array.from({length: Math.round(rangeMs / TICK_INTERVAL_MS) + 1}, (_, index) => (
             <View key={index} style={styles.tick} />

@@ -5,10 +5,10 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colors, radii, sizes} from '../../constants/theme';
 import {formatDuration} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
+import {getSliderProps} from '../Video/getSliderProps';
 
 const GRIP_WIDTH = 20;
 const STEP_MS = 1000;
-const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /** One end of a TrimBar, at `x`. It lies outside the selection, so that the two never overlap. */
 export function TrimHandle({isStart, timeMs, x, pointsPerMs, onMove, onRelease}) {
@@ -23,20 +23,19 @@ export function TrimHandle({isStart, timeMs, x, pointsPerMs, onMove, onRelease})
     onDeactivate: () => onRelease(),
   });
 
-  function moveByStep({nativeEvent}) {
-    onMove(timeMs + (nativeEvent.actionName === 'increment' ? STEP_MS : -STEP_MS));
+  function moveByStep(step) {
+    onMove(timeMs + step * STEP_MS);
     onRelease();
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
-        aria-label={isStart ? 'Clip start' : 'Clip end'}
-        aria-valuetext={formatDuration(timeMs / 1000)}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={moveByStep}
+        {...getSliderProps({
+          label: isStart ? 'Clip start' : 'Clip end',
+          valueText: formatDuration(timeMs / 1000),
+          onStep: moveByStep,
+        })}
         style={[styles.target, {left: isStart ? x - sizes.target : x}]}>
         <View style={[styles.grip, isStart ? styles.startGrip : styles.endGrip]}>
           <Icon

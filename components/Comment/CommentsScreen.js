@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
@@ -23,7 +24,9 @@ const AUDIENCES = [
 /** Every comment in a team that the user may read. */
 export function CommentsScreen({route}) {
   const [audience, setAudience] = useState(AUDIENCES[0]);
-  const query = useTeamComments(route.params.teamId, audience.filters);
+  const query = useTeamComments(route.params.teamId, audience.filters, {
+    subscribed: useIsFocused(),
+  });
   const refreshControl = useRefreshControl(query.refetch);
   return (
     <Screen header={<NavigationBar title="Comments" />}>

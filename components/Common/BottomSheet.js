@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {colors, durations, radii, spacing} from '../../constants/theme';
+import {OverlayModal} from './OverlayModal';
 import {Text} from './Text';
 
 const SLIDE_DISTANCE = 240;
@@ -25,15 +26,7 @@ const SLIDE_TIMING = {duration: durations.sheet, easing: Easing.out(Easing.cubic
 export function BottomSheet({isVisible, title, onClose, onHidden, children}) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      visible={isVisible}
-      onRequestClose={onClose}>
+    <OverlayModal isVisible={isVisible} label={title} onClose={onClose}>
       {/* A modal is a separate native root, so its gestures need a root view of their own. */}
       <GestureHandlerRootView style={[styles.backdrop, {paddingTop: insets.top + spacing.lg}]}>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -53,7 +46,7 @@ export function BottomSheet({isVisible, title, onClose, onHidden, children}) {
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,19 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, fonts, radii, withOpacity} from '../../constants/theme';
+import {colors, fonts, radii, sideColors, withOpacity} from '../../constants/theme';
 import {Icon} from './Icon';
 import {getTeamInitials} from './initials';
 import {Text} from './Text';
 
-const SIDE_COLORS = {
-  home: {fill: colors.accentFill, text: colors.textPrimary},
-  away: {fill: colors.away, text: colors.background},
+const CREST_COLORS = {
+  ...sideColors,
   neutral: {fill: colors.control, text: colors.textPrimary},
 };
 
 /** A decorative disc with the initials of `name`, or a ball while `name` is empty. */
 export function TeamCrest({name = '', side = 'home', size = 44}) {
-  const {fill, text} = SIDE_COLORS[side];
+  const {fill, text} = CREST_COLORS[side];
   const initials = getTeamInitials(name);
   return (
     <View aria-hidden style={[styles.crest, {width: size, height: size, backgroundColor: fill}]}>

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
 
@@ -14,6 +15,10 @@ export function useRefreshControl(onRefresh) {
   }
 
   async function refreshContent() {
+    // Offline, a refetch stays pending until the phone reconnects, and so would the spinner.
+    if (!onlineManager.isOnline()) {
+      return;
+    }
     setIsRefreshing(true);
     try {
       await onRefresh();

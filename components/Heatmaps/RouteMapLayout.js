@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors, scaleSize, sizes, spacing} from '../../constants/theme';
 import {Court} from '../Charts/Court';
@@ -29,6 +29,7 @@ export function RouteMapLayout({
     match: {total},
   } = heatmap;
   const stats = [skill.stat];
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <>
       <View style={styles.row}>
@@ -79,7 +80,7 @@ export function RouteMapLayout({
           <Button
             isCompact
             variant="outline"
-            icon="play"
+            icon={hasLargeText ? undefined : 'play'}
             label="Watch"
             onPress={() => onPlay(skill.title, {stats})}
             style={styles.watch}
@@ -111,5 +112,5 @@ const styles = StyleSheet.create({
   owner: {position: 'absolute', left: '10%', right: '10%', top: '80%'},
   figures: {width: scaleSize(112), gap: spacing.sm, paddingBottom: 10},
   sideFigure: {minHeight: sizes.target},
-  watch: {marginTop: 'auto'},
+  watch: {marginTop: 'auto', paddingHorizontal: spacing.xs},
 });

@@ -42,7 +42,7 @@ export function ServeMap(props) {
     captions: [`${attempts - errors} of ${attempts} in`],
   };
   const topServers = [...match.players]
-    .sort((a, b) => b.points - a.points)
+    .sort((first, second) => second.points - first.points)
     .slice(0, LISTED_SERVER_COUNT);
   return (
     <RouteMapLayout skill={SKILL} headline={headline} {...props}>

@@ -62,6 +62,7 @@ export function MatchFormatFields({control}) {
             name={`format.${name}`}
             error={null}
             inputMode="numeric"
+            enterKeyHint="done"
             maxLength={2}
             selectTextOnFocus
             style={styles.fill}

@@ -11,7 +11,8 @@ export function getPagingProps(query, itemsName = 'matches') {
     <Button label={`Show more ${itemsName}`} variant="text" onPress={() => fetchNextPage()} />
   ) : (
     <ActivityIndicator
-      aria-label={`Loading more ${itemsName}`}
+      accessible
+      accessibilityLabel={`Loading more ${itemsName}`}
       color={colors.textMuted}
       style={styles.spinner}
     />

@@ -15,10 +15,6 @@ const REWIND_MS = 15000;
 const LIVE_EDGE_OFFSET_MS = 20000;
 const GRADIENT_COLORS = [withOpacity(colors.background, 0), colors.scrim];
 
-function setMuted(player, isMuted) {
-  player.muted = isMuted;
-}
-
 export function LiveControls({
   playback,
   stream,
@@ -36,12 +32,12 @@ export function LiveControls({
     onRewoundChange(false);
   }
 
-  function rewind() {
+  function rewindStream() {
     playback.playFrom(1000 * positionSec - REWIND_MS);
     onRewoundChange(true);
   }
 
-  function pause() {
+  function pauseStream() {
     playback.pause();
     onRewoundChange(true);
   }
@@ -58,16 +54,16 @@ export function LiveControls({
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.time}>
         {formatDuration(positionSec)}
       </Text>
-      <IconButton icon="rewind-15" label="Back 15 seconds" onPress={rewind} />
+      <IconButton icon="rewind-15" label="Back 15 seconds" onPress={rewindStream} />
       {isPlaying ? (
-        <IconButton icon="pause" label="Pause" onPress={pause} />
+        <IconButton icon="pause" label="Pause" onPress={pauseStream} />
       ) : (
         <IconButton icon="play" label="Play" onPress={() => player.play()} />
       )}
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-high'}
         label={isMuted ? 'Unmute' : 'Mute'}
-        onPress={() => setMuted(player, !isMuted)}
+        onPress={() => playback.setMuted(!isMuted)}
       />
       <IconButton
         icon={fullscreen.isFullscreen ? 'fullscreen-exit' : 'fullscreen'}

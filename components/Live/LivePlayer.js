@@ -1,5 +1,4 @@
 import {StatusBar} from 'expo-status-bar';
-import {VideoView} from 'expo-video';
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -11,6 +10,7 @@ import {PinchZoomView} from '../Video/PinchZoomView';
 import {useControlsVisibility} from '../Video/useControlsVisibility';
 import {usePlayback} from '../Video/usePlayback';
 import {VideoError} from '../Video/VideoError';
+import {VideoSurface} from '../Video/VideoSurface';
 import {LiveControls} from './LiveControls';
 
 const ASPECT_RATIO = 16 / 9;
@@ -31,7 +31,9 @@ export function LivePlayer({stream, fullscreen, onPositionChange, children, ...c
   const shouldReload = useIsOnline() && status === 'error';
   const {isFullscreen, toggleFullscreen} = fullscreen;
 
-  useEffect(() => playback.player.play(), [playback]);
+  useEffect(() => {
+    playback.player.play();
+  }, [playback]);
   useEffect(() => onPositionChange(positionSec), [onPositionChange, positionSec]);
   useEffect(() => {
     const reload = () => playback.reload(stream.url);
@@ -45,18 +47,16 @@ export function LivePlayer({stream, fullscreen, onPositionChange, children, ...c
       {...touchHandlers}>
       {isFullscreen && <StatusBar hidden />}
       <PinchZoomView onTap={toggleControls}>
-        <VideoView
-          player={playback.player}
-          nativeControls={false}
-          surfaceType="textureView"
-          playsInline
+        <VideoSurface
+          playback={playback}
           style={[styles.video, getRotationStyle(stream.rotation)]}
         />
       </PinchZoomView>
       <View style={styles.overlay}>{children}</View>
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label="Buffering"
+          accessible
+          accessibilityLabel="Buffering"
           size="large"
           color={colors.textPrimary}
           style={styles.spinner}

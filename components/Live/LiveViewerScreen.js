@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
@@ -19,7 +20,10 @@ const STATUS_POLL_INTERVAL_MS = 5000;
 
 export function LiveViewerScreen({route}) {
   const {linkSharing} = useServices();
-  const matchQuery = useMatch(route.params.matchId, {refetchInterval: STATUS_POLL_INTERVAL_MS});
+  const matchQuery = useMatch(route.params.matchId, {
+    refetchInterval: STATUS_POLL_INTERVAL_MS,
+    subscribed: useIsFocused(),
+  });
   const {data: team} = useTeam(matchQuery.data?.teamId);
   const fullscreen = useFullscreen();
   const {teamName, opponent, location} = matchQuery.data ?? {};

@@ -1,4 +1,4 @@
-import {colors} from '../../constants/theme';
+import {colors, sideColors} from '../../constants/theme';
 
 /** Each side's colors, and the keys of its name in a match and of its counts in a scoreboard. */
 export const SIDE_DETAILS = {
@@ -8,8 +8,7 @@ export const SIDE_DETAILS = {
     nameKey: 'teamName',
     pointsKey: 'pointsHome',
     setsKey: 'setsHome',
-    fill: colors.accentFill,
-    text: colors.textPrimary,
+    ...sideColors.home,
     accent: colors.accentText,
   },
   away: {
@@ -18,8 +17,7 @@ export const SIDE_DETAILS = {
     nameKey: 'opponent',
     pointsKey: 'pointsAway',
     setsKey: 'setsAway',
-    fill: colors.away,
-    text: colors.background,
+    ...sideColors.away,
     accent: colors.away,
   },
 };

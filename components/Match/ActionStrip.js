@@ -1,10 +1,11 @@
 /** @import {Action} from '../../services/api/schema' */
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 
 import {colors, spacing} from '../../constants/theme';
+import {useLayoutWidth} from '../Charts/useLayoutWidth';
 import {Text} from '../Common/Text';
 import {ActionChip} from './ActionChip';
 
@@ -35,7 +36,7 @@ export function ActionStrip({actions, playback, onPlayFrom, children}) {
   const currentIndex = useStore(playback.store, ({positionMs}) =>
     actions.findLastIndex(action => action.tMs - ACTION_LEAD_MS <= positionMs),
   );
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth();
   const scrollView = useRef(null);
   const animated = !useReducedMotion();
   // Part of a further chip shows that the strip scrolls.
@@ -48,7 +49,7 @@ export function ActionStrip({actions, playback, onPlayFrom, children}) {
   }, [currentIndex, chipStride, animated]);
 
   return (
-    <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={handleLayout}>
       <ScrollView
         ref={scrollView}
         horizontal

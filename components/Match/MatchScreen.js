@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+
 import {useMatch} from '../../services/api/matches';
 import {useMatchUpload} from '../../services/upload/useUploads';
 import {NavigationBar} from '../Common/NavigationBar';
@@ -13,7 +15,7 @@ export function MatchScreen({route}) {
   const {matchId} = route.params;
   const upload = useMatchUpload(matchId);
   const isOnlyOnDevice = Boolean(upload) && !upload.isMatchCreated;
-  const matchQuery = useMatch(matchId, {enabled: !isOnlyOnDevice});
+  const matchQuery = useMatch(matchId, {enabled: !isOnlyOnDevice, subscribed: useIsFocused()});
   const fullscreen = useFullscreen();
 
   if (upload && (isOnlyOnDevice || !hasUsableData(matchQuery))) {

@@ -4,14 +4,13 @@ import {useStore} from 'zustand';
 
 import {spacing} from '../../constants/theme';
 import {Button} from '../Common/Button';
-import {ChipRow} from '../Common/ChipRow';
-import {FilterChip} from '../Common/FilterChip';
 import {formatCount} from '../Common/formatting';
 import {StateView} from '../Common/StateView';
 import {findCurrentRallyIndex} from '../Video/rallyPosition';
 import {useScrollToIndex} from '../Video/useScrollToIndex';
 import {MatchNotices} from './MatchNotices';
 import {NoticeLine} from './NoticeLine';
+import {RallyFilterChips} from './RallyFilterChips';
 import {RALLY_FILTERS} from './rallyFilters';
 import {RallyRow} from './RallyRow';
 
@@ -47,16 +46,7 @@ export function RalliesTab({match, rallies, playback, reviewCount, onPlayFrom, o
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ChipRow>
-            {RALLY_FILTERS.map(option => (
-              <FilterChip
-                key={option.label}
-                label={option.label}
-                isSelected={option === filter}
-                onPress={() => setFilter(option)}
-              />
-            ))}
-          </ChipRow>
+          <RallyFilterChips filter={filter} onChange={setFilter} />
           <View style={styles.notices}>
             {reviewCount > 0 && (
               <NoticeLine
@@ -88,6 +78,8 @@ export function RalliesTab({match, rallies, playback, reviewCount, onPlayFrom, o
           />
         )
       }
+      // Android dismisses a sheet whose row is clipped, as happens when the keyboard opens.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
     />

@@ -1,25 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, fonts} from '../../constants/theme';
+import {colors, fonts, sideColors} from '../../constants/theme';
 import {Text} from '../Common/Text';
-
-const WINNER_COLORS = {
-  home: {fill: colors.accentFill, text: colors.textPrimary},
-  away: {fill: colors.away, text: colors.background},
-};
 
 /** The score after `rally`, with the winner's points on that team's color. */
 export function RallyScore({rally}) {
   return (
     <View style={styles.score}>
-      <Points
-        value={rally.pointsHome}
-        winnerColors={rally.winner === 'home' && WINNER_COLORS.home}
-      />
-      <Points
-        value={rally.pointsAway}
-        winnerColors={rally.winner === 'away' && WINNER_COLORS.away}
-      />
+      <Points value={rally.pointsHome} winnerColors={rally.winner === 'home' && sideColors.home} />
+      <Points value={rally.pointsAway} winnerColors={rally.winner === 'away' && sideColors.away} />
     </View>
   );
 }

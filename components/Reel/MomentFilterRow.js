@@ -1,11 +1,10 @@
 import {actionStyles} from '../../constants/theme';
-import {useMatches} from '../../services/api/matches';
+import {MAX_PAGE_SIZE, useMatches} from '../../services/api/matches';
 import {ChipRow} from '../Common/ChipRow';
 import {FilterMenu} from '../Common/FilterMenu';
 import {formatDay} from '../Common/formatting';
 import {selectType} from './momentFilters';
 
-const MAX_MATCH_COUNT = 100;
 const ALL_PLAYERS = {value: null, label: 'All players'};
 const TYPE_OPTIONS = [
   {value: null, label: 'Any action'},
@@ -20,7 +19,7 @@ const OUTCOME_OPTIONS = [
 
 /** `players` are those whom the user may pick, and `canPickTeam` adds everyone at once. */
 export function MomentFilterRow({teamId, players, canPickTeam, filters, onChange}) {
-  const {data: matches = []} = useMatches({teamId, status: 'ready', limit: MAX_MATCH_COUNT});
+  const {data: matches = []} = useMatches({teamId, status: 'ready', limit: MAX_PAGE_SIZE});
   const playerOptions = players.map(({id, jersey, name}) => ({
     value: id,
     label: `#${jersey} ${name}`,

@@ -1,4 +1,3 @@
-import {VideoView} from 'expo-video';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -9,18 +8,19 @@ import {Touchable} from '../Common/Touchable';
 import {PlayDisc} from '../Video/PlayDisc';
 import {usePlayback} from '../Video/usePlayback';
 import {VideoError} from '../Video/VideoError';
+import {VideoSurface} from '../Video/VideoSurface';
 import {ORIENTATIONS} from './orientations';
 
 const MAX_HEIGHT_FRACTION = 0.55;
 
 /** Plays a rendered reel in its own shape, with the platform's controls. */
 export function ReelPlayer({reel}) {
-  const window = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const playback = usePlayback(reel.videoUrl);
   const hasFailed = useStore(playback.store, state => state.status === 'error');
   const [hasStarted, setHasStarted] = useState(false);
   const {aspectRatio} = ORIENTATIONS[reel.orientation];
-  const maxWidth = MAX_HEIGHT_FRACTION * window.height * aspectRatio;
+  const maxWidth = MAX_HEIGHT_FRACTION * height * aspectRatio;
 
   function startVideo() {
     setHasStarted(true);
@@ -29,16 +29,11 @@ export function ReelPlayer({reel}) {
 
   return (
     <View
-      style={[
-        styles.frame,
-        {aspectRatio, width: Math.min(maxWidth, window.width - 2 * spacing.gutter)},
-      ]}>
-      <VideoView
-        player={playback.player}
+      style={[styles.frame, {aspectRatio, width: Math.min(maxWidth, width - 2 * spacing.gutter)}]}>
+      <VideoSurface
+        playback={playback}
         nativeControls={hasStarted}
         fullscreenOptions={{enable: true, orientation: reel.orientation}}
-        surfaceType="textureView"
-        playsInline
         style={styles.video}
       />
       {!hasStarted && (

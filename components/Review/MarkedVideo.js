@@ -1,4 +1,3 @@
-import {VideoView} from 'expo-video';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
@@ -6,6 +5,7 @@ import {useStore} from 'zustand';
 import {colors, durations, radii, spacing} from '../../constants/theme';
 import {useLayoutWidth} from '../Charts/useLayoutWidth';
 import {VideoError} from '../Video/VideoError';
+import {VideoSurface} from '../Video/VideoSurface';
 import {fitFrame, NO_ZOOM, zoomToBox} from './frameGeometry';
 
 const ASPECT_RATIO = 16 / 9;
@@ -45,14 +45,7 @@ export function MarkedVideo({
   return (
     <View onLayout={handleLayout} style={styles.viewport}>
       <Animated.View style={[size, zoomStyle]}>
-        {/* Android's default SurfaceView ignores transforms and clipping. */}
-        <VideoView
-          player={playback.player}
-          nativeControls={false}
-          surfaceType="textureView"
-          playsInline
-          style={size}
-        />
+        <VideoSurface playback={playback} style={size} />
         {playerBox && (
           <View
             role="img"
@@ -74,7 +67,8 @@ export function MarkedVideo({
       </Animated.View>
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label="Loading video"
+          accessible
+          accessibilityLabel="Loading video"
           color={colors.textPrimary}
           style={styles.spinner}
         />

@@ -1,14 +1,12 @@
 import {compareAsc, isBefore, startOfToday} from 'date-fns';
 
-import {useMatches} from '../../services/api/matches';
+import {MAX_PAGE_SIZE, useMatches} from '../../services/api/matches';
 import {Button} from '../Common/Button';
 import {NavigationBar} from '../Common/NavigationBar';
 import {QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
 import {StateView} from '../Common/StateView';
 import {ScheduleForm} from './ScheduleForm';
-
-const MAX_MATCH_COUNT = 100;
 
 /** Orders matches that are still to come by date, ahead of those whose date has passed. */
 function sortForScheduling(matches) {
@@ -25,7 +23,7 @@ function sortForScheduling(matches) {
 export function ScheduleStreamScreen({navigation, route}) {
   const {teamId, matchId, draft} = route.params;
   const matchesQuery = useMatches(
-    {teamId, status: 'scheduled', limit: MAX_MATCH_COUNT},
+    {teamId, status: 'scheduled', limit: MAX_PAGE_SIZE},
     {enabled: !draft, staleTime: 0},
   );
 

@@ -36,7 +36,8 @@ export function ExportButton({match, setNo}) {
     <>
       {isPending ? (
         <ActivityIndicator
-          aria-label="Exporting"
+          accessible
+          accessibilityLabel="Exporting"
           color={colors.accentText}
           style={styles.spinner}
         />

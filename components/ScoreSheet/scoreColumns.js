@@ -63,7 +63,9 @@ export function hasClips(boxScore, column) {
 export function sortRows(rows, {field, isDescending}) {
   const getRank = row => (row.kind === 'unknown' ? 2 : Number(row[field] === null));
   const sign = isDescending ? -1 : 1;
-  return [...rows].sort((a, b) => getRank(a) - getRank(b) || sign * (a[field] - b[field]));
+  return [...rows].sort(
+    (first, second) => getRank(first) - getRank(second) || sign * (first[field] - second[field]),
+  );
 }
 
 /** Returns the sort after a tap on `field`: reversed if it is current, or else its natural order. */

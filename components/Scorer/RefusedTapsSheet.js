@@ -2,9 +2,9 @@ import {colors} from '../../constants/theme';
 import {useScore} from '../../services/api/score';
 import {computeScoreboard} from '../../services/score/computeScoreboard';
 import {dropTaps, reapplyTaps} from '../../services/score/tapQueue';
-import {BottomSheet} from '../Common/BottomSheet';
 import {Button} from '../Common/Button';
 import {formatCount, formatScore} from '../Common/formatting';
+import {QueuedSheet} from '../Common/QueuedSheet';
 import {Text} from '../Common/Text';
 
 function describeScore({setNo, pointsHome, pointsAway}) {
@@ -27,17 +27,17 @@ export function RefusedTapsSheet({taps}) {
 
   if (!isConflict) {
     return (
-      <BottomSheet isVisible title={`${formatCount(taps.length, 'tap')} couldn’t be counted`}>
+      <QueuedSheet title={`${formatCount(taps.length, 'tap')} couldn’t be counted`}>
         <Text color={colors.textSecondary}>{refusal.message}</Text>
         <Button label="OK" onPress={() => dropTaps(matchId)} />
-      </BottomSheet>
+      </QueuedSheet>
     );
   }
   return (
-    <BottomSheet isVisible title="Someone else changed the score">
+    <QueuedSheet title="Someone else changed the score">
       {score && <Text color={colors.textSecondary}>{describeChoice(score, taps)}</Text>}
       <Button label="Keep their score" onPress={() => dropTaps(matchId)} />
       <Button label="Add my taps" variant="outline" onPress={() => reapplyTaps(matchId)} />
-    </BottomSheet>
+    </QueuedSheet>
   );
 }

@@ -78,7 +78,7 @@ export function ScanScorerCodeScreen({navigation}) {
           <Text role="heading" variant="display" align="center">
             Scan the scorer QR
           </Text>
-          <Text color={colors.textSecondary} align="center">
+          <Text color={colors.textSecondary} align="center" maxFontSizeMultiplier={1.3}>
             On the phone that is filming, tap Show scorer QR. Then point this camera at it.
           </Text>
         </View>

@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+
 import {useMatch} from '../../services/api/matches';
 import {useScore, useScorerJoin} from '../../services/api/score';
 import {useQueuedTaps} from '../../services/score/tapQueue';
@@ -29,7 +31,7 @@ export function ScorerScreen({navigation, route}) {
   const joinQuery = useScorerJoin(token);
   const matchId = joinQuery.data?.matchId;
   const matchQuery = useMatch(matchId, {refetchInterval: false});
-  const scoreQuery = useScore(matchId, {enabled: Boolean(matchId)});
+  const scoreQuery = useScore(matchId, {enabled: Boolean(matchId), subscribed: useIsFocused()});
   const taps = useQueuedTaps().filter(tap => tap.matchId === matchId);
   const pendingQuery = [joinQuery, matchQuery].find(query => !query.data);
   const refusal = JOIN_REFUSALS[joinQuery.error?.code];

@@ -1,8 +1,7 @@
+import {OPPOSITE_SIDES} from '../../constants/volleyball';
 import {computeScoreboard, listSetPoints} from '../../services/score/computeScoreboard';
 import {queueTap} from '../../services/score/tapQueue';
 import {useServices} from '../../services/ServicesContext';
-
-const OPPOSITE_SIDES = {home: 'away', away: 'home'};
 
 /** Returns the scoreboard of `score` with the unsent `taps` applied, and the scorer's actions. */
 export function useScorekeeping(matchId, score, taps) {

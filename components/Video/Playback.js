@@ -19,7 +19,6 @@ export class Playback {
 
   constructor(player) {
     this.player = player;
-    player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   }
 
   /** Subscribes to the player's events. Returns the unsubscriber. */
@@ -30,7 +29,7 @@ export class Playback {
       player.addListener('timeUpdate', ({currentTime}) =>
         this.#updatePosition(Math.round(currentTime * 1000)),
       ),
-      player.addListener('playingChange', ({isPlaying}) => store.setState({isPlaying})),
+      player.addListener('playingChange', ({isPlaying}) => this.#updatePlaying(isPlaying)),
       player.addListener('statusChange', ({status}) => store.setState({status})),
       player.addListener('playToEnd', () => this.#endClip()),
     ];
@@ -51,8 +50,8 @@ export class Playback {
     this.player.pause();
   }
 
-  mute() {
-    this.player.muted = true;
+  setMuted(isMuted) {
+    this.player.muted = isMuted;
   }
 
   seek(positionMs) {
@@ -77,8 +76,13 @@ export class Playback {
   }
 
   setRate(rate) {
+    const {isPlaying, status} = this.store.getState();
     this.player.playbackRate = rate;
     this.store.setState({rate});
+    // On iOS, setting the rate also starts playback.
+    if (!isPlaying && status !== 'loading') {
+      this.pause();
+    }
   }
 
   /** Skips the downtime around `rallies` from now on. An empty list skips nothing. */
@@ -89,8 +93,22 @@ export class Playback {
   /** Loads `url` again after a playback error and resumes at the same position. */
   async reload(url) {
     const {positionMs} = this.store.getState();
-    await this.player.replaceAsync(url);
-    this.playFrom(positionMs);
+    try {
+      await this.player.replaceAsync(url);
+      this.playFrom(positionMs);
+    } catch {
+      // The video is still unreachable, or its screen has closed and released the player.
+      this.store.setState({status: 'error'});
+    }
+  }
+
+  #updatePlaying(isPlaying) {
+    this.store.setState({isPlaying});
+    // Android's timer would otherwise run while paused, also on covered screens and in the background.
+    this.player.timeUpdateEventInterval = isPlaying ? TIME_UPDATE_INTERVAL_SECONDS : 0;
+    if (!isPlaying) {
+      this.#updatePosition(Math.round(this.player.currentTime * 1000));
+    }
   }
 
   #updatePosition(positionMs) {

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {
   GestureDetector,
@@ -8,14 +7,15 @@ import {
 } from 'react-native-gesture-handler';
 import {clamp} from 'react-native-reanimated';
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+import {useLayoutWidth} from '../Charts/useLayoutWidth';
+import {getSliderProps} from './getSliderProps';
 
 /**
  * A horizontal slider surface. A drag calls `onDrag(fraction)`; a tap or the end of a drag calls
  * `onRelease(fraction)`; a screen reader calls `onStep(1)` or `onStep(-1)`.
  */
 export function ScrubArea({label, valueText, onDrag, onRelease, onStep, style, children}) {
-  const [width, setWidth] = useState(1);
+  const [width, handleLayout] = useLayoutWidth();
   const getFraction = event => clamp(event.x / width, 0, 1);
   const gesture = useCompetingGestures(
     usePanGesture({
@@ -28,17 +28,7 @@ export function ScrubArea({label, valueText, onDrag, onRelease, onStep, style, c
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) =>
-          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        style={style}>
+      <View {...getSliderProps({label, valueText, onStep})} onLayout={handleLayout} style={style}>
         {children}
       </View>
     </GestureDetector>

@@ -1,6 +1,5 @@
 import {Image} from 'expo-image';
 import {StatusBar} from 'expo-status-bar';
-import {VideoView} from 'expo-video';
 import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,6 +13,7 @@ import {PinchZoomView} from './PinchZoomView';
 import {useControlsVisibility} from './useControlsVisibility';
 import {VideoControls} from './VideoControls';
 import {VideoError} from './VideoError';
+import {VideoSurface} from './VideoSurface';
 
 const ASPECT_RATIO = 16 / 9;
 const DOCKED_HEIGHT = 63;
@@ -38,15 +38,7 @@ export function VideoPlayer({playback, video, moment, fullscreen, isDocked = fal
       {isFullscreen && <StatusBar hidden />}
       <View style={[styles.picture, isFullscreen ? styles.fullWidth : styles.fixedRatio]}>
         <PinchZoomView onTap={toggleControls}>
-          {/* Android's default SurfaceView ignores transforms and clipping. */}
-          <VideoView
-            player={playback.player}
-            nativeControls={false}
-            contentFit="contain"
-            surfaceType="textureView"
-            playsInline
-            style={styles.video}
-          />
+          <VideoSurface playback={playback} style={styles.video} />
           {(isAtStart || hasFailed) && (
             <Image alt="" source={video.thumbnailUrl} contentFit="contain" style={styles.poster} />
           )}
@@ -81,7 +73,8 @@ export function VideoPlayer({playback, video, moment, fullscreen, isDocked = fal
       )}
       {!isDocked && status === 'loading' && (
         <ActivityIndicator
-          aria-label="Loading video"
+          accessible
+          accessibilityLabel="Loading video"
           color={colors.textPrimary}
           style={styles.spinner}
         />

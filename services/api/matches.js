@@ -5,7 +5,7 @@ import {apiClient} from './client';
 import {filterMatches} from './filterMatches';
 import {useApiMutation} from './useApiMutation';
 
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 const POLL_INTERVALS_MS = {processing: 1000, live: 3000, uploading: 3000};
 
 export const matchKeys = {

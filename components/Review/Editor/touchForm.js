@@ -1,3 +1,5 @@
+import {OPPOSITE_SIDES} from '../../../constants/volleyball';
+
 /** @import {Action, ActionUpdate, Participant} from '../../../services/api/schema' */
 
 export const UNKNOWN_PLAYER = {
@@ -18,7 +20,6 @@ const FOLLOWING_TOUCHES = {
   block: {type: 'dig', crossesNet: false},
 };
 const MAX_BLOCK_DELAY_MS = 300;
-const OPPONENTS = {home: 'away', away: 'home'};
 
 /** Returns the touch that most often comes at `tMs` in `rally`, as the start of a new one. */
 export function suggestTouch(rally, tMs) {
@@ -32,7 +33,7 @@ export function suggestTouch(rally, tMs) {
   return {
     ...touch,
     type: isBlock ? 'block' : type,
-    teamSide: crossesNet ? OPPONENTS[previous.teamSide] : previous.teamSide,
+    teamSide: crossesNet ? OPPOSITE_SIDES[previous.teamSide] : previous.teamSide,
   };
 }
 

@@ -38,7 +38,7 @@ export function QuestionClip({match, frame, question, isActive}) {
         timer = setTimeout(() => playback.playClip({startMs, endMs}, startLoop), holdMs);
       }
     }
-    playback.mute();
+    playback.setMuted(true);
     startLoop();
     return () => {
       clearTimeout(timer);

@@ -37,6 +37,7 @@ export function SetScoresSheet({match, ...sheetProps}) {
               label={`Set ${setNo} · ${teamName}`}
               error={null}
               inputMode="numeric"
+              enterKeyHint="done"
               selectTextOnFocus
               style={styles.field}
               inputStyle={styles.input}

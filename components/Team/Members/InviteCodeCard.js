@@ -31,7 +31,7 @@ export function InviteCodeCard({team}) {
         <Text variant="label" color={colors.textMuted}>
           Invite code
         </Text>
-        <Text variant="stat" selectable style={styles.code}>
+        <Text variant="stat" selectable numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
           {formatInviteCode(team.inviteCode)}
         </Text>
       </View>

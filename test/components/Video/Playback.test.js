@@ -72,3 +72,15 @@ test('ends a clip that extends past the end of the video', () => {
   player.reportEnd();
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
+
+test('asks for no time updates while paused', () => {
+  playback.play();
+  playback.pause();
+  expect(player.timeUpdateEventInterval).toBe(0);
+});
+
+test('shows the error again when a reload fails', async () => {
+  player.replaceAsync = () => Promise.reject(new Error('the player was released'));
+  await playback.reload('https://example.com/video.mp4');
+  expect(playback.store.getState().status).toBe('error');
+});
