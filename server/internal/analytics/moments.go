@@ -13,9 +13,9 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// A page ends with the match that reaches either count. The first bounds its time, since each match is loaded whole, and
-// the second its size.
-const momentPageMatchCount, momentPageMomentCount = 3, 100
+// A page ends with the match that reaches any of these counts. The first two bound its time, since each match is loaded
+// whole, and the third its size.
+const momentPageMatchCount, momentPageRallyCount, momentPageMomentCount = 3, 150, 100
 
 // MatchMoments is a selection from one match.
 type MatchMoments struct {
@@ -99,9 +99,9 @@ func loadMomentPage(
 		}
 		matchIDs = matchIDs[firstIndex:]
 	}
-	var momentCount int
+	var rallyCount, momentCount int
 	for _, matchID := range matchIDs {
-		if len(page.Items) == momentPageMatchCount || momentCount >= momentPageMomentCount {
+		if len(page.Items) == momentPageMatchCount || rallyCount >= momentPageRallyCount || momentCount >= momentPageMomentCount {
 			page.NextMatchID = &matchID
 			break
 		}
@@ -111,6 +111,7 @@ func loadMomentPage(
 		}
 		moments := selectMoments(catalog)
 		page.Items = append(page.Items, MatchMoments{Match: catalog.Match, Moments: moments})
+		rallyCount += len(catalog.Match.Rallies)
 		momentCount += len(moments)
 	}
 	return page, nil
