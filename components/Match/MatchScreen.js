@@ -38,6 +38,7 @@ export function MatchScreen({route}) {
         query={matchQuery}
         subject="This match"
         skeleton={<MatchSkeleton />}
+        isBannerCompact
         hasOfflineBanner={!fullscreen.isFullscreen}>
         {match =>
           match.videoUrl ? (

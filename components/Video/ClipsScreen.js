@@ -29,6 +29,7 @@ export function ClipsScreen({route}) {
         query={query}
         subject="These clips"
         skeleton={<MatchSkeleton />}
+        isBannerCompact
         hasOfflineBanner={!fullscreen.isFullscreen}>
         {({clips}) =>
           clips.length === 0 ? (

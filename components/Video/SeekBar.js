@@ -2,26 +2,31 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 
 import {colors, radii, sizes, spacing, withOpacity} from '../../constants/theme';
 import {formatDuration} from '../Common/formatting';
 import {Text} from '../Common/Text';
+import {getSeekRange} from './getSeekRange';
 import {ScrubArea} from './ScrubArea';
 
 const STEP_SECONDS = 10;
 const THUMB_SIZE = 12;
 const TRACK_HEIGHT = 3;
 
-/** The position in the whole video: a slider, above its time between `leading` and `children`. */
-export function SeekBar({playback, durationSec, leading, children}) {
-  const playedSec = useStore(playback.store, state => Math.floor(state.positionMs / 1000));
+/** The position in `clip` or the whole video: a slider, above its time between `leading` and `children`. */
+export function SeekBar({playback, durationSec, clip, leading, children}) {
+  const {startMs, lengthSec, playedSec} = useStore(
+    playback.store,
+    useShallow(({positionMs}) => getSeekRange(positionMs, durationSec, clip)),
+  );
   const [draggedSec, setDraggedSec] = useState(null);
-  const positionSec = Math.min(draggedSec ?? playedSec, durationSec);
-  const offset = `${(100 * positionSec) / Math.max(1, durationSec)}%`;
+  const positionSec = Math.min(draggedSec ?? playedSec, lengthSec);
+  const offset = `${(100 * positionSec) / Math.max(1, lengthSec)}%`;
 
   function seekToSecond(second) {
     setDraggedSec(null);
-    playback.seek(clamp(second, 0, durationSec) * 1000);
+    playback.seek(startMs + clamp(second, 0, lengthSec) * 1000);
   }
 
   return (
@@ -30,8 +35,8 @@ export function SeekBar({playback, durationSec, leading, children}) {
         <ScrubArea
           label="Video position"
           valueText={formatDuration(positionSec)}
-          onDrag={fraction => setDraggedSec(fraction * durationSec)}
-          onRelease={fraction => seekToSecond(fraction * durationSec)}
+          onDrag={fraction => setDraggedSec(fraction * lengthSec)}
+          onRelease={fraction => seekToSecond(fraction * lengthSec)}
           onStep={step => seekToSecond(positionSec + step * STEP_SECONDS)}
           style={styles.area}>
           <View style={styles.track}>

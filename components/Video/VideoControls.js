@@ -29,6 +29,7 @@ export function VideoControls({playback, durationSec, moment, isFullscreen, onTo
         <SeekBar
           playback={playback}
           durationSec={durationSec}
+          clip={moment?.clip}
           leading={
             <>
               {moment && (

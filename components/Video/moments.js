@@ -16,7 +16,7 @@ function createMoment(items, index, selectIndex) {
 }
 
 export function createClipMoment({clips, index}, selectIndex) {
-  return createMoment(clips, index, selectIndex);
+  return {...createMoment(clips, index, selectIndex), clip: clips[index]};
 }
 
 /** Returns undefined without rallies. `rallyIndex` is -1 before the first rally. */
