@@ -3735,7 +3735,7 @@ components:
       properties:
         kind:
           type: string
-          description: '`docs/scoring.md` says when each is asked.'
+          description: '`docs/analysis.md` says when each is asked.'
           enum: [home_end, court, set_score, rally, missed_rally, winner, ending, touch]
         startMs: {type: integer}
         endMs: {type: integer}

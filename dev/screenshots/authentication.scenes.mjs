@@ -2,7 +2,7 @@ import {getButton, getField, getHeading} from '../../test/e2e/support/controls.m
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {test} from './fixtures.mjs';
 
-test('signing in and up', async ({page, coach, saveScreenshot}) => {
+test('signing in and up', async ({page, context, coach, saveScreenshot}) => {
   await openApp(page, null, '/sign-in/expired');
   await getHeading(page, 'This link has expired').waitFor();
   await saveScreenshot('sign-in-link-expired');
@@ -15,6 +15,12 @@ test('signing in and up', async ({page, coach, saveScreenshot}) => {
   await getButton(page, 'Sign in').click();
   await page.getByRole('alert').waitFor();
   await saveScreenshot('sign-in-refused');
+
+  await context.setOffline(true);
+  await getButton(page, 'Sign in').click();
+  await page.getByText("Can't reach server, try again").waitFor();
+  await saveScreenshot('sign-in-offline');
+  await context.setOffline(false);
 
   await getButton(page, 'Email me a sign-in link').click();
   await getHeading(page, 'Check your email').waitFor();

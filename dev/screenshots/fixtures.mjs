@@ -6,6 +6,15 @@ import {DATA_DIRECTORY} from '../scripts/environment.mjs';
 
 const TRANSITION_MS = 500;
 
+// The server cuts each picture when it is first requested. Pictures off screen load lazily.
+function areVisibleImagesLoaded() {
+  return [...document.images].every(image => {
+    const {top, left, bottom, right} = image.getBoundingClientRect();
+    const isVisible = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return image.complete || !isVisible;
+  });
+}
+
 export const test = base.extend({
   safeAreaInsets: [{}, {option: true}],
 
@@ -15,9 +24,14 @@ export const test = base.extend({
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets: safeAreaInsets});
     await provide(async name => {
       await page.waitForTimeout(TRANSITION_MS);
+      await page.waitForFunction(areVisibleImagesLoaded);
       await page.screenshot({
         path: join(DATA_DIRECTORY, 'screenshots', project.name, `${name}.png`),
       });
     });
   },
 });
+
+export function scrollToTop(locator) {
+  return locator.evaluate(element => element.scrollIntoView({inline: 'nearest'}));
+}

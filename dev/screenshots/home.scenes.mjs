@@ -1,7 +1,7 @@
 import {getButton, getHeading, openTab} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {logInAs} from './demoClub.mjs';
-import {test} from './fixtures.mjs';
+import {scrollToTop, test} from './fixtures.mjs';
 
 for (const role of ['admin', 'parent']) {
   test(`the demo club as ${role}`, async ({page, saveScreenshot}) => {
@@ -22,7 +22,7 @@ for (const role of ['admin', 'parent']) {
     await getButton(page, 'See all').waitFor();
     await saveScreenshot(`${role}-home`);
 
-    await getHeading(page, 'Recent matches').evaluate(element => element.scrollIntoView());
+    await scrollToTop(getHeading(page, 'Recent matches'));
     await saveScreenshot(`${role}-home-scrolled`);
   });
 }

@@ -53,7 +53,7 @@ test('rallies', async ({page, context, saveScreenshot}) => {
   await saveScreenshot('match-offline');
 });
 
-for (const status of ['scheduled', 'live', 'uploading', 'processing', 'failed']) {
+for (const status of ['scheduled', 'uploading', 'failed']) {
   test(`${status} match`, async ({page, saveScreenshot}) => {
     const admin = await logInAs('admin');
     await openApp(page, admin, `/match/${(await findDemoMatch(admin, status)).id}`);
@@ -61,6 +61,24 @@ for (const status of ['scheduled', 'live', 'uploading', 'processing', 'failed'])
     await saveScreenshot(`match-${status}`);
   });
 }
+
+// The worker soon finishes the demo club's processing and live matches.
+test('processing match', async ({page, saveScreenshot}) => {
+  await openChangedMatch(page, {
+    status: 'processing',
+    stage: 'analyzing',
+    progress: 0.64,
+    remainingSec: 360,
+  });
+  await getButton(page, 'Match options').waitFor();
+  await saveScreenshot('match-processing');
+});
+
+test('live match', async ({page, saveScreenshot}) => {
+  await openChangedMatch(page, {status: 'live', videoUrl: null});
+  await getButton(page, 'Watch live').waitFor();
+  await saveScreenshot('match-live');
+});
 
 test('retryable failure', async ({page, saveScreenshot}) => {
   await openChangedMatch(page, {

@@ -4,10 +4,7 @@ import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addMember} from '../../test/e2e/support/membership.mjs';
 import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
-import {test} from './fixtures.mjs';
-
-const scrollToTop = locator =>
-  locator.evaluate(element => element.scrollIntoView({inline: 'nearest'}));
+import {scrollToTop, test} from './fixtures.mjs';
 
 test('player profile', async ({page, saveScreenshot}) => {
   await openApp(page, await logInAs('player'));

@@ -1,18 +1,9 @@
 import {getButton, getField, getOption, openTab} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
-import {test as base} from './fixtures.mjs';
+import {test} from './fixtures.mjs';
 
 const RENDER_TIMEOUT_MS = 120000;
-
-const test = base.extend({
-  // The server cuts each picture when it is first requested.
-  saveScreenshot: ({page, saveScreenshot}, provide) =>
-    provide(async name => {
-      await page.waitForFunction(() => [...document.images].every(image => image.complete));
-      await saveScreenshot(name);
-    }),
-});
 
 /** Applies `changes` to every reel that the app loads from now on. */
 function overrideReels(page, changes) {

@@ -28,7 +28,9 @@ test('skeletons of the tabs', async ({page, coach, saveScreenshot}) => {
 test('skeletons of other screens', async ({page, saveScreenshot}) => {
   await stallRequests(page, /^\/(matches|players|clubs|scorer)\/|\/(analytics|moments)$/);
   await openApp(page, await logInAs('admin'));
-  await getButton(page, /^Watch .* live$/).click();
+  await getButton(page, /vs Summit Elite/)
+    .first()
+    .click();
   await saveScreenshot('live-loading');
   await getButton(page, /^(Back|Close)$/).click();
 

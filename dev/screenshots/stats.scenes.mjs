@@ -4,16 +4,13 @@ import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addPlayer} from '../../test/e2e/support/membership.mjs';
 import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
-import {test} from './fixtures.mjs';
+import {scrollToTop, test} from './fixtures.mjs';
 
 async function openDemoMatch(page, discipline) {
   const admin = await logInAs('admin');
   const match = await findDemoVideo(admin, discipline);
   await openApp(page, admin, `/match/${match.id}`);
 }
-
-const scrollToTop = locator =>
-  locator.evaluate(element => element.scrollIntoView({inline: 'nearest'}));
 
 /** Clicks `control` and waits for the map that it requests. */
 async function loadHeatmap(page, control) {
