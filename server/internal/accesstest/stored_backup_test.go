@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -35,11 +36,16 @@ func TestWriteStoredBackup(t *testing.T) {
 	config := simulator.NewConfig(volleyball.Indoor, 47)
 	config.RallyLimit, config.IsCondensed = 2, true
 	played := simulator.PlayMatch(config)
-	analyzed := s.analyzeMatch(t, s.uploadBlankVideo(t, "Analyzed", played.DurationMs), played)
-	require.Equal(t, len(played.Rallies), analyzed.RallyCount)
-	s.uploadBlankVideo(t, "Waiting", 1000)
-
+	analyzedID := s.uploadBlankVideo(t, "Analyzed", "libx264", played.DurationMs)
+	s.uploadBlankVideo(t, "Transcoding", "mpeg4", 80_000)
 	connection := connect(t, s.server.Config.DatabaseURL)
+	s.runWorkerUntil(t, simulatedObserver{analyzedID, played}, func() bool {
+		return s.team.Coach.GetMatch(analyzedID).Status == api.MatchStatusReady &&
+			len(queryStrings(t, connection, "SELECT '' FROM upload_parts WHERE state = 'transcoded'")) > 0
+	})
+	require.Equal(t, len(played.Rallies), s.team.Coach.GetMatch(analyzedID).RallyCount)
+	s.uploadBlankVideo(t, "Waiting", "libx264", 1000)
+
 	for _, table := range queryStrings(t, connection, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'") {
 		require.NotEmpty(t, queryStrings(t, connection, "SELECT '' FROM "+table), "no fixture creates a row of %s", table)
 	}
@@ -47,9 +53,9 @@ func TestWriteStoredBackup(t *testing.T) {
 	require.NoError(t, backup.Create(t.Context(), source, filepath.Join("../../cmd/rallyline/testdata", name)))
 }
 
-func (s *scenario) uploadBlankVideo(t *testing.T, opponent string, durationMs int) (matchID uuid.UUID) {
-	source := fmt.Sprintf("color=s=128x72:r=5:d=%dms", durationMs)
-	content := mediatest.RunFFmpeg(t, "-f", "lavfi", "-i", source, "-c:v", "libx264", "-f", "mpegts", "-")
+func (s *scenario) uploadBlankVideo(t *testing.T, opponent, encoder string, durationMs int) (matchID uuid.UUID) {
+	source := fmt.Sprintf("color=s=64x36:r=2:d=%dms", durationMs)
+	content := mediatest.RunFFmpeg(t, "-f", "lavfi", "-i", source, "-c:v", encoder, "-f", "mp4", "-movflags", "frag_keyframe", "-")
 	matchID = s.server.CreateMatch(s.team, apitest.JSON{"opponent": opponent}).ID
 	sessionID := s.team.Coach.CreateSession(matchID, "upload").ID
 	apitest.RequireStatus(t, s.team.Coach.PutChunk(sessionID, apitest.Chunk{IsFileEnd: true, Content: content}), http.StatusOK)
@@ -57,24 +63,27 @@ func (s *scenario) uploadBlankVideo(t *testing.T, opponent string, durationMs in
 	return matchID
 }
 
-// analyzeMatch runs a worker that sees played in any video, until the match is no longer processing.
-func (s *scenario) analyzeMatch(t *testing.T, matchID uuid.UUID, played *simulator.Match) (analyzed api.Match) {
+func (s *scenario) runWorkerUntil(t *testing.T, observer simulatedObserver, isDone func() bool) {
 	ctx, stopWorker := context.WithCancel(t.Context())
 	stopped := make(chan error, 1)
 	go func() {
-		stopped <- worker.New(s.server.WorkerServices, simulatedObserver{played}, worker.DefaultIntervals, slog.Default()).Run(ctx)
+		stopped <- worker.New(s.server.WorkerServices, observer, worker.DefaultIntervals, slog.Default()).Run(ctx)
 	}()
-	servertest.WaitUntil(t, "processing ends", func() bool {
-		analyzed = s.team.Coach.GetMatch(matchID)
-		return analyzed.Status != api.MatchStatusProcessing
-	})
+	servertest.WaitUntil(t, "the worker is done", isDone)
 	stopWorker()
 	require.NoError(t, <-stopped)
-	return analyzed
 }
 
-type simulatedObserver struct{ played *simulator.Match }
+// simulatedObserver sees played in the video of one match, and never finishes another video.
+type simulatedObserver struct {
+	matchID uuid.UUID
+	played  *simulator.Match
+}
 
-func (o simulatedObserver) Observe(context.Context, string, int, int, func(float64)) (*observation.Range, error) {
-	return o.played.Observe(), nil
+func (o simulatedObserver) Observe(ctx context.Context, path string, _, _ int, _ func(float64)) (*observation.Range, error) {
+	if strings.Contains(path, o.matchID.String()) {
+		return o.played.Observe(), nil
+	}
+	<-ctx.Done()
+	return nil, ctx.Err()
 }

@@ -31,7 +31,7 @@ func FuzzParseRatio(f *testing.F) {
 }
 
 func FuzzReadProgress(f *testing.F) {
-	f.Add("frame=1\nout_time_us=500000\nout_time_us=N/A\nout_time_us=-9223372036854775807\n")
+	f.Add("frame=1\nout_time_us=500000\nout_time_us=N/A\nout_time_us=-9223372036854775807\nout_time_us=nan\n")
 	f.Fuzz(func(t *testing.T, output string) {
 		// Only a line of over 64 KiB fails.
 		_ = readProgress(strings.NewReader(output), 1, func(fraction float64) {
