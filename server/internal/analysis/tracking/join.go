@@ -51,8 +51,10 @@ func joinTracklets(tracklets []*tracklet, scene *scene) []*tracklet {
 		}
 	}
 	for round := range joinRoundCount {
-		confident = applyJoins(confident, listJoins(confident, scene, maxJoinCost*float64(round+3)/(joinRoundCount+2)))
+		maxCost := maxJoinCost * float64(round+3) / (joinRoundCount + 2)
+		confident = applyJoins(confident, listJoins(scene.summarizeTracklets(confident), maxCost))
 	}
+	confident = applyJoins(confident, listInsertions(scene.summarizeTracklets(confident)))
 	attachWeakTracklets(confident, weak)
 	return confident
 }
@@ -82,8 +84,9 @@ func attachWeakTracklets(tracklets, weak []*tracklet) {
 	}
 }
 
-// applyJoins applies, in order, the joins that put no person in two places and give no person two numbers.
+// applyJoins applies, the cheapest first, the joins that put no person in two places and give no person two numbers.
 func applyJoins(tracklets []*tracklet, joins []join) []*tracklet {
+	slices.SortStableFunc(joins, func(first, second join) int { return cmp.Compare(first.cost, second.cost) })
 	// parents is a disjoint-set forest whose roots are the tracklets that start first.
 	parents := make([]int, len(tracklets))
 	for index := range parents {
@@ -107,8 +110,7 @@ func applyJoins(tracklets []*tracklet, joins []join) []*tracklet {
 	return slices.DeleteFunc(tracklets, func(tracklet *tracklet) bool { return tracklet == nil })
 }
 
-// listJoins returns the joins under maxCost, the cheapest first.
-func listJoins(tracklets []*tracklet, scene *scene, maxCost float64) []join {
+func (scene *scene) summarizeTracklets(tracklets []*tracklet) []summary {
 	summaries := make([]summary, len(tracklets))
 	for index, tracklet := range tracklets {
 		summaries[index] = summary{
@@ -117,19 +119,50 @@ func listJoins(tracklets []*tracklet, scene *scene, maxCost float64) []join {
 			netOffset:  scene.measureMeanNetOffset(scene.locateSamples(tracklet.detections)) * min(float64(len(tracklet.detections))/minLocatedCount, 1),
 		}
 	}
+	return summaries
+}
+
+// listJoins returns the joins under maxCost from the end of one tracklet to the start of another.
+func listJoins(summaries []summary, maxCost float64) []join {
 	var joins []join
 	for earlierIndex, earlier := range summaries {
 		endMs := earlier.getLast().realTimeMs
 		minStartMs := max(endMs-maxOverlapMs, earlier.getFirst().realTimeMs+1)
-		laterIndex := sort.Search(len(tracklets), func(index int) bool { return tracklets[index].getFirst().realTimeMs >= minStartMs })
-		for ; laterIndex < len(tracklets) && tracklets[laterIndex].getFirst().realTimeMs <= endMs+maxJoinGapMs; laterIndex++ {
+		laterIndex := sort.Search(len(summaries), func(index int) bool { return summaries[index].getFirst().realTimeMs >= minStartMs })
+		for ; laterIndex < len(summaries) && summaries[laterIndex].getFirst().realTimeMs <= endMs+maxJoinGapMs; laterIndex++ {
 			if cost := measureJoinCost(earlier, summaries[laterIndex]); cost < maxCost {
 				joins = append(joins, join{earlierIndex, laterIndex, cost})
 			}
 		}
 	}
-	slices.SortStableFunc(joins, func(first, second join) int { return cmp.Compare(first.cost, second.cost) })
 	return joins
+}
+
+// listInsertions returns the joins that fill a hole in one tracklet with another. A jump changes a box so abruptly that
+// the join from before the takeoff to after the landing is often cheaper than those to the boxes in between.
+func listInsertions(summaries []summary) []join {
+	var joins []join
+	for outerIndex, outer := range summaries {
+		endMs := outer.getLast().timeMs
+		for innerIndex := outerIndex + 1; innerIndex < len(summaries) && summaries[innerIndex].getFirst().timeMs < endMs; innerIndex++ {
+			if cost := measureInsertionCost(outer, summaries[innerIndex]); cost < maxJoinCost {
+				joins = append(joins, join{outerIndex, innerIndex, cost})
+			}
+		}
+	}
+	return joins
+}
+
+// measureInsertionCost returns the mean cost of the joins from outer to inner and back.
+func measureInsertionCost(outer, inner summary) float64 {
+	startIndex, endIndex := outer.findIndex(inner.getFirst().timeMs), outer.findIndex(inner.getLast().timeMs+1)
+	if startIndex == 0 || endIndex == len(outer.detections) || !outer.isCompatible(inner.tracklet) {
+		return math.Inf(1)
+	}
+	before, after := outer, outer
+	before.tracklet = &tracklet{detections: outer.detections[:startIndex], votes: outer.votes}
+	after.tracklet = &tracklet{detections: outer.detections[endIndex:], votes: outer.votes}
+	return (measureJoinCost(before, inner) + measureJoinCost(inner, after)) / 2
 }
 
 func measureJoinCost(earlier, later summary) float64 {

@@ -37,6 +37,8 @@ type Sample struct {
 	// Position is the floor point under the player in court coordinates. It is valid when HasPosition is true.
 	Position    r3.Vec
 	HasPosition bool
+	// DetectionOffsetMs is the time to the track's nearest detection. It is positive for a sample that GetSample estimated.
+	DetectionOffsetMs int
 }
 
 // StartMs returns the time of the first sample.
@@ -53,15 +55,16 @@ func (track *Track) GetSample(timeMs int) (sample Sample, ok bool) {
 	if intervalMs := next.TimeMs - previous.TimeMs; intervalMs > 0 && intervalMs <= maxInterpolationMs {
 		ratio := float64(timeMs-previous.TimeMs) / float64(intervalMs)
 		return Sample{
-			TimeMs:      timeMs,
-			Box:         previous.Box.Interpolate(next.Box, ratio),
-			Position:    r3.Add(previous.Position, r3.Scale(ratio, r3.Sub(next.Position, previous.Position))),
-			HasPosition: previous.HasPosition && next.HasPosition,
+			TimeMs:            timeMs,
+			Box:               previous.Box.Interpolate(next.Box, ratio),
+			Position:          r3.Add(previous.Position, r3.Scale(ratio, r3.Sub(next.Position, previous.Position))),
+			HasPosition:       previous.HasPosition && next.HasPosition,
+			DetectionOffsetMs: min(timeMs-previous.TimeMs, next.TimeMs-timeMs),
 		}, true
 	}
 	for _, nearby := range [...]Sample{previous, next} {
-		if max(nearby.TimeMs-timeMs, timeMs-nearby.TimeMs) <= maxExtrapolationMs {
-			nearby.TimeMs = timeMs
+		if offsetMs := max(nearby.TimeMs-timeMs, timeMs-nearby.TimeMs); offsetMs <= maxExtrapolationMs {
+			nearby.TimeMs, nearby.DetectionOffsetMs = timeMs, offsetMs
 			return nearby, true
 		}
 	}

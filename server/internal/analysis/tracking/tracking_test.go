@@ -102,6 +102,21 @@ func TestCrossingTeammatesKeepTheirTracksThroughOcclusion(t *testing.T) {
 	requirePosition(t, tracks[0], 3000, r3.Vec{X: 2, Y: -5})
 }
 
+func TestAirborneBoxesFillHoleBetweenTakeoffAndLanding(t *testing.T) {
+	observations := observePeople(6000, newLinearPath(r3.Vec{Y: -3}, r3.Vec{}))
+	for timeMs := 2800; timeMs < 3400; timeMs += frameIntervalMs {
+		getFrame(observations, timeMs).Detections[0] = courttest.NewDetection(calibration, r3.Vec{Y: -3, Z: 1}, 1.6)
+	}
+	removeDetections(observations, 2600, 2800)
+	removeDetections(observations, 3400, 3600)
+
+	tracks := tracking.BuildTracks(observations, timeline)
+
+	require.Len(t, tracks, 1)
+	sample, _ := tracks[0].GetSample(3000)
+	require.InDelta(t, 1, sample.Box.IoU(getFrame(observations, 3000).Detections[0].Box), 0.01)
+}
+
 func TestDifferentNumbersAreNotJoined(t *testing.T) {
 	observations := observePeople(4000, newOscillatingPath(0, -5))
 	removeDetections(observations, 1800, 2400)
