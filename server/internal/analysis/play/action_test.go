@@ -9,6 +9,7 @@ import (
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"rallyline/server/internal/analysis/camera"
+	"rallyline/server/internal/analysis/tracking"
 )
 
 func TestAnAttackHasItsPositionAndLandingPoint(t *testing.T) {
@@ -71,6 +72,17 @@ func TestATouchBelongsToThePlayerWithinReach(t *testing.T) {
 
 	assert.Same(t, input.Tracks[2], actions[3].Track)
 	assert.Nil(t, actions[0].Track, "no player stands at the serve")
+}
+
+func TestADetectedPlayerOutranksANearerOneWhoIsInterpolated(t *testing.T) {
+	input := observeScript(camera.EndLineView, killScript)
+	addTeams(&input)
+	undetected, detected := input.Tracks[passerIndex], addPlayer(&input, r3.Vec{X: -0.6, Y: 6.3})
+	undetected.Samples = slices.DeleteFunc(undetected.Samples, func(sample tracking.Sample) bool {
+		return sample.TimeMs > 5400 && sample.TimeMs < 6800
+	})
+
+	assert.Same(t, detected, mustFindRally(t, input).Actions[1].Track)
 }
 
 func TestAReboundAtTheNetIsABlockByThePlayersThere(t *testing.T) {

@@ -24,6 +24,13 @@ type player struct {
 
 func (p *player) canBeIn(half camera.Half) bool { return p.track.Half != half.Opposite() }
 
+// getBoxDeviation returns the error in metres of a box that is interpolated across missed detections.
+func (p *player) getBoxDeviation() float64 {
+	// With no missed detection, DetectionOffsetMs is at most regularOffsetMs.
+	const regularOffsetMs, deviationPerSecond, maxDeviation = 100, 2, 0.8
+	return min(deviationPerSecond*float64(max(p.DetectionOffsetMs-regularOffsetMs, 0))/1000, maxDeviation)
+}
+
 // reachEvidence holds, by half index, the likelihood ratio of a touch by that half's team against no touch. It is 1 when
 // no player is tracked.
 type reachEvidence [len(halves)]float64
@@ -40,7 +47,7 @@ func (s *scene) measureReach(contact *Contact) {
 				playerCounts[halfIndex]++
 				for index := range contact.samples {
 					sample := &contact.samples[index]
-					sample.reach[halfIndex] = max(sample.reach[halfIndex], player.getReachProbability(contact, sample.position))
+					sample.reach[halfIndex] = max(sample.reach[halfIndex], player.getReachProbability(contact, sample.position, 0))
 				}
 			}
 		}
@@ -57,15 +64,17 @@ func (s *scene) measureReach(contact *Contact) {
 }
 
 // getReachProbability compares the ball at position with the player's box in the image, and with the player's range.
-func (p *player) getReachProbability(contact *Contact, position vectorMeasurement) float64 {
+// boxDeviation is the error of the box in metres.
+func (p *player) getReachProbability(contact *Contact, position vectorMeasurement, boxDeviation float64) float64 {
 	const armLength, playerHeight = 0.55, 1.7
 	segment, ball := contact.getSegment(), position.getValue()
 	scale := segment.calibration.GetScale(ball)
 	inFrame := r2.Add(contact.imagePosition, p.cameraShift)
-	lateralError := (inFrame.X - p.Box.Center().X) / scale / armLength
+	lateralError := (inFrame.X - p.Box.Center().X) / scale
 	heightAboveBox, depthBelowBox := (p.Box.Top-inFrame.Y)/scale, (inFrame.Y-p.Box.Bottom)/scale
-	verticalError := max(heightAboveBox-armLength, depthBelowBox+2*ballRadius, 0) / 0.3
-	squaredError := lateralError*lateralError + verticalError*verticalError
+	verticalError := max(heightAboveBox-armLength, depthBelowBox+2*ballRadius, 0)
+	lateralVariance, verticalVariance := getReachVariances(boxDeviation)
+	squaredError := lateralError*lateralError/lateralVariance + verticalError*verticalError/verticalVariance
 	if p.HasPosition && segment.isCalibrated {
 		getRange := func(point r3.Vec) float64 {
 			offset := r3.Sub(point, segment.calibration.Position)
@@ -82,13 +91,26 @@ func (p *player) getReachProbability(contact *Contact, position vectorMeasuremen
 	return 1 / (tail * tail * tail)
 }
 
-// findToucher returns the player of half who is nearest to the ball at position. ok is false when none can reach it.
+// getReachVariances returns the variances of a touched ball's offset from the middle of a box, and beyond its player's
+// vertical reach, in square metres.
+func getReachVariances(boxDeviation float64) (lateral, vertical float64) {
+	const lateralDeviation, verticalDeviation = 0.55, 0.3
+	boxVariance := boxDeviation * boxDeviation
+	return lateralDeviation*lateralDeviation + boxVariance, verticalDeviation*verticalDeviation + boxVariance
+}
+
+// findToucher returns the player of half who most likely met the ball at position. ok is false when none can reach it.
 func (s *scene) findToucher(contact *Contact, position vectorMeasurement, half camera.Half) (toucher player, ok bool) {
 	const minProbability = 0.1
-	bestProbability := minProbability
+	var bestDensity float64
 	for candidate := range s.iteratePlayers(contact.time) {
-		if probability := candidate.getReachProbability(contact, position); candidate.canBeIn(half) && probability > bestProbability {
-			toucher, bestProbability, ok = candidate, probability, true
+		// An undetected player can be in a larger area, and is less likely to be at any one point of it.
+		boxDeviation := candidate.getBoxDeviation()
+		probability := candidate.getReachProbability(contact, position, boxDeviation)
+		lateralVariance, verticalVariance := getReachVariances(boxDeviation)
+		density := probability / math.Sqrt(lateralVariance*verticalVariance)
+		if candidate.canBeIn(half) && probability > minProbability && density > bestDensity {
+			toucher, bestDensity, ok = candidate, density, true
 		}
 	}
 	return toucher, ok

@@ -88,25 +88,34 @@ func removeBalls(input play.Input, startMs, endMs int) {
 	})
 }
 
+// passerIndex is the index, among the tracks of addTeams, of the player who receives nearServe.
+const passerIndex = 9
+
 // addTeams adds twelve stationary players. The first three are the near team's left and middle blockers and the far
 // team's attacker, who are in the air.
 func addTeams(input *play.Input) {
-	calibration := input.Timeline.GetCalibration(0)
-	for index, feet := range []r3.Vec{
+	for _, feet := range []r3.Vec{
 		{X: -3.1, Y: -0.4, Z: 0.6}, {X: -2.3, Y: -0.4, Z: 0.6}, {X: -3.5, Y: 1.1, Z: 0.6},
 		{X: 3, Y: -2}, {X: -3, Y: -6}, {X: 0, Y: -7.5}, {X: 3.8, Y: -5},
 		{X: 1, Y: 1.5}, {X: 3.5, Y: 2}, {X: -1, Y: 6.3}, {X: 2, Y: 7}, {X: -4, Y: 7},
 	} {
-		bottom, _ := calibration.Project(feet)
-		scale := calibration.GetScale(feet)
-		box := observation.Box{Left: bottom.X - 0.3*scale, Top: bottom.Y - 1.8*scale, Right: bottom.X + 0.3*scale, Bottom: bottom.Y}
-		track := &tracking.Track{ID: index, Half: camera.GetHalf(feet)}
-		for timeMs := 0; timeMs <= input.Observations.EndMs; timeMs += 1000 {
-			sample := tracking.Sample{TimeMs: timeMs, Box: box, Position: r3.Vec{X: feet.X, Y: feet.Y}, HasPosition: true}
-			track.Samples = append(track.Samples, sample)
-		}
-		input.Tracks = append(input.Tracks, track)
+		addPlayer(input, feet)
 	}
+}
+
+// addPlayer adds and returns the track of a stationary player.
+func addPlayer(input *play.Input, feet r3.Vec) *tracking.Track {
+	calibration := input.Timeline.GetCalibration(0)
+	bottom, _ := calibration.Project(feet)
+	scale := calibration.GetScale(feet)
+	box := observation.Box{Left: bottom.X - 0.3*scale, Top: bottom.Y - 1.8*scale, Right: bottom.X + 0.3*scale, Bottom: bottom.Y}
+	track := &tracking.Track{ID: len(input.Tracks), Half: camera.GetHalf(feet)}
+	for timeMs := 0; timeMs <= input.Observations.EndMs; timeMs += 200 {
+		sample := tracking.Sample{TimeMs: timeMs, Box: box, Position: r3.Vec{X: feet.X, Y: feet.Y}, HasPosition: true}
+		track.Samples = append(track.Samples, sample)
+	}
+	input.Tracks = append(input.Tracks, track)
+	return track
 }
 
 func mustFindRally(t *testing.T, input play.Input) play.Rally {
