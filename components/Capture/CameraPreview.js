@@ -6,7 +6,7 @@ import {useServices} from '../../services/ServicesContext';
 import {Button} from '../Common/Button';
 import {StateView} from '../Common/StateView';
 
-/** The camera's picture under `children`. `hasGuide` adds the framing grid. */
+/** The camera's picture under `children(hasPicture)`. `hasGuide` adds the framing grid. */
 export function CameraPreview({isMuted, hasGuide, onReady, children}) {
   const {RecorderView} = useServices().camera;
   const [hasFailed, setHasFailed] = useState(false);
@@ -35,7 +35,7 @@ export function CameraPreview({isMuted, hasGuide, onReady, children}) {
           <View style={[styles.guide, styles.middleRow]} />
         </>
       )}
-      {children}
+      {children(!hasFailed)}
     </View>
   );
 }

@@ -15,7 +15,7 @@ import {RecordingTimer} from './RecordingTimer';
 import {StreamHealth} from './StreamHealth';
 
 /** The timer, health, scoreboard and warnings over the camera's picture. */
-export function CaptureOverlay({upload, recorder, resources, score}) {
+export function CaptureOverlay({upload, recorder, resources, score, hasPicture}) {
   const navigation = useNavigation();
   const queue = useUploadQueue();
   const insets = useSafeAreaInsets();
@@ -48,12 +48,8 @@ export function CaptureOverlay({upload, recorder, resources, score}) {
           durationMs={totals.durationMs}
         />
         <View style={styles.hint}>
-          {isIdle && (
-            <OverlayPill
-              icon="crop-free"
-              color={colors.accentText}
-              label="Fit the whole court in the frame"
-            />
+          {isIdle && hasPicture && (
+            <OverlayPill icon="crop-free" color={colors.accentText} label="Frame the whole court" />
           )}
         </View>
         {isIdle && resources.freeBytes !== null && (
@@ -61,12 +57,14 @@ export function CaptureOverlay({upload, recorder, resources, score}) {
         )}
         {!isIdle && <StreamHealth kind={kind} status={health.status} />}
       </View>
-      <View style={styles.bottomRow}>
-        {score?.events.length > 0 && (
-          <ScoreboardOverlay match={upload.match} scoreboard={score.scoreboard} />
-        )}
-        {warning && <Notice {...warning} style={styles.warning} />}
-      </View>
+      {hasPicture && (
+        <View style={styles.bottomRow}>
+          {score?.events.length > 0 && (
+            <ScoreboardOverlay match={upload.match} scoreboard={score.scoreboard} />
+          )}
+          {warning && <Notice {...warning} style={styles.warning} />}
+        </View>
+      )}
     </View>
   );
 }

@@ -91,7 +91,15 @@ export function CaptureSession({upload, header}) {
           isMuted={isMuted}
           hasGuide={state === 'idle'}
           onReady={recorder.handleCameraReady}>
-          <CaptureOverlay upload={upload} recorder={recorder} resources={resources} score={score} />
+          {hasPicture => (
+            <CaptureOverlay
+              upload={upload}
+              recorder={recorder}
+              resources={resources}
+              score={score}
+              hasPicture={hasPicture}
+            />
+          )}
         </CameraPreview>
       )}
       {isUpright ? (

@@ -27,6 +27,8 @@ export const test = base.extend({
       await page.waitForFunction(areVisibleImagesLoaded);
       await page.screenshot({
         path: join(DATA_DIRECTORY, 'screenshots', project.name, `${name}.png`),
+        // A phone draws no focus ring.
+        style: ':focus-visible {outline: none}',
       });
     });
   },
