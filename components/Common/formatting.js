@@ -38,10 +38,11 @@ function getSizeFormat(byteCount) {
     : {unit: 'MB', divisor: BYTES_PER_MEGABYTE, decimalCount: megabytes < 10 ? 1 : 0};
 }
 
-/** Formats `byteCount` as "0.4 MB", "820 MB" or "2.1 GB". */
+/** Formats `byteCount` as "0.4 MB", "820 MB" or "2.1 GB". Only 0 becomes "0.0 MB". */
 export function formatBytes(byteCount) {
   const {unit, divisor, decimalCount} = getSizeFormat(byteCount);
-  return `${(byteCount / divisor).toFixed(decimalCount)} ${unit}`;
+  const size = byteCount === 0 ? 0 : Math.max(0.1, byteCount / divisor);
+  return `${size.toFixed(decimalCount)} ${unit}`;
 }
 
 /** Formats two sizes in the unit of the total: "0.8 of 2.1 GB". */

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   fields: {gap: spacing.md},
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   date: {flexGrow: 1, maxWidth: '100%'},
-  location: {flexGrow: 100, flexBasis: 110},
+  location: {flexGrow: 100, flexBasis: 140},
 });

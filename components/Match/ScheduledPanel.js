@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../constants/theme';
 import {useScheduledStream} from '../../services/api/streams';
 import {useTeam} from '../../services/api/teams';
-import {formatDateTime} from '../Common/formatting';
 import {Text} from '../Common/Text';
 import {FixtureCard} from '../Live/FixtureCard';
 import {StreamButtons} from '../Schedule/StreamButtons';
@@ -14,14 +13,14 @@ export function ScheduledPanel({match}) {
   const stream = useScheduledStream(match.id);
   return (
     <>
-      <FixtureCard match={match} startsAt={match.date} />
+      <FixtureCard match={match} startsAt={stream?.scheduledAt ?? match.date} />
       <View style={styles.message}>
         <Text role="heading" variant="stat" align="center">
           {stream ? 'This match will be streamed' : 'No video yet'}
         </Text>
         <Text color={colors.textSecondary} align="center">
           {stream
-            ? formatDateTime(stream.scheduledAt)
+            ? 'Watch it here once the team goes live.'
             : 'Rallies and stats follow once it is filmed.'}
         </Text>
       </View>

@@ -67,6 +67,7 @@ test('processing match', async ({page, saveScreenshot}) => {
   await openChangedMatch(page, {
     status: 'processing',
     stage: 'analyzing',
+    byteCount: 3e9,
     progress: 0.64,
     remainingSec: 360,
   });
@@ -84,6 +85,7 @@ test('retryable failure', async ({page, saveScreenshot}) => {
   await openChangedMatch(page, {
     status: 'failed',
     stage: 'analyzing',
+    byteCount: 3e9,
     isRetryable: true,
     failureReason:
       'Something went wrong on our side. Your video is safe, and retrying does not upload it again.',
