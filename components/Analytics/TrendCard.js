@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, sizes, spacing} from '../../constants/theme';
 import {MatchTrend} from '../Charts/MatchTrend';
+import {selectTrendMatches} from '../Charts/selectTrendMatches';
 import {Card} from '../Common/Card';
 import {formatDay, formatScore} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
@@ -24,7 +25,10 @@ export function TrendCard({analytics, rateKey, onChangeRate, onPlay}) {
   const navigation = useNavigation();
   const rateSheet = useSheet();
   const {name, stat, formatValue, minStep} = RATE_DEFINITIONS[rateKey];
-  const matches = analytics.trend.filter(match => match.rates[rateKey] !== null);
+  const matches = selectTrendMatches(
+    analytics.trend.filter(match => match.rates[rateKey] !== null),
+    match => match.setsHome + match.setsAway > 0,
+  );
 
   return (
     <Card style={styles.card}>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {MatchTrend} from '../Charts/MatchTrend';
+import {selectTrendMatches} from '../Charts/selectTrendMatches';
 import {Card} from '../Common/Card';
 import {ChipRow} from '../Common/ChipRow';
 import {FilterChip} from '../Common/FilterChip';
@@ -12,7 +13,7 @@ import {ListRow} from '../Common/ListRow';
 import {Text} from '../Common/Text';
 import {Figure} from '../Stats/Figure';
 import {describeMatch} from './matchOptions';
-import {hasFigureClips, listTrends, subtractRounded} from './playerFigures';
+import {hasEnoughAttempts, hasFigureClips, listTrends, subtractRounded} from './playerFigures';
 
 /** One figure at a time across the player's matches. */
 export function PlayerTrends({stats, position, onPlay}) {
@@ -42,7 +43,10 @@ export function PlayerTrends({stats, position, onPlay}) {
 function FigureTrendCard({stats, trend, onPlay}) {
   const {name, field, format, minStep} = trend;
   const getValue = ({totals}) => totals[field];
-  const matches = stats.matches.filter(match => getValue(match) !== null);
+  const matches = selectTrendMatches(
+    stats.matches.filter(match => getValue(match) !== null),
+    match => hasEnoughAttempts(match.totals, trend),
+  );
   const average = getValue(stats);
   const matchCount = formatCount(matches.length, 'match', 'matches');
   return (

@@ -2,6 +2,12 @@ import {hasClips, SCORE_COLUMNS} from '../ScoreSheet/scoreColumns';
 import {formatDecimal, formatPercent, formatPerSet} from '../Stats/statFormats';
 
 const BLOCK_STATS = ['blockSolos', 'blockAssists'];
+const MIN_TREND_ATTEMPT_COUNT = 5;
+const ATTEMPT_FIELDS_BY_RATE = {
+  attackEfficiency: 'attackAttempts',
+  passRating: 'receptionAttempts',
+  serveInRate: 'serveAttempts',
+};
 
 function createPerSetFigure(name, countField, stats = [countField]) {
   return {name, field: `${countField}PerSet`, countField, stats, format: formatPerSet};
@@ -54,6 +60,12 @@ export function getKeyFigures(position) {
 
 export function hasFigureClips(totals, figure) {
   return figure.countField ? totals[figure.countField] > 0 : hasClips(totals, figure);
+}
+
+/** Reports whether a match's `totals` have enough attempts for a point on the chart of `trend`. */
+export function hasEnoughAttempts(totals, trend) {
+  const attemptField = ATTEMPT_FIELDS_BY_RATE[trend.field];
+  return !attemptField || totals[attemptField] >= MIN_TREND_ATTEMPT_COUNT;
 }
 
 /** Returns the trends that the season's `totals` have touches for, the main one of `position` first. */

@@ -14,10 +14,11 @@ export async function findDemoMatch(account, status, predicate = () => true) {
   return items.find(predicate);
 }
 
+/** Returns a whole match. The demo's processing and live matches become ready with no finished set. */
 export function findDemoVideo(account, discipline = 'indoor') {
   return findDemoMatch(
     account,
     'ready',
-    match => match.discipline === discipline && match.videoUrl,
+    match => match.discipline === discipline && match.videoUrl && match.setsHome > 0,
   );
 }

@@ -13,7 +13,7 @@ function stallRequests(page, pathPattern) {
   return page.route(isStalled, () => {});
 }
 
-test('skeletons of the tabs', async ({page, coach, saveScreenshot}) => {
+test('a server that does not answer', async ({page, coach, team, saveScreenshot}) => {
   await stallRequests(page, /./);
   await openApp(page, coach);
   for (const tab of ['Home', 'Team', 'Profile']) {
@@ -23,17 +23,15 @@ test('skeletons of the tabs', async ({page, coach, saveScreenshot}) => {
   await openTab(page, 'Home');
   await getButton(page, 'Retry').waitFor({timeout: REQUEST_TIMEOUT_WAIT_MS});
   await saveScreenshot('home-timeout');
+
+  await page.goto(`/team/${team.id}`);
+  await getButton(page, 'Back').waitFor();
+  await saveScreenshot('live-loading');
 });
 
-test('skeletons of other screens', async ({page, saveScreenshot}) => {
+test('skeletons', async ({page, saveScreenshot}) => {
   await stallRequests(page, /^\/(matches|players|clubs|scorer)\/|\/(analytics|moments)$/);
   await openApp(page, await logInAs('admin'));
-  await getButton(page, /vs Summit Elite/)
-    .first()
-    .click();
-  await saveScreenshot('live-loading');
-  await getButton(page, /^(Back|Close)$/).click();
-
   await getButton(page, 'Keep score').click();
   await page.getByLabel('Text of the QR code').fill(`rallyline://scorer/${'x'.repeat(32)}`);
   await page.keyboard.press('Enter');
