@@ -12,6 +12,8 @@ const (
 	// reliableConfidence is the confidence from which a read is rarely wrong, and minJerseyWeight such a read's weight.
 	reliableConfidence = 0.9
 	minJerseyWeight    = 2.3
+	// minComparedWeight, that of one read of confidence 0.83, is enough to favor or forbid a join. Fragments have few reads.
+	minComparedWeight = 1.5
 	// minJerseyRatio is how many times the winning number must outweigh the runner-up.
 	minJerseyRatio = 2
 )
@@ -35,6 +37,11 @@ func (votes JerseyVotes) AddVotes(other JerseyVotes) {
 
 // GetNumber returns the winning number. ok is false when the evidence is weak or divided.
 func (votes JerseyVotes) GetNumber() (number int, ok bool) {
+	return votes.findLeadingNumber(minJerseyWeight)
+}
+
+// findLeadingNumber returns the number that has at least minWeight and clearly outweighs every other.
+func (votes JerseyVotes) findLeadingNumber(minWeight float64) (number int, ok bool) {
 	var bestWeight, secondWeight float64
 	for candidate, weight := range votes {
 		if weight > bestWeight {
@@ -43,7 +50,7 @@ func (votes JerseyVotes) GetNumber() (number int, ok bool) {
 			secondWeight = max(secondWeight, weight)
 		}
 	}
-	if bestWeight < minJerseyWeight || bestWeight < minJerseyRatio*secondWeight {
+	if bestWeight < minWeight || bestWeight < minJerseyRatio*secondWeight {
 		return 0, false
 	}
 	return number, true
@@ -51,8 +58,8 @@ func (votes JerseyVotes) GetNumber() (number int, ok bool) {
 
 // compareNumbers returns 1 when both votes decide on one number, -1 when they decide on two, and 0 otherwise.
 func compareNumbers(first, second JerseyVotes) int {
-	firstNumber, isFirstDecided := first.GetNumber()
-	secondNumber, isSecondDecided := second.GetNumber()
+	firstNumber, isFirstDecided := first.findLeadingNumber(minComparedWeight)
+	secondNumber, isSecondDecided := second.findLeadingNumber(minComparedWeight)
 	switch {
 	case !isFirstDecided || !isSecondDecided:
 		return 0

@@ -52,7 +52,9 @@ func joinTracklets(tracklets []*tracklet, scene *scene) []*tracklet {
 	}
 	for round := range joinRoundCount {
 		maxCost := maxJoinCost * float64(round+3) / (joinRoundCount + 2)
-		confident = applyJoins(confident, listJoins(scene.summarizeTracklets(confident), maxCost))
+		summaries := scene.summarizeTracklets(confident)
+		// Holes are filled in every round, before a costlier join gives their boxes to another person.
+		confident = applyJoins(confident, append(listJoins(summaries, maxCost), listInsertions(summaries)...))
 	}
 	confident = applyJoins(confident, listInsertions(scene.summarizeTracklets(confident)))
 	attachWeakTracklets(confident, weak)

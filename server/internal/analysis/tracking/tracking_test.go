@@ -118,10 +118,11 @@ func TestAirborneBoxesFillHoleBetweenTakeoffAndLanding(t *testing.T) {
 }
 
 func TestDifferentNumbersAreNotJoined(t *testing.T) {
+	const confidence = 0.85
 	observations := observePeople(4000, newOscillatingPath(0, -5))
 	removeDetections(observations, 1800, 2400)
-	getFrame(observations, 1000).Detections[0].Jersey = &observation.JerseyRead{Number: 7, Confidence: 0.95}
-	getFrame(observations, 3000).Detections[0].Jersey = &observation.JerseyRead{Number: 12, Confidence: 0.95}
+	getFrame(observations, 1000).Detections[0].Jersey = &observation.JerseyRead{Number: 7, Confidence: confidence}
+	getFrame(observations, 3000).Detections[0].Jersey = &observation.JerseyRead{Number: 12, Confidence: confidence}
 
 	require.Len(t, tracking.BuildTracks(observations, timeline), 2)
 }
