@@ -40,8 +40,8 @@ func (s *Service) NameCluster(ctx context.Context, matchID, clusterID, playerID 
 	})
 }
 
-// rememberLiberoJersey stores jersey if it is a libero's second number. jersey may be nil.
-func rememberLiberoJersey(tx *gorm.DB, state *matchState, jersey *correction.Jersey) error {
+// saveLiberoJersey stores jersey if it is a libero's second number. jersey may be nil.
+func saveLiberoJersey(tx *gorm.DB, state *matchState, jersey *correction.Jersey) error {
 	if jersey == nil {
 		return nil
 	}
@@ -56,8 +56,8 @@ func rememberLiberoJersey(tx *gorm.DB, state *matchState, jersey *correction.Jer
 		ON CONFLICT (team_id, jersey) DO UPDATE SET player_id = excluded.player_id`, state.TeamID, jersey.Number, wearer.ID).Error
 }
 
-// forgetLiberoJersey withdraws what rememberLiberoJersey stored for the correction undone.
-func forgetLiberoJersey(tx *gorm.DB, undone correctionRow) error {
+// deleteLiberoJersey withdraws what saveLiberoJersey stored for the correction undone.
+func deleteLiberoJersey(tx *gorm.DB, undone correctionRow) error {
 	jersey := undone.Statement.Jersey
 	if jersey == nil {
 		return nil

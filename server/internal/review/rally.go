@@ -9,6 +9,7 @@ import (
 
 	"rallyline/server/internal/analysis/correction"
 	"rallyline/server/internal/apperror"
+	"rallyline/server/internal/stats"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -53,7 +54,7 @@ func (s *Service) AddRally(ctx context.Context, matchID uuid.UUID, span correcti
 // MarkDowntime states that span holds no rally. It fails with rally_overlap, so it never deletes one.
 func (s *Service) MarkDowntime(ctx context.Context, matchID uuid.UUID, span correction.Span) (Result, error) {
 	return s.correctMatch(ctx, matchID, func(state *matchState) (correctionRow, error) {
-		row := correctionRow{Statement: correction.Correction{MarkDowntime: &span}, Summary: "No rally at " + formatTime(span.StartMs)}
+		row := correctionRow{Statement: correction.Correction{MarkDowntime: &span}, Summary: "No rally at " + stats.FormatVideoTime(span.StartMs)}
 		return row, state.validateBounds(span, uuid.Nil)
 	})
 }
@@ -127,12 +128,12 @@ func (s *matchState) describeRallyChange(rally *volleyball.Rally, change correct
 	case change.IsSetStart != nil:
 		return describeRally("Continued the set with", rally.StartMs)
 	case change.Bounds != nil:
-		return "Set a rally to run from " + formatTime(change.Bounds.StartMs) + " to " + formatTime(change.Bounds.EndMs)
+		return "Set a rally to run from " + stats.FormatVideoTime(change.Bounds.StartMs) + " to " + stats.FormatVideoTime(change.Bounds.EndMs)
 	default:
 		return describeRally("Confirmed", rally.StartMs)
 	}
 }
 
 func describeRally(verb string, timeMs int) string {
-	return verb + " the rally at " + formatTime(timeMs)
+	return verb + " the rally at " + stats.FormatVideoTime(timeMs)
 }

@@ -73,7 +73,7 @@ func (s *Service) correctMatch(ctx context.Context, matchID uuid.UUID, build fun
 			return Result{}, err
 		}
 		row.ID, row.TeamID, row.MatchID, row.CreatedAt = uuid.New(), before.TeamID, matchID, s.Clock.Now()
-		if err := rememberLiberoJersey(tx, before, row.Statement.Jersey); err != nil {
+		if err := saveLiberoJersey(tx, before, row.Statement.Jersey); err != nil {
 			return Result{}, err
 		}
 
@@ -123,7 +123,7 @@ func (s *Service) Undo(ctx context.Context, id uuid.UUID) (Result, error) {
 		if err := database.DeleteRow[correctionRow](tx, "id = ?", id); err != nil {
 			return Result{}, err
 		}
-		if err := forgetLiberoJersey(tx, row); err != nil {
+		if err := deleteLiberoJersey(tx, row); err != nil {
 			return Result{}, err
 		}
 

@@ -1,7 +1,6 @@
 package review
 
 import (
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -92,7 +91,7 @@ func (s *matchState) validateTime(field string, timeMs int) error {
 	// Clients know the duration in whole seconds.
 	const toleranceMs = 1000
 	if timeMs > s.row.DurationMs+toleranceMs {
-		return apperror.NewInvalidField(field, "The video ends at "+formatTime(s.row.DurationMs))
+		return apperror.NewInvalidField(field, "The video ends at "+stats.FormatVideoTime(s.row.DurationMs))
 	}
 	return nil
 }
@@ -103,13 +102,4 @@ func (s *matchState) completeSummary(summary string, playerID *uuid.UUID) string
 		return summary + " to " + player.Name
 	}
 	return summary
-}
-
-// formatTime writes a video time such as 18:42 or 1:02:10.
-func formatTime(timeMs int) string {
-	seconds := timeMs / 1000
-	if seconds < 3600 {
-		return fmt.Sprintf("%d:%02d", seconds/60, seconds%60)
-	}
-	return fmt.Sprintf("%d:%02d:%02d", seconds/3600, seconds/60%60, seconds%60)
 }

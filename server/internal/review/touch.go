@@ -9,6 +9,7 @@ import (
 
 	"rallyline/server/internal/analysis/correction"
 	"rallyline/server/internal/apperror"
+	"rallyline/server/internal/stats"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -78,5 +79,5 @@ func (s *matchState) validateToucher(side volleyball.TeamSide, playerID *uuid.UU
 }
 
 func describeTouch(verb string, action *volleyball.Action) string {
-	return fmt.Sprintf("%s the %s at %s", verb, action.Type, formatTime(action.TMs))
+	return fmt.Sprintf("%s the %s at %s", verb, action.Type, stats.FormatVideoTime(action.TMs))
 }

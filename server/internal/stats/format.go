@@ -32,3 +32,12 @@ func FormatCount(count int, singular, plural string) string {
 
 // FormatScore writes a score such as 25–22.
 func FormatScore(home, away int) string { return fmt.Sprintf("%d–%d", home, away) }
+
+// FormatVideoTime writes timeMs as 0:05, 18:42 or 1:42:10.
+func FormatVideoTime(timeMs int) string {
+	seconds := timeMs / 1000
+	if seconds < 3600 {
+		return fmt.Sprintf("%d:%02d", seconds/60, seconds%60)
+	}
+	return fmt.Sprintf("%d:%02d:%02d", seconds/3600, seconds/60%60, seconds%60)
+}

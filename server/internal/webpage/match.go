@@ -13,7 +13,7 @@ import (
 // matchFunctions arrange a match for its templates.
 var matchFunctions = template.FuncMap{
 	"compareTeams":     compareTeams,
-	"formatVideoTime":  formatVideoTime,
+	"formatVideoTime":  stats.FormatVideoTime,
 	"getInitial":       func(name string) string { return strings.ToUpper(fmt.Sprintf("%.1s", name)) },
 	"getRallySeconds":  func(rally stats.RallyView) int { return max(1, (rally.EndMs-rally.StartMs+500)/1000) },
 	"groupBySet":       groupBySet,
@@ -83,13 +83,4 @@ func isServing(scoreboard volleyball.Scoreboard, side volleyball.TeamSide) bool 
 // listRecentPoints returns the points that scoreboard.RecentPoints names the winners of.
 func listRecentPoints(scoreboard volleyball.Scoreboard) []volleyball.ScoredPoint {
 	return scoreboard.Points[len(scoreboard.Points)-len(scoreboard.RecentPoints):]
-}
-
-// formatVideoTime writes timeMs as 0:05, 18:42 or 1:42:10.
-func formatVideoTime(timeMs int) string {
-	seconds := timeMs / 1000
-	if seconds < 3600 {
-		return fmt.Sprintf("%d:%02d", seconds/60, seconds%60)
-	}
-	return fmt.Sprintf("%d:%02d:%02d", seconds/3600, seconds/60%60, seconds%60)
 }

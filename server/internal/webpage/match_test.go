@@ -24,9 +24,3 @@ func TestNegativeEfficiencyTakesNoPartOfBar(t *testing.T) {
 func TestUnknownEfficiencyHasNoLeader(t *testing.T) {
 	assert.Empty(t, compareValues("Attack efficiency", nil, new(0.2), 3).Leader)
 }
-
-func TestFormatVideoTime(t *testing.T) {
-	for timeMs, expected := range map[int]string{5_900: "0:05", 1_122_000: "18:42", 6_130_000: "1:42:10"} {
-		assert.Equal(t, expected, formatVideoTime(timeMs))
-	}
-}
