@@ -38,7 +38,7 @@ func TestCreate(t *testing.T) {
 
 	t.Run("an unconfirmed parent shares nothing", func(t *testing.T) {
 		newcomer := f.AddMember(f.Team, "Alex Doe", "parent")
-		path := apitest.BuildPath("teams", f.Team.ID, "members", newcomer.UserID, "athletes")
+		path := apitest.BuildPath("teams", f.ID, "members", newcomer.UserID, "athletes")
 		apitest.RequireStatus(t, newcomer.Put(path, apitest.JSON{"playerIds": []uuid.UUID{f.AthleteID}}), http.StatusOK)
 
 		apitest.RequireStatus(t, newcomer.PostShareLink("stat", f.AthleteID), http.StatusForbidden)
@@ -90,7 +90,7 @@ func TestList(t *testing.T) {
 		f.Player.Post("/share-links", apitest.JSON{"targetType": "stat", "targetId": f.AthleteID, "matchId": f.match.ID})
 
 		var actual []string
-		for _, link := range apitest.DecodeItems[api.ShareLink](t, f.Coach.Get("/share-links?teamId="+f.Team.ID.String())) {
+		for _, link := range apitest.DecodeItems[api.ShareLink](t, f.Coach.Get("/share-links?teamId="+f.ID.String())) {
 			actual = append(actual, link.Title+" by "+*link.CreatorName)
 		}
 		assert.Equal(t, []string{"Riley Okafor vs Northgate by Riley Okafor", "Kills by Jamie Okafor", "vs Northgate by Morgan Ellis"}, actual)
@@ -163,7 +163,7 @@ func TestLinkStopsWorking(t *testing.T) {
 	t.Run("when its creator is removed from the team", func(t *testing.T) {
 		f := newFixture(t, server)
 		link := f.shareCard()
-		f.Coach.Delete(apitest.BuildPath("teams", f.Team.ID, "members", f.Parent.UserID))
+		f.Coach.Delete(apitest.BuildPath("teams", f.ID, "members", f.Parent.UserID))
 		f.assertUnavailable(link)
 	})
 
@@ -219,7 +219,7 @@ func TestFindTarget(t *testing.T) {
 	}
 
 	t.Run("a member gets the target", func(t *testing.T) {
-		expected := api.ShareTarget{TeamID: f.Team.ID, TargetType: api.ShareTargetTypeMatch, TargetID: f.match.ID}
+		expected := api.ShareTarget{TeamID: f.ID, TargetType: api.ShareTargetTypeMatch, TargetID: f.match.ID}
 		assert.Equal(t, expected, apitest.Decode[api.ShareTarget](t, getTarget(f.Parent, f.shareMatch()), http.StatusOK))
 	})
 

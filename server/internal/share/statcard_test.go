@@ -67,7 +67,7 @@ func TestStatCard(t *testing.T) {
 	t.Run("a picture's URL ends with its user's membership", func(t *testing.T) {
 		f := newFixture(t, server)
 		imageURL := getCard(f, "").ImageURL
-		f.Coach.Delete(apitest.BuildPath("teams", f.Team.ID, "members", f.Parent.UserID))
+		f.Coach.Delete(apitest.BuildPath("teams", f.ID, "members", f.Parent.UserID))
 		apitest.RequireStatus(t, server.Anonymous.Get(imageURL), http.StatusNotFound)
 	})
 }
