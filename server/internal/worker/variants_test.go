@@ -112,3 +112,12 @@ func (f *fixture) assertSamePicture(baselinePath string, timeMs int, url string)
 	f.t.Logf("PSNR %.1f dB", psnr)
 	assert.Greater(f.t, psnr, minimumPSNR)
 }
+
+func TestPortrait4KVideoIsPlayableAndHasItsNotice(t *testing.T) {
+	path := mediatest.WriteClip(t, mediatest.Clip{FrameCount: 6, Arguments: []string{"-vf", "scale=2160:3840,setsar=1"}})
+
+	actual := startUpload(t, perceptiontest.MustLoadObserver(t), path).waitForOutcome(api.MatchStatusReady)
+
+	assert.Equal(t, "width=1080|height=1920", mediatest.ReadEntries(t, *actual.VideoURL, "stream=width,height"))
+	assert.Contains(t, actual.Notices, api.MatchNoticePortraitVideo)
+}
