@@ -46,5 +46,11 @@ export function StreamNotStarted({match, team}) {
 const styles = StyleSheet.create({
   page: {gap: 0, padding: 0},
   content: {flexGrow: 1, gap: spacing.sm, padding: spacing.gutter},
-  message: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg},
+  message: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 });

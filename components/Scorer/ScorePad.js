@@ -44,14 +44,16 @@ export function ScorePad({token, match, score, taps}) {
         <Text role="heading" variant="display">
           Set {setNo}
         </Text>
-        <Text variant="number" align="right" style={styles.fill}>
-          Sets {formatScore(scoreboard.setsHome, scoreboard.setsAway)}
-          {scoreboard.sets.map(set => (
-            <Text key={set.setNo} variant="number" color={colors.textMuted}>
-              {`   ${formatScore(set.pointsHome, set.pointsAway)}`}
+        <View style={styles.fill}>
+          <Text variant="number" align="right">
+            Sets {formatScore(scoreboard.setsHome, scoreboard.setsAway)}
+          </Text>
+          {scoreboard.sets.length > 0 && (
+            <Text variant="label" color={colors.textMuted} align="right">
+              {scoreboard.sets.map(set => formatScore(set.pointsHome, set.pointsAway)).join(' · ')}
             </Text>
-          ))}
-        </Text>
+          )}
+        </View>
       </View>
       <View style={[styles.row, styles.scoreButtons]}>
         {SIDES.map(details => (

@@ -97,7 +97,7 @@ test('match day with long names', async ({page, coach, saveScreenshot}) => {
   await page.getByText('20–10').first().waitFor();
   await saveScreenshot('live-banner-long-names');
 
-  await sendLiveFiles(coach, session, 1);
+  await sendLiveFiles(coach, session, 3);
   await page.route(/\.m3u8/, () => {});
   await pressButton(page, /^Watch/);
   await page.locator('video').waitFor();
