@@ -14,7 +14,7 @@ const SKILL = {
   outcomes: ATTACK_OUTCOMES,
 };
 const DIRECTION_NAMES = {cross: 'Cross', middle: 'Middle', line: 'Line'};
-const FULL_BAR_EFFICIENCY = 0.5;
+const FULL_BAR_EFFICIENCY = 0.8;
 
 export function AttackRoutesMap(props) {
   const {

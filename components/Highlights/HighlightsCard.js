@@ -17,7 +17,7 @@ export function HighlightsCard({highlights, title, note, onPress}) {
       <Thumbnail url={highlights.thumbnailUrl} style={styles.card}>
         <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.6]} style={styles.caption}>
           <View style={styles.titles}>
-            <Text variant="stat" numberOfLines={1}>
+            <Text variant="stat" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
@@ -47,4 +47,6 @@ const styles = StyleSheet.create({
     paddingTop: sizes.target,
   },
   titles: {flex: 1},
+  // numberOfLines clips descenders to the tight line height.
+  title: {paddingBottom: 3},
 });

@@ -14,11 +14,16 @@ const SIDES = [
   {name: 'Second match', color: colors.textPrimary, textColor: colors.textPrimary, align: 'right'},
 ];
 
+// A match with no winner may be a short clip, which compares poorly.
 function findMatchOrLatest(matches, matchId) {
-  return matches.find(match => match.matchId === matchId) ?? matches.at(-1);
+  return (
+    matches.find(match => match.matchId === matchId) ??
+    matches.findLast(match => match.winner) ??
+    matches.at(-1)
+  );
 }
 
-/** Two of the player's matches side by side, at first the latest two. */
+/** Two of the player's matches side by side, at first the latest two that were finished. */
 export function CompareTab({player, stats: {matches}, initialMatchId}) {
   const [matchIds, setMatchIds] = useState([initialMatchId]);
   const playClips = usePlayPlayerClips(player);
