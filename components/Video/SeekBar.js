@@ -50,7 +50,7 @@ export function SeekBar({playback, durationSec, clip, leading, children}) {
         <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.time}>
           {formatDuration(positionSec)}
           <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
-            {` / ${formatDuration(durationSec)}`}
+            {` / ${formatDuration(lengthSec)}`}
           </Text>
         </Text>
         {children}
