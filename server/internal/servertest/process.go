@@ -51,7 +51,7 @@ func RequireProgram(t testing.TB, name string) (path string) {
 
 // createSocketDirectory returns a directory whose path, unlike that of t.TempDir, is short enough for a Unix socket.
 func createSocketDirectory(t testing.TB) string {
-	directory, err := os.MkdirTemp("/tmp", "rallyline-")
+	directory, err := os.MkdirTemp("/tmp", "rallyline-") //nolint:usetesting // A socket path is limited to 107 bytes.
 	require.NoError(t, err)
 	t.Cleanup(func() { os.RemoveAll(directory) })
 	return directory
