@@ -74,8 +74,8 @@ def locate_patches(keypoints: Tensor) -> tuple[Tensor, Tensor]:
     spine = keypoints[:, HIPS, :2].mean(1) - neck
     spine_length = torch.linalg.vector_norm(spine, dim=1, keepdim=True)
     shoulder_width = torch.linalg.vector_norm(shoulders[:, 0] - shoulders[:, 1], dim=1, keepdim=True)
-    sides = torch.maximum(0.97 * spine_length, 1.3 * shoulder_width)
-    return neck + 0.4 * spine, sides.clamp(0.19 * CROP_HEIGHT, 0.7 * CROP_HEIGHT)
+    sides = torch.maximum(0.88 * spine_length, 1.12 * shoulder_width)
+    return neck + 0.42 * spine, sides.clamp(0.176 * CROP_HEIGHT, 0.64 * CROP_HEIGHT)
 
 
 class JerseyNetwork(Network):

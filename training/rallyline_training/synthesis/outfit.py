@@ -58,21 +58,20 @@ class ShirtPainter:
 
     def style_number(self) -> list[tuple[Image, Color]]:
         """Returns the masks and colors of a solid, outlined or hollow number, from the bottom layer up."""
-        digits = self.assets.sample_font().render_text(str(self.number), spacing=random.randint(3, 11))
-        thinner = thicken_mask(digits, -1)
-        is_bold = cv2.countNonZero(thinner) > 0.72 * cv2.countNonZero(digits)
-        if is_bold and flip_coin(0.3):
-            digits = thinner
-        elif not is_bold and flip_coin(0.6):
-            digits = thicken_mask(digits, 1)
+        is_hollow = flip_coin(0.33)
+        spacing = random.randint(7, 14) if is_hollow else random.randint(3, 11)
+        digits = self.assets.sample_font().render_text(str(self.number), spacing)
+        is_bold = cv2.countNonZero(thicken_mask(digits, -1)) > 0.72 * cv2.countNonZero(digits)
         if flip_coin(0.08):
             digits = slant_mask(digits, random.uniform(0.1, 0.25))
-        if flip_coin(0.66):
+        if is_hollow:
+            interior = thicken_mask(digits, random.randint(0, 1) if is_bold else 2)
+            return [(cv2.subtract(thicken_mask(interior, random.randint(2, 3)), interior), self.ink)]
+        if flip_coin(0.3 if is_bold else 0.6):
+            digits = thicken_mask(digits, -1 if is_bold else 1)
+        if flip_coin(0.8):
             return [(digits, self.ink)]
-        outline = thicken_mask(digits, random.randint(2, 4))
-        if is_bold and flip_coin(0.6):
-            return [(outline, self.ink), (digits, self.color if flip_coin(0.7) else sample_contrasting_color(self.ink))]
-        return [(outline, sample_contrasting_color(self.ink)), (digits, self.ink)]
+        return [(thicken_mask(digits, random.randint(2, 4)), sample_contrasting_color(self.ink)), (digits, self.ink)]
 
     def paint_design(self) -> None:
         self.paint_pattern()

@@ -11,7 +11,7 @@ import torch
 
 from rallyline_training.arrays import Array, Color
 
-POOL_CAPACITY = 1000
+POOL_CAPACITY = 300
 
 
 def seed_generators(seed: int) -> None:
