@@ -28,7 +28,7 @@ def test_trains_exports_and_evaluates(
 def test_a_frozen_module_keeps_the_shipped_weights(data_directory: Path, tmp_path: Path) -> None:
     shipped, trained = JerseyNetwork(), JerseyNetwork()
 
-    train_briefly("jersey", data_directory, tmp_path / "jersey.onnx", "--freeze=pose")
+    train_briefly("jersey", data_directory, tmp_path / "jersey.onnx", "--freeze=pose", "--workers=1")
 
     load_weights(shipped, get_shipped_path("jersey"))
     load_weights(trained, tmp_path / "jersey.onnx")
