@@ -1,7 +1,9 @@
 package score
 
 import (
+	"cmp"
 	"math"
+	"slices"
 
 	"rallyline/server/internal/analysis/lattice"
 )
@@ -9,6 +11,10 @@ import (
 // A beam width is how much more than the best path a path may cost and still be extended. A stated final score can
 // require several improbable decisions long before the set ends.
 const defaultBeamWidth, finalScoreBeamWidth = 13, 20
+
+// maxExtensionCount bounds the hypotheses that one search extends, and so its memory. Without it, hundreds of rallies
+// that fit no score keep every state within the beam.
+const maxExtensionCount = 1_000_000
 
 // emitFunc reports a transition to next.
 type emitFunc func(next state, event event, cost float64)
@@ -64,6 +70,12 @@ func searchSteps(initial state, steps []plannedStep, beamWidth float64) (*lattic
 				nodes[candidate.to], hypotheses = node, append(hypotheses, hypothesis{state: candidate.to, node: node})
 			}
 			graph.AddEdge(candidate.source, node, -candidate.cost, candidate.transition)
+		}
+		if maxCount := max(1, maxExtensionCount/len(steps)); len(hypotheses) > maxCount {
+			slices.SortStableFunc(hypotheses, func(a, b hypothesis) int {
+				return cmp.Compare(graph.GetTotalScore(b.node), graph.GetTotalScore(a.node))
+			})
+			hypotheses = hypotheses[:maxCount]
 		}
 	}
 
