@@ -18,8 +18,8 @@ import (
 
 // cardPeriod is the match or the season that a stat card covers.
 type cardPeriod struct {
-	caption string
-	rows    []stats.PlayerRow
+	caption  string
+	boxScore stats.BoxScore
 }
 
 // GetStatCard returns a player's card for a match, or for the season when matchID is nil. It requires a staff role or
@@ -31,22 +31,15 @@ func (s *Service) GetStatCard(ctx context.Context, playerID uuid.UUID, matchID *
 	}
 	var period cardPeriod
 	if matchID == nil {
-		period, err = s.loadSeasonPeriod(ctx, player.TeamID)
+		period, err = s.loadSeasonPeriod(ctx, player)
 	} else {
-		period, err = s.loadMatchPeriod(ctx, player.TeamID, *matchID)
+		period, err = s.loadMatchPeriod(ctx, player, *matchID)
 	}
 	if err != nil {
 		return statcard.Card{}, err
 	}
-
-	var boxScore stats.BoxScore
-	for _, row := range period.rows {
-		if row.PlayerID != nil && *row.PlayerID == playerID {
-			boxScore = row.BoxScore
-		}
-	}
 	return statcard.Card{
-		Name: player.Name, Jersey: player.Jersey, Caption: period.caption, Figures: statcard.SelectFigures(player.Position, boxScore),
+		Name: player.Name, Jersey: player.Jersey, Caption: period.caption, Figures: statcard.SelectFigures(player.Position, period.boxScore),
 	}, nil
 }
 
@@ -76,25 +69,23 @@ func findShareablePlayer(tx *gorm.DB, playerID uuid.UUID) (team.Player, error) {
 	return player, tx.Exec("SELECT require_access(true, ? IN (SELECT get_private_player_ids()))", playerID).Error
 }
 
-func (s *Service) loadSeasonPeriod(ctx context.Context, teamID uuid.UUID) (cardPeriod, error) {
-	cardTeam, err := database.Query(ctx, s.DB, func(tx *gorm.DB) (team.Team, error) { return database.FindRow[team.Team](tx, "id = ?", teamID) })
+func (s *Service) loadSeasonPeriod(ctx context.Context, player team.Player) (cardPeriod, error) {
+	cardTeam, err := database.Query(ctx, s.DB, func(tx *gorm.DB) (team.Team, error) {
+		return database.FindRow[team.Team](tx, "id = ?", player.TeamID)
+	})
 	if err != nil {
 		return cardPeriod{}, err
 	}
-	sheet, err := s.Analytics.GetSeasonScoreSheet(ctx, teamID)
-	period := cardPeriod{caption: cardTeam.Name + " · " + cardTeam.Season}
-	for _, row := range sheet.Players {
-		period.rows = append(period.rows, row.PlayerRow)
-	}
-	return period, err
+	profile, err := s.Analytics.GetProfile(ctx, player.ID)
+	return cardPeriod{caption: cardTeam.Name + " · " + cardTeam.Season, boxScore: profile.Totals.BoxScore}, err
 }
 
-func (s *Service) loadMatchPeriod(ctx context.Context, teamID, matchID uuid.UUID) (cardPeriod, error) {
+func (s *Service) loadMatchPeriod(ctx context.Context, player team.Player, matchID uuid.UUID) (cardPeriod, error) {
 	played, err := s.Analytics.GetMatch(ctx, matchID)
 	if err != nil {
 		return cardPeriod{}, err
 	}
-	if played.TeamID != teamID {
+	if played.TeamID != player.TeamID {
 		return cardPeriod{}, apperror.ErrNotFound
 	}
 	result := "vs"
@@ -102,8 +93,11 @@ func (s *Service) loadMatchPeriod(ctx context.Context, teamID, matchID uuid.UUID
 		result = stats.FormatScore(home, away)
 	}
 	date, err := s.convertToUserZone(ctx, played.Date)
-	return cardPeriod{
-		caption: fmt.Sprintf("%s %s %s · %s", played.TeamName, result, played.Opponent, date.Format(dateLayout)),
-		rows:    stats.ComputeScoreSheet(played, 0).Home.Players,
-	}, err
+	period := cardPeriod{caption: fmt.Sprintf("%s %s %s · %s", played.TeamName, result, played.Opponent, date.Format(dateLayout))}
+	for _, row := range stats.ComputeScoreSheet(played, 0).Home.Players {
+		if row.PlayerID != nil && *row.PlayerID == player.ID {
+			period.boxScore = row.BoxScore
+		}
+	}
+	return period, err
 }
