@@ -26,6 +26,8 @@ export default defineConfig({
   timeout: 180000,
   expect: {timeout: 20000},
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that passes on a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     actionTimeout: 20000,
