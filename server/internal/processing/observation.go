@@ -88,14 +88,19 @@ func (p *Processor) ObserveRange(ctx context.Context, attempt Attempt) error {
 }
 
 // RecordRangeFailure fails the match if the range was read from its video. Any other range is discarded, and the whole
-// video is observed instead, once it exists.
+// video is observed instead, once it exists. The failure of a range that was replaced during its attempt has no effect.
 func RecordRangeFailure(tx *gorm.DB, failed job.Job, cause error) error {
-	discarded := tx.Where("camera_file_id IS NOT NULL OR upload_part_id IS NOT NULL").Delete(&analysisRange{ID: failed.SubjectID})
-	if discarded.Error != nil {
-		return discarded.Error
+	failedRange, err := database.FindRow[analysisRange](tx, "id = ?", failed.SubjectID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	} else if err != nil {
+		return err
 	}
-	if discarded.RowsAffected == 0 {
+	if failedRange.CameraFileID == nil && failedRange.UploadPartID == nil {
 		return RecordFailure(tx, failed, cause)
+	}
+	if err := tx.Delete(&failedRange).Error; err != nil {
+		return err
 	}
 	return job.Request(tx, job.InterpretMatch, *failed.MatchID, failed.MatchID)
 }

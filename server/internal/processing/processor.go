@@ -77,15 +77,20 @@ func (p *Processor) loadState(ctx context.Context, matchID uuid.UUID) (matchStat
 	return database.Query(ctx, p.DB, func(tx *gorm.DB) (matchState, error) { return lockState(tx, matchID) })
 }
 
+// LockMatchOfJob must precede a change to both a job and its match. Deleting a team locks the rows of its matches and
+// then those of their jobs, so the opposite order could deadlock.
+func LockMatchOfJob(tx *gorm.DB, target job.Job) error {
+	if err := match.Lock(tx, *target.MatchID); err != nil {
+		return err
+	}
+	return tx.Exec("SELECT FROM matches WHERE id = ? FOR KEY SHARE", target.MatchID).Error
+}
+
 // commit runs operation with the attempt's match locked, or fails with job.ErrSuperseded. Files are published only
 // inside it, so RemoveUnusedFiles never sees one whose row is not yet committed.
 func (p *Processor) commit(ctx context.Context, attempt Attempt, operation func(tx *gorm.DB) error) error {
 	return p.DB.Transact(ctx, func(tx *gorm.DB) error {
-		if err := match.Lock(tx, *attempt.MatchID); err != nil {
-			return err
-		}
-		// Deleting a team locks its matches and then their jobs. The same order here avoids a deadlock.
-		if err := tx.Exec("SELECT FROM matches WHERE id = ? FOR KEY SHARE", attempt.MatchID).Error; err != nil {
+		if err := LockMatchOfJob(tx, attempt.Job); err != nil {
 			return err
 		}
 		if err := attempt.SendHeartbeat(tx); err != nil {

@@ -67,6 +67,17 @@ func (p *Processor) TranscodeUploadPart(ctx context.Context, attempt Attempt) er
 	})
 }
 
+// RecordPartFailure fails the match, unless a late chunk replaced the part during its attempt.
+func RecordPartFailure(tx *gorm.DB, failed job.Job, cause error) error {
+	_, err := database.FindRow[uploadPart](tx, "id = ?", failed.SubjectID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	} else if err != nil {
+		return err
+	}
+	return RecordFailure(tx, failed, cause)
+}
+
 func (p *Processor) resolvePartSource(part uploadPart, temporaryDirectory string) (string, error) {
 	session := capture.Session{ID: part.SessionID, MatchID: part.MatchID}
 	file := capture.SourceFile{FirstChunkIndex: part.FirstChunkIndex, ChunkCount: part.ChunkCount}

@@ -14,7 +14,6 @@ import (
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/job"
-	"rallyline/server/internal/match"
 	"rallyline/server/internal/processing"
 )
 
@@ -98,7 +97,7 @@ func (w *Worker) failAttempt(tx *gorm.DB, failed job.Job, cause error) error {
 		return failed.Retry(tx, w.intervals.Retry*time.Duration(failed.FailureCount*failed.FailureCount))
 	}
 	if failed.MatchID != nil {
-		if err := match.Lock(tx, *failed.MatchID); err != nil {
+		if err := processing.LockMatchOfJob(tx, failed); err != nil {
 			return err
 		}
 	}

@@ -14,6 +14,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -23,6 +24,7 @@ import (
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/httpapi/api"
 	"rallyline/server/internal/job"
+	"rallyline/server/internal/processing"
 	"rallyline/server/internal/storage"
 )
 
@@ -60,6 +62,23 @@ func TestRetryRepeatsOnlyTheRangeThatFailed(t *testing.T) {
 
 	f.waitForOutcome(api.MatchStatusReady)
 	assert.EqualValues(t, 3, successCount.Load())
+}
+
+func TestFailureOfReplacedWorkDoesNotFailTheMatch(t *testing.T) {
+	for name, recordFailure := range map[string]func(*gorm.DB, job.Job, error) error{
+		"range": processing.RecordRangeFailure,
+		"part":  processing.RecordPartFailure,
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t, "upload")
+			f.upload(createClip(t, 0))
+			jobWithoutSubject := job.Job{SubjectID: uuid.New(), MatchID: &f.matchID}
+
+			f.transact(func(tx *gorm.DB) error { return recordFailure(tx, jobWithoutSubject, errors.New("file was removed")) })
+
+			assert.Equal(t, api.MatchStatusProcessing, f.team.Coach.GetMatch(f.matchID).Status)
+		})
+	}
 }
 
 func TestJobThatRedisLostIsDeliveredAgain(t *testing.T) {

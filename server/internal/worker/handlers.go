@@ -71,7 +71,7 @@ func newHandlers(processor *processing.Processor) map[job.Kind]handler {
 			queue: uploadQueue, timeout: 12 * time.Hour, run: processor.PrepareUpload, recordFailure: processing.RecordFailure,
 		},
 		job.TranscodeUploadPart: {
-			queue: transcodeQueue, timeout: 2 * time.Hour, run: processor.TranscodeUploadPart, recordFailure: processing.RecordFailure,
+			queue: transcodeQueue, timeout: 2 * time.Hour, run: processor.TranscodeUploadPart, recordFailure: processing.RecordPartFailure,
 		},
 		job.ObserveLiveRange: {
 			queue: liveAnalysisQueue, timeout: 30 * time.Minute, run: processor.ObserveRange, recordFailure: processing.RecordRangeFailure,
