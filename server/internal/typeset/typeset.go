@@ -1,18 +1,10 @@
-// Package typeset fits users' text into the pictures that the server draws.
+// Package typeset fits users' text into the pictures and documents that the server draws.
 package typeset
 
 import (
-	"strings"
-	"unicode"
-	"unicode/utf8"
-
 	"github.com/fogleman/gg"
 	"golang.org/x/image/font"
-	"golang.org/x/image/font/gofont/gobold"
 	"golang.org/x/image/font/opentype"
-	"golang.org/x/text/unicode/norm"
-
-	"rallyline/server/internal/brand"
 )
 
 const (
@@ -59,7 +51,11 @@ func (b Block) Draw(layer *gg.Context, hexColor string, left, top float64) {
 
 // LayOut wraps text at the largest font size at which it fits maxWidth and maxHeight.
 func LayOut(text string, style Style, maxWidth, maxHeight float64) (block Block, err error) {
-	typeface, text, err := selectFont(style.FontName, norm.NFC.String(text))
+	fontData, text, err := SelectFont(style.FontName, text)
+	if err != nil {
+		return block, err
+	}
+	typeface, err := opentype.Parse(fontData)
 	if err != nil {
 		return block, err
 	}
@@ -76,36 +72,4 @@ func LayOut(text string, style Style, maxWidth, maxHeight float64) (block Block,
 		}
 	}
 	return block, nil
-}
-
-// selectFont returns the brand's font, or the Go font if that draws more of text, as it does Greek and Cyrillic.
-// drawableText is text without the characters that the font lacks, such as emoji.
-func selectFont(fontName, text string) (selected *opentype.Font, drawableText string, err error) {
-	brandFont, err := brand.ReadAsset(fontName)
-	if err != nil {
-		return nil, "", err
-	}
-	for _, data := range [][]byte{brandFont, gobold.TTF} {
-		candidate, err := opentype.Parse(data)
-		if err != nil {
-			return nil, "", err
-		}
-		kept := removeMissingGlyphs(candidate, text)
-		if selected == nil || utf8.RuneCountInString(kept) > utf8.RuneCountInString(drawableText) {
-			selected, drawableText = candidate, kept
-		}
-	}
-	return selected, drawableText, nil
-}
-
-func removeMissingGlyphs(typeface *opentype.Font, text string) string {
-	return strings.Map(func(character rune) rune {
-		if index, err := typeface.GlyphIndex(nil, character); character == '\n' || err == nil && index != 0 {
-			return character
-		}
-		if unicode.IsSpace(character) {
-			return ' '
-		}
-		return -1
-	}, text)
 }

@@ -76,6 +76,7 @@ func mustReadFirstPage(t *testing.T, match *stats.Match) string {
 func TestPDFPrintsNames(t *testing.T) {
 	for name, expected := range map[string]string{
 		"=1+1": "=1+1", "O'Brien, Jr.": "O'Brien, Jr.", "Łucja": "Łucja", "Mia 🏐": "Mia \uFFFD", strings.Repeat("W", 80): "WW…",
+		"Jose\u0301": "José", strings.Repeat("Ж", 30): "ЖЖ…",
 	} {
 		encoded, err := unicode.UTF16(unicode.BigEndian, unicode.IgnoreBOM).NewEncoder().String(expected)
 		require.NoError(t, err)

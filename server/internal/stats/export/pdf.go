@@ -7,9 +7,10 @@ import (
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
+	"golang.org/x/text/unicode/norm"
 
-	"rallyline/server/internal/brand"
 	"rallyline/server/internal/stats"
+	"rallyline/server/internal/typeset"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -42,9 +43,10 @@ type document struct{ *fpdf.Fpdf }
 // WritePDF writes both teams' box scores and a key to the columns, for set setNo or, when it is 0, the match. It prints
 // match.Date in that value's own time zone.
 func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
+	sheet := stats.ComputeScoreSheet(match, setNo)
 	page := document{fpdf.New("landscape", "mm", "A4", "")}
 	for style, assetName := range fontAssets {
-		font, err := brand.ReadAsset(assetName)
+		font, _, err := typeset.SelectFont(assetName, joinNames(sheet.Home)+joinNames(sheet.Away))
 		if err != nil {
 			return err
 		}
@@ -54,13 +56,20 @@ func WritePDF(output io.Writer, match *stats.Match, setNo int) error {
 	page.SetMargins(pageMargin, pageMargin, pageMargin)
 	page.SetAutoPageBreak(true, footerHeight)
 
-	sheet := stats.ComputeScoreSheet(match, setNo)
 	page.SetFooterFunc(func() { page.writeKey(sheet.Home.FlaggedCount + sheet.Away.FlaggedCount) })
 	page.AddPage()
 	page.writeHeading(match, setNo)
 	page.writeTeam(sheet.Home, homeColor)
 	page.writeTeam(sheet.Away, awayColor)
 	return page.Output(output)
+}
+
+func joinNames(team stats.TeamSheet) string {
+	names := []string{team.Name}
+	for _, row := range team.Players {
+		names = append(names, row.Name)
+	}
+	return strings.Join(names, " ")
 }
 
 func (d document) setStyle(fontStyle string, sizePoints float64, foreground color) {
@@ -146,12 +155,13 @@ func (d document) writeKey(flaggedCount int) {
 	d.writeParagraph(3.8, key)
 }
 
-// replaceUnsupportedRunes substitutes the characters beyond 16 bits, such as emoji, which fpdf cannot encode.
+// replaceUnsupportedRunes composes accents, which fpdf cannot position, and substitutes the characters beyond 16 bits,
+// such as emoji, which it cannot encode.
 func replaceUnsupportedRunes(text string) string {
 	return strings.Map(func(character rune) rune {
 		if character > 0xFFFF {
 			return unicode.ReplacementChar
 		}
 		return character
-	}, text)
+	}, norm.NFC.String(text))
 }
