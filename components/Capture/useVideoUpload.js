@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {useServices} from '../../services/ServicesContext';
 import {useUploadQueue} from '../../services/upload/useUploads';
 import {validatePickedVideos} from '../../services/upload/validatePickedVideos';
 import {useSheet} from '../Common/useSheet';
+import {useVideoPicker} from './useVideoPicker';
 
 export const PICKER_OPTIONS = [
   {
@@ -24,14 +24,10 @@ export const PICKER_OPTIONS = [
 const UNREADABLE_MESSAGE =
   'That video couldn’t be opened. Check that this phone has room for a copy of it.';
 
-function compareNames(first, second) {
-  return first.name.localeCompare(second.name, undefined, {numeric: true});
-}
-
 /** Picks videos, lets the user order several, queues them and opens their match. */
 export function useVideoUpload(teamName) {
   const navigation = useNavigation();
-  const {videoPicker} = useServices();
+  const openPicker = useVideoPicker();
   const queue = useUploadQueue();
   // The picker sheet's subject is the match; the order sheet's is the list of videos.
   const pickerSheet = useSheet();
@@ -61,11 +57,7 @@ export function useVideoUpload(teamName) {
   }
 
   async function pickVideos(source) {
-    // Only the photo picker keeps the order of selection.
-    const videos =
-      source === 'photos'
-        ? await videoPicker.pickFromPhotos()
-        : (await videoPicker.pickFromFiles()).sort(compareNames);
+    const videos = await openPicker(source);
     if (videos.length > 1) {
       orderSheet.openFor(videos);
     } else if (videos.length === 1) {

@@ -1,4 +1,4 @@
-import {writeBlob} from './blobStorage';
+import {deleteBlob, writeBlob} from './blobStorage';
 
 function chooseFiles() {
   const input = Object.assign(document.createElement('input'), {
@@ -23,4 +23,8 @@ async function pickVideos() {
   return Promise.all((await chooseFiles()).map(copyPickedFile));
 }
 
-export const videoPicker = {pickFromPhotos: pickVideos, pickFromFiles: pickVideos};
+export const videoPicker = {
+  pickFromPhotos: pickVideos,
+  pickFromFiles: pickVideos,
+  removeCopies: videos => Promise.all(videos.map(({uri}) => deleteBlob(uri))),
+};

@@ -32,4 +32,13 @@ export const videoPicker = {
       durationMs: null,
     }));
   },
+
+  /** Deletes the copies that a picker made of `videos`. A content URI is the user's original. */
+  async removeCopies(videos) {
+    videos
+      .filter(({uri}) => !uri.startsWith('content:'))
+      .map(({uri}) => new File(uri))
+      .filter(file => file.exists)
+      .forEach(file => file.delete());
+  },
 };

@@ -23,5 +23,6 @@ export function createFakeServices() {
     screenReader: {isEnabled: async () => false},
     secureStore: createFakeSecureStore(),
     uploadFiles: createFakeUploadFiles(),
+    videoPicker: {removeCopies: jest.fn()},
   };
 }
