@@ -87,11 +87,16 @@ func (c *command) Run() error {
 
 // ReadOutput runs the process while read consumes its standard output up to io.EOF. An error from read kills it.
 func (c *command) ReadOutput(read func(stdout io.Reader) error) error {
-	stdout, err := c.StdoutPipe()
+	stdout, writer, err := openPipe()
 	if err != nil {
 		return err
 	}
-	if err := c.Start(); err != nil {
+	defer stdout.Close()
+	c.Stdout = writer
+	err = c.Start()
+	// The process has its own copy of writer, and stdout ends when both are closed.
+	_ = writer.Close()
+	if err != nil {
 		return err
 	}
 	if err := read(stdout); err != nil {

@@ -44,7 +44,7 @@ func ReadFrames(ctx context.Context, info Info, options FrameOptions, read func(
 		"-threads", "1", "-max_interleave_delta", "0", "-avioflags", "direct", "-f", "rawvideo", "pipe:1",
 	})...)
 	return command.ReadOutput(func(stdout io.Reader) error {
-		enlargePipe(stdout)
+		defer startBatchScheduling()()
 		reader := &FrameReader{pipe: stdout, colorInterval: options.ColorInterval}
 		if err := read(reader); err != nil {
 			return err

@@ -2,7 +2,8 @@
 
 package media
 
-import "io"
+import "os"
 
-// enlargePipe does nothing: only Linux can set a pipe's capacity.
-func enlargePipe(io.Reader) {}
+func openPipe() (reader, writer *os.File, err error) { return os.Pipe() }
+
+func startBatchScheduling() (stop func()) { return func() {} }
