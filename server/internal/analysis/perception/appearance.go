@@ -38,7 +38,7 @@ func measureMedianColor(picture *colorImage, region observation.Box) observation
 		redChromas[index] = picture.redChroma.GetNearest(x, y)
 	}
 	var pixel [3]byte
-	writeRGB(pixel[:], []byte{getMedian(lumas[:])}, []byte{getMedian(blueChromas[:])}, []byte{getMedian(redChromas[:])})
+	writeRGB(&pixel, getMedian(lumas[:]), getMedian(blueChromas[:]), getMedian(redChromas[:]))
 	return observation.NewColor(pixel[0], pixel[1], pixel[2])
 }
 

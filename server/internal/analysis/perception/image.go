@@ -15,36 +15,6 @@ type colorImage struct {
 	height float64
 }
 
-// fullRangeLumas maps limited-range luma to the range from 0 to 255.
-var fullRangeLumas = func() (table [256]byte) {
-	for luma := range table {
-		table[luma] = clampToByte((int32(luma) - 16) * 298)
-	}
-	return table
-}()
-
-func expandLuma(target, source []byte) {
-	target = target[:len(source)]
-	for index, luma := range source {
-		target[index] = fullRangeLumas[luma]
-	}
-}
-
-// writeRGB applies the limited-range BT.709 matrix, in units of 1/256, to one row of samples. pixels receives three bytes
-// for each. A full-range video gains a little contrast, to which the networks are indifferent.
-func writeRGB(pixels, lumas, blueChromas, redChromas []byte) {
-	blueChromas, redChromas = blueChromas[:len(lumas)], redChromas[:len(lumas)]
-	for index, sample := range lumas {
-		luma, cb, cr := int32(fullRangeLumas[sample])<<8, int32(blueChromas[index])-128, int32(redChromas[index])-128
-		pixel := (*[3]byte)(pixels[3*index:])
-		pixel[0], pixel[1], pixel[2] = clampToByte(luma+459*cr), clampToByte(luma-55*cb-136*cr), clampToByte(luma+541*cb)
-	}
-}
-
-func clampToByte(value int32) byte {
-	return byte(min(max(value>>8, 0), 255))
-}
-
 // tap blends the source pixels at index and index + 1, the latter with nextWeight / 256.
 type tap struct {
 	index, nextWeight int32
@@ -57,27 +27,34 @@ func newTap(fraction float64, length int) tap {
 	return tap{index: int32(index), nextWeight: int32(math.Round(256 * (position - index)))}
 }
 
-// rgbSampler turns parts of a colorImage into packed RGB rows. Its zero value is ready for use.
-type rgbSampler struct {
-	lumaTaps, chromaTaps           []tap
-	lumas, blueChromas, redChromas []byte
-}
-
 // convertRegion fills pixels with a region of source, given in pixels of its luma. Chroma comes from the nearest pixel.
-func (sampler *rgbSampler) convertRegion(pixels []byte, source *colorImage, region image.Rectangle) {
+func convertRegion(pixels []byte, source *colorImage, region image.Rectangle) {
 	// step is the number of chroma pixels per luma pixel, in units of 1/65536.
 	step := source.blueChroma.Width << 16 / source.luma.Width
 	for row := region.Min.Y; row < region.Max.Y; row++ {
 		chromaRow := (2*row + 1) * source.blueChroma.Height / (2 * source.luma.Height)
-		blueRow, redRow := source.blueChroma.GetRow(chromaRow), source.redChroma.GetRow(chromaRow)
-		blueChromas, redChromas := sampler.blueChromas[:0], sampler.redChromas[:0]
-		for column := region.Min.X; column < region.Max.X; column++ {
-			chromaColumn := (column*step + step/2) >> 16
-			blueChromas, redChromas = append(blueChromas, blueRow[chromaColumn]), append(redChromas, redRow[chromaColumn])
-		}
-		writeRGB(pixels[3*region.Dx()*(row-region.Min.Y):], source.luma.GetRow(row)[region.Min.X:region.Max.X], blueChromas, redChromas)
-		sampler.blueChromas, sampler.redChromas = blueChromas, redChromas
+		convertRow(pixels[3*region.Dx()*(row-region.Min.Y):], source.luma.GetRow(row)[region.Min.X:region.Max.X],
+			source.blueChroma.GetRow(chromaRow), source.redChroma.GetRow(chromaRow), region.Min.X*step+step/2, step)
 	}
+}
+
+// convertRow writes a pixel for each of lumas. chromaPosition and step are in units of 1/65536 of a chroma sample.
+func convertRow(pixels, lumas, blueChromas, redChromas []byte, chromaPosition, step int) {
+	redChromas = redChromas[:len(blueChromas)]
+	for index, luma := range lumas {
+		writeRGB(getPixel(pixels, index), luma, blueChromas[chromaPosition>>16], redChromas[chromaPosition>>16])
+		chromaPosition += step
+	}
+}
+
+func getPixel(pixels []byte, index int) *[3]byte {
+	return (*[3]byte)(pixels[3*index : 3*index+3 : 3*index+3])
+}
+
+// rgbSampler scales parts of a colorImage into packed RGB rows. Its zero value is ready for use.
+type rgbSampler struct {
+	lumaTaps, chromaTaps           []tap
+	lumas, blueChromas, redChromas []byte
 }
 
 // sampleRegion fills pixels, rows of the given width, with region scaled bilinearly. Pixels outside the frame are black.
@@ -102,7 +79,7 @@ func (sampler *rgbSampler) sampleRegion(pixels []byte, width int, source *colorI
 		sampler.lumas = appendBilinear(sampler.lumas[:0], source.luma, sampler.lumaTaps, y)
 		sampler.blueChromas = appendBilinear(sampler.blueChromas[:0], source.blueChroma, sampler.chromaTaps, y)
 		sampler.redChromas = appendBilinear(sampler.redChromas[:0], source.redChroma, sampler.chromaTaps, y)
-		writeRGB(pixels[3*(row*width+firstColumn):], sampler.lumas, sampler.blueChromas, sampler.redChromas)
+		convertRow(pixels[3*(row*width+firstColumn):], sampler.lumas, sampler.blueChromas, sampler.redChromas, 0, 1<<16)
 	}
 }
 

@@ -44,7 +44,7 @@ func TestSamplerDoesNotAllocateAfterFirstFrame(t *testing.T) {
 
 	require.Zero(t, testing.AllocsPerRun(1, func() {
 		sampler.sampleRegion(pixels, 8, picture, observation.Box{Right: 1, Bottom: 1})
-		sampler.convertRegion(pixels, picture, picture.luma.GetBounds())
+		convertRegion(pixels, picture, picture.luma.GetBounds())
 	}))
 }
 

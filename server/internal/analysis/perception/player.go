@@ -27,7 +27,6 @@ const (
 type playerScanner struct {
 	geometry frameGeometry
 	detector *network.PlayerDetector
-	sampler  rgbSampler
 	// peopleRegion surrounds everyone found since the last full search, in pixels of the gray frame.
 	peopleRegion image.Rectangle
 }
@@ -51,7 +50,7 @@ func (scanner *playerScanner) chooseRegion(frameIndex int, activeRegion image.Re
 // detectPlayers finds the people in region of picture, which has the resolution of the gray frame, except those in the
 // stands.
 func (scanner *playerScanner) detectPlayers(picture *colorImage, region image.Rectangle, isInStands func(observation.Box) bool) ([]observation.PlayerDetection, error) {
-	scanner.sampler.convertRegion(scanner.detector.ResizeInput(region.Dx(), region.Dy()), picture, region)
+	convertRegion(scanner.detector.ResizeInput(region.Dx(), region.Dy()), picture, region)
 	boxes, err := scanner.detector.Detect()
 	if err != nil {
 		return nil, err
