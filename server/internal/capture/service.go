@@ -76,6 +76,9 @@ func (s *Service) Create(ctx context.Context, input NewSession) (Details, error)
 			return Details{}, errMatchHasVideo
 		}
 		if existing != nil {
+			if err := tx.Exec("SELECT detach_score_events(?)", existing.ID).Error; err != nil {
+				return Details{}, err
+			}
 			if err := database.DeleteRow[Session](tx, "id = ?", existing.ID); err != nil {
 				return Details{}, err
 			}

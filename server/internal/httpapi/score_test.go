@@ -42,6 +42,13 @@ func (m liveMatch) postEvents(t testing.TB, eventTypes ...string) api.Score {
 func TestScore(t *testing.T) {
 	server := apitest.NewServer(t)
 
+	t.Run("survives another phone's taking over the filming", func(t *testing.T) {
+		live := startLiveMatch(t, server)
+		live.postEvents(t, "point_home")
+		live.Coach.CreateSession(live.matchID, "record")
+		assert.Equal(t, 1, live.Player.GetScore(live.matchID).PointsHome)
+	})
+
 	t.Run("starts at 0–0 with no server", func(t *testing.T) {
 		live := startLiveMatch(t, server)
 		score := live.Player.GetScore(live.matchID)
