@@ -1,11 +1,12 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../../constants/theme';
 import {useScore} from '../../services/api/score';
 import {useServices} from '../../services/ServicesContext';
+import {useUploadQueue} from '../../services/upload/useUploads';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {markAnnounced} from '../../stores/reminders';
 import {ConfirmSheet} from '../Common/ConfirmSheet';
@@ -35,16 +36,16 @@ const STOP_PROMPTS = {
 export function CaptureSession({upload, header}) {
   const navigation = useNavigation();
   const {haptics} = useServices();
+  const queue = useUploadQueue();
   const resources = useDeviceResources();
   const recorder = useRecorder(upload, {isBlocked: isStorageFull(resources.freeBytes)});
   const {state, cutFile} = recorder;
   const {direction, isUpright, forceLandscape} = useLandscapeLock(state !== 'idle');
   const {data: score} = useScore(upload.matchId, {enabled: upload.isMatchCreated});
-  const [isMuted, setIsMuted] = useState(false);
   const stopSheet = useSheet();
   const scorerSheet = useSheet();
   const lastPointId = score?.events.findLast(event => event.type.startsWith('point_'))?.id;
-  const {matchId} = upload;
+  const {matchId, isMuted, scorerToken} = upload;
   const hasVideo = recorder.totals.sizeBytes > 0;
 
   useKeepAwake();
@@ -52,10 +53,10 @@ export function CaptureSession({upload, header}) {
 
   // The phone that films needs no reminder of its own stream.
   useEffect(() => {
-    if (state === 'capturing') {
+    if (state === 'capturing' || scorerToken) {
       markAnnounced(matchId);
     }
-  }, [state, matchId]);
+  }, [state, scorerToken, matchId]);
 
   useEffect(() => cutFile(), [cutFile, lastPointId]);
 
@@ -75,6 +76,11 @@ export function CaptureSession({upload, header}) {
     } else {
       stopSheet.open();
     }
+  }
+
+  function showScorerCode() {
+    scorerSheet.open();
+    queue.requestScorerCode(upload.id);
   }
 
   function endSession() {
@@ -114,12 +120,12 @@ export function CaptureSession({upload, header}) {
           isStarted={state !== 'idle'}
           canStart={recorder.canStart}
           isMuted={isMuted}
-          onShowScorerCode={scorerSheet.open}
+          onShowScorerCode={showScorerCode}
           onPressShutter={pressShutter}
-          onToggleSound={() => setIsMuted(!isMuted)}
+          onToggleSound={() => queue.setMuted(upload.id, !isMuted)}
         />
       )}
-      <ScorerQr {...scorerSheet.props} token={upload.scorerToken} scorerName={score?.scorerName} />
+      <ScorerQr {...scorerSheet.props} token={scorerToken} scorerName={score?.scorerName} />
       <ConfirmSheet
         {...stopSheet.props}
         {...STOP_PROMPTS[upload.kind]}

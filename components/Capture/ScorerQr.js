@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import {colors, radii, scaleSize, spacing} from '../../constants/theme';
+import {useIsOnline} from '../../services/api/useIsOnline';
 import {getScorerLink} from '../../services/score/scorerLink';
 import {Button} from '../Common/Button';
 import {Card} from '../Common/Card';
@@ -14,6 +15,7 @@ const QUIET_ZONE = 20;
 
 /** The code that a second phone scans to keep score. `token` is null until the server has the session. */
 export function ScorerQr({isVisible, token, scorerName, onClose}) {
+  const isOnline = useIsOnline();
   return (
     <OverlayModal isVisible={isVisible} onClose={onClose}>
       <View style={styles.backdrop}>
@@ -24,7 +26,11 @@ export function ScorerQr({isVisible, token, scorerName, onClose}) {
             </View>
           ) : (
             <View style={[styles.code, styles.missingCode]}>
-              <Icon name="wifi-off" size={48} color={colors.warning} />
+              {isOnline ? (
+                <ActivityIndicator size="large" color={colors.accentText} />
+              ) : (
+                <Icon name="wifi-off" size={48} color={colors.warning} />
+              )}
             </View>
           )}
           <View style={styles.details}>

@@ -99,7 +99,7 @@ export function createRecorder({kind, transport, initialState}) {
     }
   }
 
-  async function capture() {
+  async function runCapture() {
     // A camera or disk failure is an interruption: transport.stop recovers the files it left.
     await Promise.allSettled([recordFiles()]);
     camera = null;
@@ -122,7 +122,7 @@ export function createRecorder({kind, transport, initialState}) {
       camera = readyCamera;
       isStopRequested = false;
       store.setState({state: 'capturing'});
-      captureTask = capture();
+      captureTask = runCapture();
     },
 
     /** Starts a new file now, so that the restart's gap falls between two rallies. */

@@ -9,6 +9,7 @@ const MOUNT_DELAY_MS = 200;
 // On iOS, a recording that starts right after onCameraReady can hang without an error.
 const READY_DELAY_MS = 500;
 const PROGRESS_TIMEOUT_MS = 8000;
+const FINALIZATION_TIMEOUT_MS = 5000;
 
 /** Returns a `promise` that rejects unless `restart` is called every PROGRESS_TIMEOUT_MS. */
 function startWatchdog() {
@@ -40,15 +41,18 @@ async function recordFile(view, progressListener, {maxDurationSec, onProgress}) 
     }
     onProgress({durationMs, sizeBytes: fileSize});
   };
+  // iOS ignores videoBitrate unless a codec is named.
+  const recording = view.recordAsync({maxDuration: maxDurationSec, codec: 'avc1'});
   try {
-    // iOS ignores videoBitrate unless a codec is named.
-    const recording = view.recordAsync({maxDuration: maxDurationSec, codec: 'avc1'});
     const {uri} = await Promise.race([recording, watchdog.promise]);
     capturedAt ??= Date.now();
     const durationMs = Math.min(Date.now() - capturedAt, 1000 * maxDurationSec);
     return {uri, capturedAt, durationMs, sizeBytes: new File(uri).size};
   } catch (error) {
     view.stopRecording();
+    // Recovery stores the file's size, which grows until the camera has appended its index.
+    const timeout = new Promise(resolve => setTimeout(resolve, FINALIZATION_TIMEOUT_MS));
+    await Promise.race([recording, timeout]);
     throw error;
   } finally {
     watchdog.stop();

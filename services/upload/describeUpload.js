@@ -45,6 +45,7 @@ export function describeUpload(upload, state) {
     isMatchCreated: upload.isMatchCreated,
     isNewMatch: upload.isNewMatch,
     isPaused: upload.isPaused,
+    isMuted: upload.isMuted,
     isMatchUnavailable: upload.failure?.isMatchUnavailable ?? false,
     scorerToken: upload.session?.scorerToken ?? null,
     durationMs: getTotalDurationMs(upload.files),

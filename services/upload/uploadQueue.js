@@ -58,6 +58,8 @@ export function createUploadQueue({
       isMatchCreated: !isNewMatch,
       session: null,
       state: 'idle',
+      isScorerCodeRequested: false,
+      isMuted: false,
       resumedAt: null,
       files: [],
       chunkBytes: chunkBytesByKind[kind],
@@ -180,6 +182,11 @@ export function createUploadQueue({
       await recoverCameraFiles(uploadId);
       await endUpload(uploadId);
     },
+
+    /** Creates the session, which issues the scorer's token, without waiting for the capture. */
+    requestScorerCode: uploadId => store.updateUpload(uploadId, {isScorerCodeRequested: true}),
+
+    setMuted: (uploadId, isMuted) => store.updateUpload(uploadId, {isMuted}),
 
     pauseUpload: uploadId => store.updateUpload(uploadId, {isPaused: true}),
 

@@ -16,7 +16,8 @@ export function getNextStep(upload) {
   if (upload.state === 'cancelled') {
     return 'deleteSession';
   }
-  if (upload.kind === 'upload' && upload.state === 'idle') {
+  // A session announces its stream and replaces an empty one, so framing the court creates none.
+  if (upload.state === 'idle' && !upload.isScorerCodeRequested) {
     return null;
   }
   if (!upload.isMatchCreated) {
@@ -57,10 +58,10 @@ async function ignoreRefusal(request) {
   }
 }
 
-/** Deletes a match, unless another phone has since given it a session other than `sessionId`. */
-async function deleteOwnMatch(matchId, sessionId) {
+/** A session that remains is another phone's, or one whose video has reached the Library. */
+async function deleteMatchWithoutSession(matchId) {
   const match = await apiClient.get(`/matches/${matchId}`);
-  if (match.sessionId === null || match.sessionId === sessionId) {
+  if (match.sessionId === null) {
     await apiClient.delete(`/matches/${matchId}`);
   }
 }
@@ -156,7 +157,7 @@ export function createUploadSteps({store, uploadFiles, onMatchChange}) {
       await uploadFiles.removeAllFiles(id);
       await ignoreRefusal(sessions.deleteSession(id));
       if (isNewMatch) {
-        await ignoreRefusal(deleteOwnMatch(match.id, id));
+        await ignoreRefusal(deleteMatchWithoutSession(match.id));
       }
       await store.removeUpload(id);
       onMatchChange();

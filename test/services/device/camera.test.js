@@ -43,7 +43,19 @@ test('fails a recording whose duration stops growing', async () => {
   reportProgress(1);
   jest.advanceTimersByTime(5000);
   reportProgress(1);
-  jest.advanceTimersByTime(5000);
+  jest.advanceTimersByTimeAsync(10000);
   await expect(recording).rejects.toThrow('no recording progress');
   expect(view.stopRecording).toHaveBeenCalled();
+});
+
+test('a stalled recording fails only once the camera has finalized its file', async () => {
+  const {recording, finishFile} = await startRecording();
+  const onFailure = jest.fn();
+  recording.catch(onFailure);
+  await jest.advanceTimersByTimeAsync(9000);
+  expect(onFailure).not.toHaveBeenCalled();
+
+  finishFile({uri: 'file:///a.mov'});
+
+  await expect(recording).rejects.toThrow('no recording progress');
 });

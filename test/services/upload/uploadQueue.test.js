@@ -246,11 +246,46 @@ describe('controls', () => {
   test("cancel keeps a new match that has received another phone's video", async () => {
     const queue = await phone.launchApp();
     const {id, match} = await queue.openUpload({kind: 'record', ...NEW_MATCH});
+    await queue.requestScorerCode(id);
     await advanceTime();
     await phone.pickVideos(['other phone'], {...NEW_MATCH, match});
     await queue.cancelUpload(id);
     await advanceTime();
     expect(phone.getMatchStatus(match.id)).toBe('processing');
+  });
+
+  test('cancel keeps a stream that the server has finished by itself', async () => {
+    const queue = await phone.launchApp();
+    const {id, match} = await queue.openUpload({kind: 'live', ...NEW_MATCH});
+    await queue.startCapture(id);
+    await advanceTime();
+    phone.server.sessions.get(id).state = 'uploaded';
+    await queue.cancelUpload(id);
+    await advanceTime();
+    expect(phone.server.matches.has(match.id)).toBe(true);
+  });
+
+  test('opening the camera sends nothing', async () => {
+    const queue = await phone.launchApp();
+    await queue.openUpload({kind: 'live', ...NEW_MATCH});
+    await advanceTime();
+    expect(phone.server.matches.size).toBe(0);
+  });
+
+  test('the scorer code is available before the first frame', async () => {
+    const queue = await phone.launchApp();
+    const upload = await queue.openUpload({kind: 'live', ...NEW_MATCH});
+    await queue.requestScorerCode(upload.id);
+    await advanceTime();
+    expect(getDescription(upload).scorerToken).not.toBeNull();
+  });
+
+  test('a muted recording stays muted after a restart', async () => {
+    const queue = await phone.launchApp({isOnline: false});
+    const upload = await phone.pickVideos(['file']);
+    await queue.setMuted(upload.id, true);
+    await phone.launchApp({isOnline: false});
+    expect(getDescription(upload).isMuted).toBe(true);
   });
 
   test('a paused upload stays paused after a restart', async () => {
