@@ -9,10 +9,9 @@ import {IconButton} from '../Common/IconButton';
 import {StatusBadge} from '../Common/StatusBadge';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
+import {getLivePositionMs} from './getLivePositionMs';
 
 const REWIND_MS = 15000;
-// A player that starts closer than two segments to the live edge stalls before the next arrives.
-const LIVE_EDGE_OFFSET_MS = 20000;
 const GRADIENT_COLORS = [withOpacity(colors.background, 0), colors.scrim];
 
 export function LiveControls({
@@ -28,7 +27,7 @@ export function LiveControls({
   const {muted: isMuted} = useEvent(player, 'mutedChange', {muted: player.muted});
 
   function jumpToLive() {
-    playback.playFrom(stream.durationMs - LIVE_EDGE_OFFSET_MS);
+    playback.playFrom(getLivePositionMs(stream));
     onRewoundChange(false);
   }
 
@@ -40,6 +39,15 @@ export function LiveControls({
   function pauseStream() {
     playback.pause();
     onRewoundChange(true);
+  }
+
+  // The system also pauses, as in the background, and the stream has moved on since.
+  function resumeStream() {
+    if (isRewound) {
+      player.play();
+    } else {
+      jumpToLive();
+    }
   }
 
   return (
@@ -58,7 +66,7 @@ export function LiveControls({
       {isPlaying ? (
         <IconButton icon="pause" label="Pause" onPress={pauseStream} />
       ) : (
-        <IconButton icon="play" label="Play" onPress={() => player.play()} />
+        <IconButton icon="play" label="Play" onPress={resumeStream} />
       )}
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-high'}

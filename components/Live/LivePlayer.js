@@ -1,5 +1,5 @@
 import {StatusBar} from 'expo-status-bar';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -11,6 +11,7 @@ import {useControlsVisibility} from '../Video/useControlsVisibility';
 import {usePlayback} from '../Video/usePlayback';
 import {VideoError} from '../Video/VideoError';
 import {VideoSurface} from '../Video/VideoSurface';
+import {getLivePositionMs} from './getLivePositionMs';
 import {LiveControls} from './LiveControls';
 
 const ASPECT_RATIO = 16 / 9;
@@ -31,15 +32,22 @@ export function LivePlayer({stream, fullscreen, onPositionChange, children, ...c
   const shouldReload = useIsOnline() && status === 'error';
   const {isFullscreen, toggleFullscreen} = fullscreen;
 
+  function reloadStream() {
+    const positionMs = controlProps.isRewound ? 1000 * positionSec : getLivePositionMs(stream);
+    playback.reload(stream.url, positionMs);
+  }
+  const reloadLatestStream = useEffectEvent(reloadStream);
+
   useEffect(() => {
     playback.player.play();
   }, [playback]);
   useEffect(() => onPositionChange(positionSec), [onPositionChange, positionSec]);
   useEffect(() => {
-    const reload = () => playback.reload(stream.url);
-    const interval = shouldReload ? setInterval(reload, RELOAD_INTERVAL_MS) : undefined;
+    const interval = shouldReload
+      ? setInterval(() => reloadLatestStream(), RELOAD_INTERVAL_MS)
+      : undefined;
     return () => clearInterval(interval);
-  }, [playback, shouldReload, stream.url]);
+  }, [shouldReload]);
 
   return (
     <View
@@ -72,7 +80,7 @@ export function LivePlayer({stream, fullscreen, onPositionChange, children, ...c
         />
       )}
       {status === 'error' && (
-        <VideoError onRetry={() => playback.reload(stream.url)}>
+        <VideoError onRetry={reloadStream}>
           {isFullscreen && (
             <Button label="Exit fullscreen" variant="text" isCompact onPress={toggleFullscreen} />
           )}

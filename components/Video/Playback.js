@@ -90,9 +90,8 @@ export class Playback {
     this.#skippedRallies = rallies;
   }
 
-  /** Loads `url` again after a playback error and resumes at the same position. */
-  async reload(url) {
-    const {positionMs} = this.store.getState();
+  /** Loads `url` again after a playback error and resumes at `positionMs`. */
+  async reload(url, positionMs = this.store.getState().positionMs) {
     try {
       await this.player.replaceAsync(url);
       this.playFrom(positionMs);
