@@ -7,6 +7,7 @@ import {ErrorState} from '../Common/ErrorState';
 import {NavigationBar} from '../Common/NavigationBar';
 import {QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
+import {showToast} from '../Common/Toast';
 import {LiveViewerSkeleton} from './LiveViewerSkeleton';
 
 /** The target of a team link. It forwards to the team's live stream, or to the team when off air. */
@@ -25,8 +26,12 @@ export function TeamLinkScreen({navigation, route}) {
     setActiveTeamId(teamId);
     if (matchId) {
       navigation.replace('LiveViewer', {matchId});
-    } else {
+    } else if (navigation.getState().index === 1) {
       navigation.popTo('Tabs', {screen: 'Team'});
+    } else {
+      // The screens above the tabs may hold a recording or an unsaved form.
+      navigation.goBack();
+      showToast('This team isn’t streaming right now.');
     }
   }, [navigation, isResolved, teamId, matchId]);
 
