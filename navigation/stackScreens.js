@@ -53,7 +53,8 @@ export const stackScreens = [
   {name: 'Highlights', component: HighlightsScreen},
   {name: 'Playlist', component: PlaylistScreen},
   {name: 'PlaylistEditor', component: PlaylistEditorScreen},
-  {name: 'Reel', component: ReelScreen},
+  // On iOS, the fullscreen player can take only the orientations of the screen under it.
+  {name: 'Reel', component: ReelScreen, options: {orientation: 'all'}},
   {name: 'ReelBuilder', component: ReelBuilderScreen},
   {name: 'AddGame', component: AddGameScreen},
   {name: 'EditMatch', component: EditMatchScreen},

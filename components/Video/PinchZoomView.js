@@ -7,7 +7,12 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 const MAX_SCALE = 3;
 
@@ -34,7 +39,10 @@ export function PinchZoomView({onTap, children}) {
       setZoom(nextScale, centerX + (x - centerX) * ratio, centerY + (y - centerY) * ratio);
     },
   });
+  const isZoomed = useDerivedValue(() => zoom.get().scale > 1);
   const pan = usePanGesture({
+    // At 1×, a drag belongs to an enclosing scroll view.
+    enabled: isZoomed,
     averageTouches: true,
     onUpdate: ({changeX, changeY}) => {
       'worklet';
