@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {ROLE_LABELS} from '../../constants/roles';
 import {colors, radii, spacing} from '../../constants/theme';
 import {useCurrentUser} from '../../services/api/account';
+import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {useClubs} from '../../services/api/clubs';
 import {useTeams} from '../../services/api/teams';
 import {useUploads} from '../../services/upload/useUploads';
@@ -41,7 +42,7 @@ export function ProfileScreen() {
     <Screen hasTabBar>
       <QueryView query={userQuery} subject="Your profile" skeleton={skeleton}>
         {user => (
-          <ScrollContent onRefresh={userQuery.refetch}>
+          <ScrollContent onRefresh={refetchActiveQueries}>
             <PersonHeader name={user.displayName} email={user.email} />
             {!user.isCurrentPasswordRequired && (
               <Notice

@@ -3,6 +3,7 @@ import {onlineManager, useInfiniteQuery, useQuery, useQueryClient} from '@tansta
 
 import {apiClient} from './client';
 import {filterMatches} from './filterMatches';
+import {rallyKeys} from './rallies';
 import {useApiMutation} from './useApiMutation';
 
 export const MAX_PAGE_SIZE = 100;
@@ -116,7 +117,7 @@ export function useCreateMatch() {
 export function useUpdateMatch(matchId) {
   return useApiMutation(
     (/** @type {MatchUpdate} */ changes) => apiClient.patch(`/matches/${matchId}`, changes),
-    [matchKeys.all, ['stats']],
+    [matchKeys.all, rallyKeys.list(matchId), ['stats']],
   );
 }
 

@@ -2,6 +2,7 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {apiClient} from './client';
+import {rallyKeys} from './rallies';
 import {teamKeys} from './teams';
 import {useApiMutation} from './useApiMutation';
 
@@ -12,7 +13,13 @@ const playerKeys = {
 };
 
 // A roster change renames or reattributes touches, so rallies, stats and comments change with it.
-const ROSTER_DEPENDENT_KEYS = [playerKeys.all, teamKeys.all, ['rallies'], ['stats'], ['comments']];
+const ROSTER_DEPENDENT_KEYS = [
+  playerKeys.all,
+  teamKeys.all,
+  rallyKeys.all,
+  ['stats'],
+  ['comments'],
+];
 
 /** @returns {Promise<Player[]>} */
 async function fetchPlayers(teamId, includeArchived) {

@@ -101,5 +101,7 @@ export function useScorerJoin(token) {
     queryKey: scoreKeys.join(token),
     queryFn: () => apiClient.post('/scorer/join', {token}),
     staleTime: Infinity,
+    // The match may have ended since the cached result.
+    refetchOnMount: 'always',
   });
 }

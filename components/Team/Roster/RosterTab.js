@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {hasPermission, PERMISSIONS} from '../../../constants/permissions';
 import {colors, spacing} from '../../../constants/theme';
 import {usePlayers} from '../../../services/api/players';
+import {refetchActiveQueries} from '../../../services/api/refetchActiveQueries';
 import {useIsOnline} from '../../../services/api/useIsOnline';
 import {Button} from '../../Common/Button';
 import {Divider} from '../../Common/Divider';
@@ -104,7 +105,7 @@ export function RosterTab({team}) {
     <>
       <QueryView query={playersQuery} subject="The roster" hasOfflineBanner={false}>
         {players => (
-          <ScrollContent onRefresh={playersQuery.refetch}>
+          <ScrollContent onRefresh={refetchActiveQueries}>
             <PermissionGate team={team} permission={PERMISSIONS.inviteMembers}>
               <InviteCodeCard team={team} />
             </PermissionGate>
