@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {randomUUID} from 'expo-crypto';
 import {StyleSheet} from 'react-native';
 
 import {colors} from '../../constants/theme';
@@ -11,10 +12,11 @@ import {useSheet} from '../Common/useSheet';
 export function CreateClubRow() {
   const navigation = useNavigation();
   const creation = useCreateClub();
+  // The subject is the new club's id, which makes a retry idempotent.
   const sheet = useSheet();
 
   async function createClub(name) {
-    const club = await creation.mutateAsync({name});
+    const club = await creation.mutateAsync({id: sheet.subject, name});
     navigation.navigate('Club', {clubId: club.id});
   }
 
@@ -23,7 +25,7 @@ export function CreateClubRow() {
       <ListRow
         leading={<Icon name="shield-plus-outline" color={colors.accentText} style={styles.icon} />}
         title="Create a club"
-        onPress={sheet.open}
+        onPress={() => sheet.openFor(randomUUID())}
       />
       <NameSheet
         {...sheet.props}
