@@ -15,6 +15,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testTimeout: 30000,
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
+  setupFilesAfterEnv: ['./test/configureTestingLibrary.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   modulePathIgnorePatterns: ['<rootDir>/.data/'],
   transformIgnorePatterns: [

@@ -8,6 +8,5 @@ export const linkPaths = {
   ShareLink: 's/:token',
   Match: 'match/:matchId',
   Player: 'player/:playerId',
-  Comment: 'comment/:commentId',
   ...matchDayLinks,
 };

@@ -1,11 +1,11 @@
 import {useServices} from '../../services/ServicesContext';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
-import {formatDateTime, formatDay, formatTime} from './formatting';
+import {formatDateTime, formatTime} from './formatting';
 import {PickerField} from './PickerField';
 import {useSheet} from './useSheet';
 
-const FORMATTERS = {datetime: formatDateTime, date: formatDay, time: formatTime};
+const FORMATTERS = {datetime: formatDateTime, time: formatTime};
 
 /**
  * Edits the Date `value` with the system's picker: a dialog on Android, a sheet elsewhere.
@@ -16,13 +16,12 @@ export function DateTimeField({
   value,
   onChange,
   mode = 'datetime',
-  minimumDate,
   Trigger = PickerField,
   ...fieldProps
 }) {
   const {InlinePicker, openDialog} = useServices().datePicker;
   const sheet = useSheet();
-  const pickerProps = {value, mode, minimumDate, onChange};
+  const pickerProps = {value, mode, onChange};
   return (
     <>
       <Trigger

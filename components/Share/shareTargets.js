@@ -45,11 +45,11 @@ export function canShare(team, {type, reel, player}) {
 }
 
 /** Returns `[name, params]` of the screen that shows the target of a link from the API. */
-export function getTargetRoute({teamId, targetType, targetId, isLive}) {
+export function getTargetRoute({targetType, targetId, isLive}) {
   const routes = {
     match: [isLive ? 'LiveViewer' : 'Match', {matchId: targetId}],
     reel: ['Reel', {reelId: targetId}],
-    stat: ['Player', {playerId: targetId, teamId}],
+    stat: ['Player', {playerId: targetId}],
   };
   return routes[targetType];
 }

@@ -2,11 +2,10 @@ import {format, isValid, parse} from 'date-fns';
 
 const INPUT_MODES = {
   datetime: {type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm"},
-  date: {type: 'date', pattern: 'yyyy-MM-dd'},
   time: {type: 'time', pattern: 'HH:mm'},
 };
 
-function InlinePicker({mode, value, minimumDate, onChange}) {
+function InlinePicker({mode, value, onChange}) {
   const {type, pattern} = INPUT_MODES[mode];
 
   function handleChange(event) {
@@ -21,7 +20,6 @@ function InlinePicker({mode, value, minimumDate, onChange}) {
       aria-label="Date and time"
       type={type}
       defaultValue={format(value, pattern)}
-      min={minimumDate && format(minimumDate, pattern)}
       onChange={handleChange}
       style={{colorScheme: 'dark', fontSize: 17, padding: 14, borderRadius: 12, border: 0}}
     />

@@ -14,11 +14,10 @@ function InlinePicker({onChange, ...pickerProps}) {
 }
 
 // Android has no combined dialog, so `datetime` asks for the date and then for the time.
-function openDialog({mode, value, minimumDate, onChange}) {
+function openDialog({mode, value, onChange}) {
   DateTimePickerAndroid.open({
     mode: mode === 'time' ? 'time' : 'date',
     value,
-    minimumDate,
     onValueChange: (event, date) => {
       onChange(date);
       if (mode === 'datetime') {
@@ -28,7 +27,7 @@ function openDialog({mode, value, minimumDate, onChange}) {
   });
 }
 
-/** Has either `InlinePicker` or `openDialog`. Both take `{mode, value, minimumDate, onChange}`. */
+/** Has either `InlinePicker` or `openDialog`. Both take `{mode, value, onChange}`. */
 export const datePicker = Platform.OS === 'android' ? {openDialog} : {InlinePicker};
 
 const styles = StyleSheet.create({

@@ -1,13 +1,14 @@
 import {createCredentials, logIn} from './support/api.mjs';
-import {getButton, getField, getHeading, getSheet, openTab} from './support/controls.mjs';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getSheet,
+  openTab,
+  submitSignIn,
+} from './support/controls.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {waitForLinkPath} from './support/membership.mjs';
-
-async function submitSignIn(page, {email, password}) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-}
 
 async function requestSignInLink(page, email) {
   await getField(page, 'Email').fill(email);

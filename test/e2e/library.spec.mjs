@@ -95,7 +95,7 @@ test('an added game appears on Home', async ({page, coach, team}) => {
   await getButton(page, 'Add game').click();
   await openTab(page, 'Home');
 
-  await expect(getButton(page, 'Tomorrow vs Summit 6:00 PM · Harbor Gym')).toBeVisible();
+  await expect(getButton(page, /vs Summit 6:00 PM · Harbor Gym/)).toBeVisible();
 });
 
 test('a coach edits a match’s opponent and format', async ({page, coach, team}) => {

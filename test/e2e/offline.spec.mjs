@@ -2,11 +2,11 @@ import {createTeam, logIn, signUp} from './support/api.mjs';
 import {installScriptedCamera, listFilesInFinalVideo, startCamera} from './support/camera.mjs';
 import {
   getButton,
-  getField,
   getHeading,
   getSheet,
   getShownText,
   openTab,
+  submitSignIn,
 } from './support/controls.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {createScriptedMatch} from './support/scriptedMatch.mjs';
@@ -22,12 +22,6 @@ const getTeamSwitcher = (page, team) => getButton(page, `Switch team: ${team.nam
 async function disconnectPhone(page) {
   await blockApi(page);
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', {value: false}));
-}
-
-async function signIn(page, {email, password}) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
 }
 
 async function stopCamera(page) {
@@ -111,7 +105,7 @@ test.describe('with a recording in progress', () => {
     await stopCamera(page);
     await expect(page.getByText('You’ve been signed out')).toBeVisible();
 
-    await signIn(page, coach);
+    await submitSignIn(page, coach);
 
     expect((await listFilesInFinalVideo(otherPhone)).join('')).toBe('000000000011');
   });
@@ -128,7 +122,7 @@ test.describe('with a recording in progress', () => {
     await getButton(page, 'Sign out').click();
     await getButton(getSheet(page, 'Sign out?'), 'Sign out anyway').click();
 
-    await signIn(page, nextUser);
+    await submitSignIn(page, nextUser);
 
     await expect(getTeamSwitcher(page, nextTeam)).toBeVisible();
     await openTab(page, 'Library');

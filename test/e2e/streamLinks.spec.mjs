@@ -1,14 +1,9 @@
 import {signUp} from './support/api.mjs';
+import {submitSignIn} from './support/controls.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {startStream} from './support/streams.mjs';
 
 const getViewerTitle = page => page.getByRole('heading', {name: 'Harbor 17U vs Eastlake'});
-
-async function signInThroughForm(page, {email, password}) {
-  await page.getByLabel('Email', {exact: true}).fill(email);
-  await page.getByLabel('Password', {exact: true}).fill(password);
-  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
-}
 
 test('a team link opens the live stream from a cold start', async ({page, coach, team}) => {
   await startStream(coach, team);
@@ -19,7 +14,7 @@ test('a team link opens the live stream from a cold start', async ({page, coach,
 test('a team link opens the live stream after signing in', async ({page, coach, team}) => {
   await startStream(coach, team);
   await openApp(page, null, `/team/${team.id}`);
-  await signInThroughForm(page, coach);
+  await submitSignIn(page, coach);
   await expect(getViewerTitle(page)).toBeVisible();
 });
 
@@ -43,7 +38,7 @@ test('a scorer link opens Scorer from a cold start', async ({page, coach, team})
 test('a scorer link opens Scorer after signing in', async ({page, coach, team}) => {
   const {session} = await startStream(coach, team);
   await openApp(page, null, `/scorer/${session.scorerToken}`);
-  await signInThroughForm(page, coach);
+  await submitSignIn(page, coach);
   await expect(page.getByRole('button', {name: '+1 Home'})).toBeVisible();
 });
 

@@ -10,3 +10,9 @@ export const getShownText = (page, text) =>
   page.getByText(text).and(page.locator(':not([aria-hidden=true] *)'));
 
 export const openTab = (page, name) => page.getByRole('tab', {name, exact: true}).click();
+
+export async function submitSignIn(page, {email, password}) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
+}
