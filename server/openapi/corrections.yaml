@@ -306,9 +306,14 @@ components:
       type: object
       required: [sets]
       properties:
+        clearedSetNos:
+          type: array
+          description: Sets whose stated score is withdrawn. Any other set that `sets` omits keeps its own.
+          maxItems: 5
+          items: {$ref: '#/components/schemas/SetNumber'}
+          x-go-type-skip-optional-pointer: true
         sets:
           type: array
-          minItems: 1
           maxItems: 5
           items:
             type: object

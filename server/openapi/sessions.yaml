@@ -151,10 +151,6 @@ components:
         id: {type: string, format: uuid}
         kind: {$ref: '#/components/schemas/SessionKind'}
         state: {$ref: '#/components/schemas/CameraState'}
-        scorerToken:
-          type: string
-          pattern: '^[A-Za-z0-9_-]{22,64}$'
-          description: A random token made by the phone, so that it can show the QR code before it is online.
         byteCount:
           {type: integer, format: int64, minimum: 0, description: Total size of the picked files.}
         durationMs:
@@ -182,7 +178,7 @@ components:
         scorerToken:
           type: string
           nullable: true
-          description: For the scorer's QR code. Null for an upload, and once the session is `uploaded`.
+          description: For the scorer's QR code. Null for an upload, for a member who may not film, and once the session is `uploaded`.
         serverTime:
           {type: string, format: date-time, description: Lets the phone measure its clock's offset.}
     ChunkReceipt:

@@ -27,7 +27,8 @@ export const corrections = {
   markDowntime: (matchId, span) => createRequest('post', `/matches/${matchId}/downtime`, span),
   setHomeEnd: (matchId, homeEnd) => createRequest('put', `/matches/${matchId}/home-end`, homeEnd),
   setCourt: (matchId, outline) => createRequest('put', `/matches/${matchId}/court`, outline),
-  setFinalScores: (matchId, sets) => createRequest('put', `/matches/${matchId}/set-scores`, {sets}),
+  setFinalScores: (matchId, sets, clearedSetNos) =>
+    createRequest('put', `/matches/${matchId}/set-scores`, {sets, clearedSetNos}),
   setLineup: (matchId, setNo, playerIds) =>
     createRequest('put', `/matches/${matchId}/sets/${setNo}/lineup`, {playerIds}),
   assignJersey: (matchId, jersey, playerId) =>

@@ -9,7 +9,7 @@ import {FieldError} from '../../Common/FieldError';
 import {FormSheet} from '../../Common/FormSheet';
 import {FormTextField} from '../../Common/FormTextField';
 import {Text} from '../../Common/Text';
-import {getSetScoreValues, setScoresSchema} from './setScoresForm';
+import {getSetScoreValues, listClearedSetNos, setScoresSchema} from './setScoresForm';
 
 export function SetScoresSheet({match, ...sheetProps}) {
   const mutation = useCorrectionMutation(match.id);
@@ -19,8 +19,9 @@ export function SetScoresSheet({match, ...sheetProps}) {
   const teamNamesByField = {pointsHome: match.teamName, pointsAway: match.opponent};
 
   async function saveScores({sets}) {
-    if (sets.length > 0) {
-      await mutation.mutateAsync(corrections.setFinalScores(match.id, sets));
+    const clearedSetNos = listClearedSetNos(values, sets);
+    if (sets.length + clearedSetNos.length > 0) {
+      await mutation.mutateAsync(corrections.setFinalScores(match.id, sets, clearedSetNos));
     }
   }
 

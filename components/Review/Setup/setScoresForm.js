@@ -37,3 +37,10 @@ export function getSetScoreValues(match) {
   });
   return {sets};
 }
+
+/** Returns the numbers of the sets that had a score in `initialValues` and are not in `savedSets`. */
+export function listClearedSetNos(initialValues, savedSets) {
+  return initialValues.sets
+    .filter(row => !isBlank(row) && !savedSets.some(set => set.setNo === row.setNo))
+    .map(row => row.setNo);
+}

@@ -40,6 +40,36 @@ func TestStatedErrorGivesTheRallyToTheOtherTeam(t *testing.T) {
 	require.Equal(t, f.truth.Sets[0].PointsAway+1, result.Sets[0].PointsAway)
 }
 
+func TestTouchesAfterAStatedServiceErrorHaveNoOutcome(t *testing.T) {
+	f := newShortMatch()
+	rally, _ := mustFindHomeKill(t, f.interpretMatch().Rallies)
+
+	result := f.interpretMatch(correction.NewTouchEdit(rally, &rally.Actions[0], correction.TouchChange{Outcome: new(volleyball.OutcomeError)}))
+
+	for _, action := range result.Rallies[rally.Index].Actions[1:] {
+		require.Nil(t, action.Outcome)
+	}
+}
+
+func TestWithdrawnErrorNoLongerDecidesTheRally(t *testing.T) {
+	for name, createWithdrawal := range map[string]func(*volleyball.Rally, *volleyball.Action) correction.Correction{
+		"by removing the touch": correction.NewTouchRemoval,
+		"by another outcome": func(rally *volleyball.Rally, action *volleyball.Action) correction.Correction {
+			return correction.NewTouchEdit(rally, action, correction.TouchChange{Outcome: new(volleyball.OutcomeContinue)})
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newShortMatch()
+			rally, kill := mustFindHomeKill(t, f.interpretMatch().Rallies)
+			f.interpretMatch(correction.NewTouchEdit(rally, kill, correction.TouchChange{Outcome: new(volleyball.OutcomeError)}))
+
+			result := f.interpretMatch(createWithdrawal(rally, kill))
+
+			require.Equal(t, volleyball.Home, *result.Rallies[rally.Index].Winner)
+		})
+	}
+}
+
 func TestConfirmationClearsTheFlag(t *testing.T) {
 	f := newShortMatch()
 	f.Evidence.Rallies[0].Touches[0].Confidence = 0.3

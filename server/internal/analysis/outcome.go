@@ -23,11 +23,14 @@ func assignOutcomes(rally *volleyball.Rally, touches []evidence.Touch) {
 	if rally.Winner == nil {
 		rally.Actions[lastIndex].Outcome = nil
 	} else {
-		// A coach's point or error ends the rally, whatever was detected after it.
+		// A coach's point or error ends the rally. What was detected after it has no outcome, and so counts nowhere.
 		if statedIndex := slices.IndexFunc(touches, evidence.Touch.IsStatedEnding); statedIndex >= 0 {
 			lastIndex = findLastTouch(rally.Actions, statedIndex, *rally.Winner)
 		}
 		markEnding(rally.Actions[:lastIndex+1], *rally.Winner)
+		for index := lastIndex + 1; index < len(touches); index++ {
+			rally.Actions[index].Outcome = nil
+		}
 	}
 	for index, touch := range touches {
 		if action := &rally.Actions[index]; touch.Constraint.Outcome != nil {

@@ -76,7 +76,7 @@ func TestSilenceOfAnHourFinishesOnlyAStream(t *testing.T) {
 			f := mustStartSession(t, kind)
 			f.mustPutChunks(0)
 
-			f.mustStaySilent(time.Hour)
+			f.mustSimulateInactivity(time.Hour)
 
 			assert.Equal(t, expected, f.getMatch().Status)
 		})
@@ -86,7 +86,7 @@ func TestSilenceOfAnHourFinishesOnlyAStream(t *testing.T) {
 func TestAbandonedStreamWithoutVideoReturnsToScheduled(t *testing.T) {
 	f := mustStartSession(t, "live")
 
-	f.mustStaySilent(time.Hour)
+	f.mustSimulateInactivity(time.Hour)
 
 	assert.Equal(t, api.MatchStatusScheduled, f.getMatch().Status)
 }
@@ -94,7 +94,7 @@ func TestAbandonedStreamWithoutVideoReturnsToScheduled(t *testing.T) {
 func TestAbandonedStreamIsLiveAgainWhenTheCameraResumes(t *testing.T) {
 	f := mustStartSession(t, "live")
 	f.mustPutChunks(0)
-	f.mustStaySilent(time.Hour)
+	f.mustSimulateInactivity(time.Hour)
 
 	f.mustPutChunks(1)
 
@@ -105,7 +105,7 @@ func TestQueuedChunkDoesNotMakeAnAbandonedStreamLive(t *testing.T) {
 	f := mustStartSession(t, "live")
 	f.mustPutChunks(0)
 	queued := apitest.Chunk{Index: 1, Content: []byte("video"), CapturedAt: f.Clock.Now()}
-	f.mustStaySilent(time.Hour)
+	f.mustSimulateInactivity(time.Hour)
 
 	f.team.Coach.PutChunk(f.session.ID, queued)
 

@@ -35,9 +35,8 @@ type NewSession struct {
 	ID      uuid.UUID
 	MatchID uuid.UUID
 	Kind    Kind
-	// State defaults to Idle, and ScorerToken to a random one.
-	State       State
-	ScorerToken string
+	// State defaults to Idle.
+	State State
 	// ExpectedByteCount and ExpectedDurationMs let an upload over the limits be refused before it is sent.
 	ExpectedByteCount  *int64
 	ExpectedDurationMs int64
@@ -96,7 +95,7 @@ func (s *Service) insertSession(tx *gorm.DB, teamID uuid.UUID, input NewSession)
 	}
 	session.setState(cmp.Or(input.State, Idle), now)
 	if input.Kind != Upload {
-		session.ScorerToken = new(cmp.Or(input.ScorerToken, secret.GenerateToken()))
+		session.ScorerToken = new(secret.GenerateToken())
 	}
 	if input.ExpectedDurationMs > media.MaxDuration.Milliseconds() {
 		return Session{}, errVideoTooLong
@@ -114,12 +113,19 @@ func (s *Service) insertSession(tx *gorm.DB, teamID uuid.UUID, input NewSession)
 	return session, err
 }
 
-// Get returns a session.
+// Get returns a session. Only those who may film get its scorer token; others must scan it.
 func (s *Service) Get(ctx context.Context, id uuid.UUID) (Details, error) {
 	return database.Query(ctx, s.DB, func(tx *gorm.DB) (Details, error) {
 		session, err := database.FindRow[Session](tx, "id = ?", id)
 		if err != nil {
 			return Details{}, err
+		}
+		var canFilm bool
+		if err := tx.Raw("SELECT ? IN (SELECT get_filming_team_ids())", session.TeamID).Scan(&canFilm).Error; err != nil {
+			return Details{}, err
+		}
+		if !canFilm {
+			session.ScorerToken = nil
 		}
 		return loadDetails(tx, session)
 	})

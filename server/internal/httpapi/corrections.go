@@ -95,7 +95,7 @@ func (s *Server) SetLineup(ctx context.Context, request api.SetLineupRequestObje
 }
 
 func (s *Server) SetFinalScores(ctx context.Context, request api.SetFinalScoresRequestObject) (api.SetFinalScoresResponseObject, error) {
-	result, err := s.Review.SetFinalScores(ctx, request.ID, request.Body.Sets)
+	result, err := s.Review.SetFinalScores(ctx, request.ID, request.Body.Sets, request.Body.ClearedSetNos)
 	return api.SetFinalScores200JSONResponse{CorrectedJSONResponse: api.CorrectedJSONResponse(result)}, err
 }
 

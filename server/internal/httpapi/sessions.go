@@ -22,7 +22,6 @@ func (s *Server) CreateSession(ctx context.Context, request api.CreateSessionReq
 		MatchID:            request.ID,
 		Kind:               capture.Kind(body.Kind),
 		State:              capture.State(getOrZero(body.State)),
-		ScorerToken:        getOrZero(body.ScorerToken),
 		ExpectedByteCount:  body.ByteCount,
 		ExpectedDurationMs: getOrZero(body.DurationMs),
 	})

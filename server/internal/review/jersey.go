@@ -40,7 +40,8 @@ func (s *Service) NameCluster(ctx context.Context, matchID, clusterID, playerID 
 	})
 }
 
-// saveLiberoJersey stores jersey if it is a libero's second number. jersey may be nil.
+// saveLiberoJersey stores jersey if it is a libero's second number. Otherwise it withdraws what an earlier correction of
+// this match stored for that number. jersey may be nil.
 func saveLiberoJersey(tx *gorm.DB, state *matchState, jersey *correction.Jersey) error {
 	if jersey == nil {
 		return nil
@@ -50,7 +51,9 @@ func saveLiberoJersey(tx *gorm.DB, state *matchState, jersey *correction.Jersey)
 		return player.Jersey == jersey.Number && !player.IsArchived
 	})
 	if wearer == nil || wearer.Position != volleyball.PositionLibero || isOnRoster {
-		return nil
+		return tx.Exec(`DELETE FROM libero_jerseys USING corrections
+			WHERE match_id = ? AND jersey = ? AND libero_jerseys.player_id = corrections.player_id
+				AND (statement #>> '{jersey,number}')::integer = jersey`, state.ID, jersey.Number).Error
 	}
 	return tx.Exec(`INSERT INTO libero_jerseys (team_id, jersey, player_id) VALUES (?, ?, ?)
 		ON CONFLICT (team_id, jersey) DO UPDATE SET player_id = excluded.player_id`, state.TeamID, jersey.Number, wearer.ID).Error

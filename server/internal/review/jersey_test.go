@@ -70,6 +70,14 @@ func TestHitterDoesNotKeepABorrowedNumber(t *testing.T) {
 	assert.Zero(t, f.countTouches(f.getPlayerID(hitterIndex)))
 }
 
+func TestReassignmentWithdrawsALiberosSecondNumber(t *testing.T) {
+	f := newSpareJerseyFixture(t, liberoIndex)
+	f.assignJersey(spareJersey, f.getPlayerID(liberoIndex))
+	f.assignJersey(spareJersey, f.getSubstituteID())
+	f.analyzeNewMatch()
+	assert.Zero(t, f.countTouches(f.getPlayerID(liberoIndex)))
+}
+
 func TestUndoWithdrawsALiberosSecondNumber(t *testing.T) {
 	f := newSpareJerseyFixture(t, liberoIndex)
 	f.undoCorrection(f.assignJersey(spareJersey, f.getPlayerID(liberoIndex)))

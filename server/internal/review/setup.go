@@ -61,8 +61,9 @@ func (s *Service) SetLineup(ctx context.Context, matchID uuid.UUID, lineup corre
 	})
 }
 
-// SetFinalScores states how sets ended. The format's target need not be reached, since tournaments also stop sets on time.
-func (s *Service) SetFinalScores(ctx context.Context, matchID uuid.UUID, scores []correction.SetScore) (Result, error) {
+// SetFinalScores states how sets ended, and withdraws the stated scores of clearedSetNos. The format's target need not be
+// reached, since tournaments also stop sets on time.
+func (s *Service) SetFinalScores(ctx context.Context, matchID uuid.UUID, scores []correction.SetScore, clearedSetNos []int) (Result, error) {
 	return s.correctMatch(ctx, matchID, func(*matchState) (correctionRow, error) {
 		var descriptions []string
 		for index, score := range scores {
@@ -71,6 +72,13 @@ func (s *Service) SetFinalScores(ctx context.Context, matchID uuid.UUID, scores 
 			}
 			descriptions = append(descriptions, fmt.Sprintf("set %d as %s", score.SetNo, stats.FormatScore(score.PointsHome, score.PointsAway)))
 		}
-		return correctionRow{Statement: correction.Correction{SetScores: scores}, Summary: "Entered " + strings.Join(descriptions, ", ")}, nil
+		for _, setNo := range clearedSetNos {
+			descriptions = append(descriptions, fmt.Sprintf("set %d as unknown", setNo))
+		}
+		if len(descriptions) == 0 {
+			return correctionRow{}, apperror.NewInvalidField("sets", "Enter the score of at least one set")
+		}
+		statement := correction.Correction{SetScores: scores, ClearedSetNos: clearedSetNos}
+		return correctionRow{Statement: statement, Summary: "Entered " + strings.Join(descriptions, ", ")}, nil
 	})
 }

@@ -97,6 +97,13 @@ func TestFinalScoresGiveTheResult(t *testing.T) {
 	assert.Equal(t, 2, f.coach.GetMatch(f.matchID).SetsHome)
 }
 
+func TestClearedSetLosesItsStatedScore(t *testing.T) {
+	f := newFixture(t)
+	f.enterSetScores([2]int{25, 20}, [2]int{25, 20})
+	f.decodeResult(f.coach.Put(f.buildMatchPath("set-scores"), apitest.JSON{"sets": []any{}, "clearedSetNos": []int{2}}))
+	assert.Equal(t, 1, f.coach.GetMatch(f.matchID).SetsHome)
+}
+
 func TestFinalScoresRefuseATie(t *testing.T) {
 	f := newFixture(t)
 	sets := []apitest.JSON{{"setNo": 1, "pointsHome": 25, "pointsAway": 25}}

@@ -1,4 +1,8 @@
-import {getSetScoreValues, setScoresSchema} from '../../../components/Review/Setup/setScoresForm';
+import {
+  getSetScoreValues,
+  listClearedSetNos,
+  setScoresSchema,
+} from '../../../components/Review/Setup/setScoresForm';
 
 const parseSet = (pointsHome, pointsAway) =>
   setScoresSchema.safeParse({sets: [{setNo: 1, pointsHome, pointsAway}]});
@@ -21,4 +25,11 @@ it.each([
 it('does not offer the score of an unfinished set as final', () => {
   const sets = [{setNo: 1, pointsHome: 13, pointsAway: 10, isComplete: false}];
   expect(getSetScoreValues({format: {bestOf: 3}, sets}).sets[0].pointsHome).toBe('');
+});
+
+test('only a row that was emptied counts as cleared', () => {
+  const kept = {setNo: 1, pointsHome: '25', pointsAway: '20'};
+  const emptied = {...kept, setNo: 2};
+  const blank = {setNo: 3, pointsHome: '', pointsAway: ''};
+  expect(listClearedSetNos({sets: [kept, emptied, blank]}, [kept])).toEqual([2]);
 });

@@ -58,7 +58,10 @@ func (r *Result) applyCorrection(correction Correction) {
 		r.HomeEnds = append(r.HomeEnds, *correction.HomeEnd)
 	case correction.Lineup != nil:
 		r.Lineups[correction.Lineup.SetNo] = correction.Lineup.PlayerIDs
-	case correction.SetScores != nil:
+	case correction.SetScores != nil || correction.ClearedSetNos != nil:
+		for _, setNo := range correction.ClearedSetNos {
+			delete(r.SetScores, setNo)
+		}
 		for _, set := range correction.SetScores {
 			r.SetScores[set.SetNo] = volleyball.SetScore{
 				SetNo: set.SetNo, PointsHome: set.PointsHome, PointsAway: set.PointsAway,

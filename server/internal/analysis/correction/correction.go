@@ -11,19 +11,20 @@ import (
 	"rallyline/server/internal/volleyball"
 )
 
-// Correction is one statement by a coach. Exactly one field is not nil.
+// Correction is one statement by a coach. Exactly one field is not nil, except that ClearedSetNos may accompany SetScores.
 type Correction struct {
-	HomeEnd      *HomeEnd               `json:"homeEnd,omitempty"`
-	Court        *evidence.CourtOutline `json:"court,omitempty"`
-	Lineup       *Lineup                `json:"lineup,omitempty"`
-	SetScores    []SetScore             `json:"setScores,omitempty"`
-	Jersey       *Jersey                `json:"jersey,omitempty"`
-	Cluster      *Cluster               `json:"cluster,omitempty"`
-	EditTouch    *EditTouch             `json:"editTouch,omitempty"`
-	RemoveTouch  *TouchAnchor           `json:"removeTouch,omitempty"`
-	EditRally    *EditRally             `json:"editRally,omitempty"`
-	SplitRally   *SplitRally            `json:"splitRally,omitempty"`
-	MarkDowntime *Span                  `json:"markDowntime,omitempty"`
+	HomeEnd       *HomeEnd               `json:"homeEnd,omitempty"`
+	Court         *evidence.CourtOutline `json:"court,omitempty"`
+	Lineup        *Lineup                `json:"lineup,omitempty"`
+	SetScores     []SetScore             `json:"setScores,omitempty"`
+	ClearedSetNos []int                  `json:"clearedSetNos,omitempty"`
+	Jersey        *Jersey                `json:"jersey,omitempty"`
+	Cluster       *Cluster               `json:"cluster,omitempty"`
+	EditTouch     *EditTouch             `json:"editTouch,omitempty"`
+	RemoveTouch   *TouchAnchor           `json:"removeTouch,omitempty"`
+	EditRally     *EditRally             `json:"editRally,omitempty"`
+	SplitRally    *SplitRally            `json:"splitRally,omitempty"`
+	MarkDowntime  *Span                  `json:"markDowntime,omitempty"`
 }
 
 // Span is a stretch of video time. As Correction.MarkDowntime it holds no rally, which deletes any that was found there.

@@ -132,7 +132,11 @@ func (r *Result) splitRally(split *SplitRally) {
 		return first.Touches[index].TimeMs >= split.TimeMs-touchToleranceMs
 	})
 	first.Touches, second.Touches = slices.Clip(first.Touches[:touchCount]), first.Touches[touchCount:]
-	replaceEnding(&first, camera.UnknownHalf)
+	if slices.ContainsFunc(first.Touches, evidence.Touch.IsStatedEnding) {
+		second.Constraint.WinnerHalf = camera.UnknownHalf
+	} else {
+		first.Constraint.WinnerHalf = camera.UnknownHalf
+	}
 	if touchCount > 0 {
 		first.EndMs = min(first.EndMs, first.Touches[touchCount-1].TimeMs+lastFlightMs)
 	}

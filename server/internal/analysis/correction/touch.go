@@ -43,6 +43,7 @@ func (r *Result) editTouch(edit *EditTouch) {
 
 	touch := &rally.Touches[index]
 	if half := evidence.ToHalf(edit.End); half != touch.Half {
+		withdrawEnding(rally, touch)
 		*touch = evidence.Touch{TimeMs: touch.TimeMs, Half: half}
 	}
 	setType(touch, edit.Type)
@@ -85,6 +86,8 @@ func setOutcome(rally *evidence.Rally, touch *evidence.Touch, outcome volleyball
 		replaceEnding(rally, touch.Half)
 	case volleyball.OutcomeError:
 		replaceEnding(rally, touch.Half.Opposite())
+	default:
+		withdrawEnding(rally, touch)
 	}
 	touch.Constraint.Outcome = &outcome
 }
@@ -97,6 +100,13 @@ func replaceEnding(rally *evidence.Rally, winnerHalf camera.Half) {
 	}
 }
 
+// withdrawEnding returns the winner of rally to the analysis, if touch is the point or error that stated it.
+func withdrawEnding(rally *evidence.Rally, touch *evidence.Touch) {
+	if touch.IsStatedEnding() {
+		replaceEnding(rally, camera.UnknownHalf)
+	}
+}
+
 func getNearProbability(half camera.Half) float64 {
 	if half == camera.NearHalf {
 		return 1
@@ -106,6 +116,7 @@ func getNearProbability(half camera.Half) float64 {
 
 func (r *Result) removeTouch(anchor TouchAnchor) {
 	if rally, index := r.findTouch(anchor); rally != nil {
+		withdrawEnding(rally, &rally.Touches[index])
 		rally.Touches = slices.Delete(rally.Touches, index, index+1)
 	}
 }

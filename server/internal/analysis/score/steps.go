@@ -180,7 +180,7 @@ func (d *decoder) newScoredPointStep(point scoredPoint) step {
 // or nil, and overrideCost the cost of contradicting it.
 func (d *decoder) newSetBoundaryStep(isBreak bool, isSetStart *bool, overrideCost float64) step {
 	return func(current state, emit emitFunc) {
-		winner, endCost := d.judgeSetEnd(current, isSetStart != nil)
+		winner, endCost := d.evaluateSetEnd(current, isSetStart != nil)
 		var continueCost float64
 		switch {
 		case current.getPointCount() == 0:
@@ -207,8 +207,8 @@ func (d *decoder) newSetBoundaryStep(isBreak bool, isSetStart *bool, overrideCos
 	}
 }
 
-// judgeSetEnd returns the winner of a set that ends at current, and the cost of that score as a final score.
-func (d *decoder) judgeSetEnd(current state, isEndStated bool) (team, float64) {
+// evaluateSetEnd returns the winner of a set that ends at current, and the cost of that score as a final score.
+func (d *decoder) evaluateSetEnd(current state, isEndStated bool) (team, float64) {
 	leader := toTeam(volleyball.FindLeader(int(current.pointsHome), int(current.pointsAway)))
 	switch final, isStated := d.getFinalScore(current); {
 	case isStated && d.isSetComplete(current):
@@ -242,7 +242,7 @@ func (d *decoder) getShortfallCost(current state, canBePartial bool) float64 {
 func (d *decoder) endVideo(current state, emit emitFunc) {
 	next, last := current, event{}
 	if d.isSetComplete(current) && current.getPointCount() > 0 {
-		winner, _ := d.judgeSetEnd(current, true)
+		winner, _ := d.evaluateSetEnd(current, true)
 		next, last = current.openNextSet(winner), event{kind: setEndEvent, winner: winner}
 	} else if current.getPointCount() > 0 {
 		last = event{kind: videoEndEvent}
