@@ -132,6 +132,14 @@ func TestScoreEventConflicts(t *testing.T) {
 		apitest.RequireError(t, live.Coach.PostScoreEvent(live.matchID, 2, "point_home"), 409, "duplicate_point")
 	})
 
+	t.Run("an offline scorer's tap for an earlier rally that was counted is refused", func(t *testing.T) {
+		live, firstRally := startLiveMatch(t, server), apitest.JSON{"occurredAt": server.Clock.Now()}
+		live.postEvents(t, "point_home")
+		server.Clock.Advance(30 * time.Second)
+		live.postEvents(t, "point_away")
+		apitest.RequireError(t, live.Coach.PostScoreEvent(live.matchID, 3, "point_home", firstRally), 409, "duplicate_point")
+	})
+
 	t.Run("a second scorer can score the next rally", func(t *testing.T) {
 		live := startLiveMatch(t, server)
 		live.postEvents(t, "point_home")
@@ -177,6 +185,23 @@ func TestScorerToken(t *testing.T) {
 		server.Clock.Advance(6 * time.Minute)
 		apitest.RequireError(t, live.Player.JoinAsScorer(live.session), 410, "scoring_ended")
 		apitest.RequireError(t, live.Parent.PostScoreEvent(live.matchID, 1, "point_home"), 410, "scoring_ended")
+	})
+
+	abandonAfter := func(t *testing.T, inactivity time.Duration) liveMatch {
+		live := startLiveMatch(t, server)
+		server.Clock.Advance(inactivity)
+		require.NoError(t, server.WorkerServices.Capture.FinishAbandonedSessions(t.Context()))
+		return live
+	}
+
+	t.Run("outlasts an hour without the camera's phone", func(t *testing.T) {
+		live := abandonAfter(t, time.Hour)
+		apitest.RequireStatus(t, live.Parent.PostScoreEvent(live.matchID, 1, "point_home"), 201)
+	})
+
+	t.Run("ends when the camera's phone never returns", func(t *testing.T) {
+		live := abandonAfter(t, 4*time.Hour)
+		apitest.RequireError(t, live.Player.JoinAsScorer(live.session), 410, "scoring_ended")
 	})
 
 	t.Run("still delivers taps that waited offline", func(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"rallyline/server/internal/capture"
 	"rallyline/server/internal/database"
 	"rallyline/server/internal/match"
+	"rallyline/server/internal/media"
 	"rallyline/server/internal/volleyball"
 )
 
@@ -83,10 +84,15 @@ func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 	if err := tx.Order("seq DESC").Limit(1).Find(&previous, "match_id = ?", event.MatchID).Error; err != nil {
 		return err
 	}
+	var nearest Event
+	err = tx.Raw("SELECT * FROM score_events WHERE match_id = ? ORDER BY abs(extract(epoch FROM occurred_at - ?::timestamptz)), seq DESC LIMIT 1",
+		event.MatchID, event.OccurredAt).Scan(&nearest).Error
 	switch {
+	case err != nil:
+		return err
 	case event.Seq <= previous.Seq:
 		return errSeqConflict
-	case isDuplicatePoint(event, previous):
+	case isDuplicatePoint(event, nearest):
 		return errDuplicatePoint
 	default:
 		return tx.Create(&event).Error
@@ -94,17 +100,19 @@ func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 }
 
 func isScoringOver(session capture.Session, occurredAt *time.Time, now time.Time) bool {
-	if session.EndedAt == nil {
-		return false
+	endedAt := session.EndedAt
+	if endedAt == nil && session.IsAbandoned {
+		// The camera's phone may only be offline, so the match can go on for as long as a video can.
+		endedAt = new(session.LastActivityAt.Add(media.MaxDuration))
 	}
-	return cmp.Or(occurredAt, &now).Sub(*session.EndedAt) > finalTapWindow || now.Sub(*session.EndedAt) > lateDeliveryWindow
+	return endedAt != nil && (cmp.Or(occurredAt, &now).Sub(*endedAt) > finalTapWindow || now.Sub(*endedAt) > lateDeliveryWindow)
 }
 
-// isDuplicatePoint detects two scorers tapping for one rally, where the second phone had already
-// polled the first one's event and so chose the next seq. One scorer may tap quickly to catch up.
-func isDuplicatePoint(event, previous Event) bool {
+// isDuplicatePoint detects two scorers tapping for one rally, given the stored event that is nearest in time. The
+// second phone may have polled the first one's tap, or have been offline. One scorer may tap quickly to catch up.
+func isDuplicatePoint(event, nearest Event) bool {
 	isPoint := event.Type == volleyball.EventPointHome || event.Type == volleyball.EventPointAway
-	return isPoint && event.Type == previous.Type && event.CreatedBy != previous.CreatedBy &&
-		event.OccurredAt != nil && previous.OccurredAt != nil &&
-		event.OccurredAt.Sub(*previous.OccurredAt).Abs() < duplicatePointWindow
+	return isPoint && event.Type == nearest.Type && event.CreatedBy != nearest.CreatedBy &&
+		event.OccurredAt != nil && nearest.OccurredAt != nil &&
+		event.OccurredAt.Sub(*nearest.OccurredAt).Abs() < duplicatePointWindow
 }

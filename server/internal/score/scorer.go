@@ -37,7 +37,7 @@ func (s *Service) Join(ctx context.Context, token string) (capture.Session, erro
 			return capture.Session{}, errUnknownToken
 		case err != nil:
 			return capture.Session{}, err
-		case session.EndedAt != nil:
+		case session.EndedAt != nil || isScoringOver(session, nil, s.Clock.Now()):
 			return capture.Session{}, errScoringEnded
 		}
 		user, err := account.FindCurrentUser(tx)
