@@ -2,6 +2,7 @@ package processing
 
 import (
 	"context"
+	"reflect"
 	"slices"
 
 	"gorm.io/gorm"
@@ -37,6 +38,10 @@ func (p *Processor) InterpretMatch(ctx context.Context, attempt Attempt) error {
 		return err
 	}
 	return p.commit(ctx, attempt, func(tx *gorm.DB) error {
+		// A late chunk may have replaced the video and moved its times meanwhile, in which case the job runs again.
+		if current, err := match.Find(tx, state.match.ID); err != nil || !reflect.DeepEqual(current.VideoAssetID, state.match.VideoAssetID) {
+			return err
+		}
 		if err := InterpretEvidence(tx, state.match.ID, matchEvidence); err != nil {
 			return err
 		}

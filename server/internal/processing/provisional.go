@@ -41,6 +41,10 @@ func (p *Processor) InterpretProvisionally(ctx context.Context, attempt Attempt)
 		if err := InterpretEvidence(tx, state.match.ID, matchEvidence); err != nil {
 			return err
 		}
+		// The roster is fixed only by the final result, so a number that is corrected during the match still applies.
+		if err := tx.Select("roster").Updates(&MatchAnalysis{MatchID: state.match.ID}).Error; err != nil {
+			return err
+		}
 		return rally.ExcludeFromSeason(tx, state.match.ID)
 	})
 }

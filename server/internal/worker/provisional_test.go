@@ -61,6 +61,16 @@ func TestStreamCountsInTheSeasonOnlyOnceItIsReady(t *testing.T) {
 	assert.Equal(t, 1, f.countSeasonMatches())
 }
 
+func TestNumberCorrectedDuringAStreamAppliesToItsResult(t *testing.T) {
+	f := newProvisionalFixture(t)
+	f.UpdateColumns("players", f.team.AthleteID, map[string]any{"jersey": 99})
+
+	f.finish(1)
+	f.waitForOutcome(api.MatchStatusReady)
+
+	assert.Contains(t, f.listAnalyzedJerseys(), 99)
+}
+
 func TestDiscardingAStreamDiscardsItsRallies(t *testing.T) {
 	f := newProvisionalFixture(t)
 
