@@ -195,6 +195,23 @@ func decodeReelIDs(t *testing.T, response apitest.Response) (ids []uuid.UUID) {
 	return ids
 }
 
+func TestErasureMatchesWholeNames(t *testing.T) {
+	server := apitest.NewServer(t)
+	for _, test := range []struct{ name, title, expected string }{
+		{"Al", "All kills", "All kills"},
+		{"Al (Jr.)", "AL (JR.) at the net", "Highlights"},
+	} {
+		f := newFixture(server)
+		teamReel := f.Coach.CreateReel(f.killIDs...)
+		server.UpdateColumns("players", f.AthleteID, map[string]any{"name": test.name})
+		server.UpdateColumns("reels", teamReel.ID, map[string]any{"title": test.title})
+
+		apitest.RequireStatus(t, f.Coach.Post(apitest.BuildPath("players", f.AthleteID, "erasure"), nil), http.StatusNoContent)
+
+		assert.Equal(t, test.expected, f.Coach.GetReel(teamReel.ID).Title)
+	}
+}
+
 func TestErasureRemovesANameFromReelTitles(t *testing.T) {
 	f := newFixture(apitest.NewServer(t))
 	athleteReel, teamReel := f.Coach.CreateReel(f.killIDs[0]), f.Coach.CreateReel(f.killIDs...)
