@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"regexp"
 	"strconv"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -68,7 +69,8 @@ func selectEncryption(server *url.URL) gomail.Option {
 	}
 }
 
-// Send delivers messages over one connection, or fails with ErrUnavailable.
+// Send delivers messages over one connection. It fails with mail_refused if only some were delivered, and with
+// ErrUnavailable if none was.
 func (s *Sender) Send(ctx context.Context, messages ...Message) error {
 	encoded := make([]*gomail.Msg, len(messages))
 	for index, message := range messages {
@@ -78,8 +80,21 @@ func (s *Sender) Send(ctx context.Context, messages ...Message) error {
 		}
 	}
 	if err := s.client.DialAndSendWithContext(ctx, encoded...); err != nil {
+		if refused := listUndeliveredAddresses(messages, encoded); len(refused) > 0 && len(refused) < len(messages) {
+			message := fmt.Sprintf("We couldn't send to %s. The other emails were sent.", strings.Join(refused, ", "))
+			return apperror.New(apperror.Invalid, "mail_refused", message)
+		}
 		// The error is logged, and an address often spells an athlete's name.
 		return fmt.Errorf("%w: %s", ErrUnavailable, addressPattern.ReplaceAllString(err.Error(), "[address]"))
 	}
 	return nil
+}
+
+func listUndeliveredAddresses(messages []Message, encoded []*gomail.Msg) (addresses []string) {
+	for index, message := range messages {
+		if !encoded[index].IsDelivered() {
+			addresses = append(addresses, message.To)
+		}
+	}
+	return addresses
 }

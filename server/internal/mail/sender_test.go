@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rallyline/server/internal/apperror"
 	"rallyline/server/internal/mail"
 	"rallyline/server/internal/mail/mailtest"
 )
@@ -47,4 +48,13 @@ func TestSendKeepsRecipientOutOfError(t *testing.T) {
 	err := sender.Send(t.Context(), mail.Message{To: "riley.okafor@example.com"})
 	require.ErrorIs(t, err, mail.ErrUnavailable)
 	assert.NotContains(t, err.Error(), "okafor")
+}
+
+func TestSendNamesTheOneAddressThatWasRefused(t *testing.T) {
+	sender, server := mustStartSender(t)
+	err := sender.Send(t.Context(), mail.Message{To: mailtest.UnknownRecipient}, mail.Message{To: "riley@example.com", Subject: "Join"})
+	var refusal *apperror.Error
+	require.ErrorAs(t, err, &refusal)
+	assert.Contains(t, refusal.Message, "We couldn't send to "+mailtest.UnknownRecipient+".")
+	assert.Len(t, server.ListMessages("riley@example.com"), 1)
 }

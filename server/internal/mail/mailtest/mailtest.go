@@ -17,6 +17,9 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
+// UnknownRecipient is an address that a Server always refuses.
+const UnknownRecipient = "unknown-mailbox@example.com"
+
 var urlPattern = regexp.MustCompile(`https?://\S+`)
 
 // Message is a received mail, decoded.
@@ -104,6 +107,9 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	defer s.server.mutex.Unlock()
 	if code := s.server.refusalCode; code != 0 {
 		return &smtp.SMTPError{Code: code, Message: "recipient refused"}
+	}
+	if recipient == UnknownRecipient {
+		return &smtp.SMTPError{Code: 550, Message: "no such mailbox"}
 	}
 	s.recipients = append(s.recipients, recipient)
 	return nil
