@@ -1,7 +1,6 @@
 package main
 
 import (
-	"net"
 	"net/http"
 	"os"
 	"os/exec"
@@ -71,7 +70,7 @@ func (d *deployment) start() {
 	d.redis = servertest.StartRedis(d.t)
 	mailServer := mailtest.NewServer(d.t)
 	d.mustRun("migrate")
-	port := findFreePort(d.t)
+	port := servertest.FindFreePort(d.t)
 	d.variables["REDIS_URL"], d.variables["SMTP_URL"] = d.redis.URL, mailServer.URL
 	d.variables["PORT"], d.variables["PUBLIC_URL"] = port, "http://127.0.0.1:"+port
 	settings, err := config.Parse(d.variables)
@@ -80,15 +79,6 @@ func (d *deployment) start() {
 	d.startWorker()
 	d.startAPI()
 	servertest.WaitUntil(d.t, "the worker has started", func() bool { return strings.Contains(d.readLog(), `"msg":"working"`) })
-}
-
-func findFreePort(t *testing.T) string {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	_, port, err := net.SplitHostPort(listener.Addr().String())
-	require.NoError(t, err)
-	return port
 }
 
 func (d *deployment) newCommand(arguments ...string) *exec.Cmd {

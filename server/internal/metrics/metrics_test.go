@@ -19,6 +19,7 @@ import (
 	"rallyline/server/internal/httpapi"
 	"rallyline/server/internal/job"
 	"rallyline/server/internal/metrics"
+	"rallyline/server/internal/servertest"
 	"rallyline/server/internal/worker"
 )
 
@@ -49,9 +50,7 @@ func fetchText(url string) string {
 
 // requireSample serves sources, and waits until a scrape holds the line expected.
 func requireSample(t *testing.T, sources []prometheus.Collector, expected string) {
-	listener := mustListen(t)
-	require.NoError(t, listener.Close())
-	address := listener.Addr().String()
+	address := "127.0.0.1:" + servertest.FindFreePort(t)
 	runUntilTestEnds(t, func() error { return metrics.Serve(t.Context(), address, sources...) })
 
 	hasSample := func() bool { return strings.Contains(fetchText("http://"+address+"/metrics"), expected+"\n") }

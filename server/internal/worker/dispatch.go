@@ -28,6 +28,8 @@ func (w *Worker) dispatchNewJobs(ctx context.Context) error {
 // dispatch sends the jobs that selectJobs returns to Redis. A job that fails to get there is sent again by reconcile,
 // and Job.Claim discards any duplicate.
 func (w *Worker) dispatch(ctx context.Context, selectJobs func(tx *gorm.DB) ([]job.Job, error)) error {
+	// A worker that stopped between the two steps would delay the jobs until they count as lost.
+	ctx = context.WithoutCancel(ctx)
 	jobs, err := database.Query(ctx, w.services.DB, selectJobs)
 	if err != nil {
 		return err

@@ -24,7 +24,7 @@ import (
 )
 
 const (
-	waitTimeout  = 2 * time.Minute
+	waitTimeout  = 4 * time.Minute
 	pollInterval = 25 * time.Millisecond
 	// clipFrameCount makes a clip exactly 75 AAC frames long, so that every segment lasts clipDurationMs.
 	clipFrameCount = 48

@@ -23,7 +23,7 @@ const shutdownTimeout = 20 * time.Second
 type Intervals struct {
 	// Poll is the time between looks for new jobs, in PostgreSQL and in Redis.
 	Poll time.Duration
-	// Heartbeat is the time between a running job's signs of life. It also bounds how long a cancelled job runs on.
+	// Heartbeat is the time between a running job's heartbeats. It also bounds how long a cancelled job runs on.
 	Heartbeat time.Duration
 	// Reconcile is the time between looks for lost work.
 	Reconcile time.Duration
