@@ -3,6 +3,7 @@ package court
 import (
 	"math"
 	"slices"
+	"sync"
 
 	"gonum.org/v1/gonum/spatial/r2"
 
@@ -48,8 +49,9 @@ func (fit fit) isTrusted() bool { return fit.confidence >= minTrustedConfidence 
 
 // searchCamera returns the hypothesis that best explains the keypoints, the lines and the people together.
 func (evidence *evidence) searchCamera(view camera.View) fit {
-	best := fit{cost: math.Inf(1)}
-	for _, omitted := range omittedKeypointSets {
+	candidates := slices.Repeat([]fit{{cost: math.Inf(1)}}, len(omittedKeypointSets))
+	var group sync.WaitGroup
+	for index, omitted := range omittedKeypointSets {
 		subset := *evidence
 		subset.keypoints = slices.DeleteFunc(slices.Clone(evidence.keypoints), func(keypoint keypointMeasurement) bool {
 			return slices.Contains(omitted, keypoint.index)
@@ -57,7 +59,13 @@ func (evidence *evidence) searchCamera(view camera.View) fit {
 		if len(omitted) > 0 && len(subset.keypoints) == len(evidence.keypoints) {
 			continue
 		}
-		if candidate := evidence.refineCamera(subset.fitKeypoints(view, keypointSchedule)); candidate.cost < best.cost {
+		group.Go(func() { candidates[index] = evidence.refineCamera(subset.fitKeypoints(view, keypointSchedule)) })
+	}
+	group.Wait()
+
+	best := fit{cost: math.Inf(1)}
+	for _, candidate := range candidates {
+		if candidate.cost < best.cost {
 			best = candidate
 		}
 	}
