@@ -1,21 +1,9 @@
 package media
 
 import (
-	"context"
 	"fmt"
 	"strings"
 )
-
-// selectToneMapFilter returns the filter that maps HLG or PQ to BT.709, with SDR white at 203 cd/m² (ITU-R BT.2408).
-func selectToneMapFilter(ctx context.Context) (string, error) {
-	ffmpeg, err := getCapabilities(ctx)
-	if ffmpeg.hasZscale {
-		return "zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709," +
-			"tonemap=mobius:param=0.8:desat=0,zscale=t=bt709:m=bt709:r=tv", nil
-	}
-	// The scale filter maps tones from ffmpeg 8.
-	return "scale=out_transfer=bt709:out_primaries=bt709:out_color_matrix=bt709:out_range=tv", err
-}
 
 // buildPictureFilter returns the filter chain that converts any accepted video to progressive, limited-range
 // BT.709 yuv420p of the given even size and constant frameRate, starting at time zero. ffmpeg applies the
@@ -29,7 +17,7 @@ func buildPictureFilter(info Info, width, height int, frameRate string) string {
 	filters = append(filters, "fps="+frameRate+":start_time=0")
 	scale := fmt.Sprintf("scale=%d:%d", width, height)
 	if info.video.isHDR() {
-		filters = append(filters, scale, info.toneMapFilter)
+		filters = append(filters, scale, buildToneMapFilter(info, width, height))
 	} else {
 		filters = append(filters, scale+":in_color_matrix="+info.video.getColorMatrix()+":out_color_matrix=bt709:out_range=tv")
 	}

@@ -29,8 +29,8 @@ type Info struct {
 	hasPresentationTimes bool
 	// isIndexed is true for MP4 and MOV, in which a seek lands on a key frame.
 	isIndexed bool
-	// toneMapFilter is set for HDR video.
-	toneMapFilter string
+	// hasZscale is that of the installed ffmpeg. It is set only for HDR video.
+	hasZscale bool
 }
 
 // stream is a stream in ffprobe's output, which omits unknown values.
@@ -96,9 +96,11 @@ func Probe(ctx context.Context, path string) (Info, error) {
 		info.audio = &header.Streams[audioIndex]
 	}
 	if video.isHDR() {
-		if info.toneMapFilter, err = selectToneMapFilter(ctx); err != nil {
+		ffmpeg, err := getCapabilities(ctx)
+		if err != nil {
 			return Info{}, err
 		}
+		info.hasZscale = ffmpeg.hasZscale
 	}
 	info.DurationMs, err = findDurationMs(ctx, info, header)
 	return info, err
@@ -156,10 +158,6 @@ func (s stream) isDecodableAudio() bool {
 
 func (s stream) isInterlaced() bool {
 	return slices.Contains([]string{"tt", "bb", "tb", "bt"}, s.FieldOrder)
-}
-
-func (s stream) isHDR() bool {
-	return s.ColorTransfer == "arib-std-b67" || s.ColorTransfer == "smpte2084"
 }
 
 // getRotation returns the clockwise rotation that displays the picture upright: 0, 90, 180 or 270.

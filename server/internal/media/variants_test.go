@@ -113,9 +113,7 @@ func TestVariants(t *testing.T) {
 }
 
 func mustWriteVariants(t *testing.T) (directory string) {
-	if !bytes.Contains(mediatest.RunFFmpeg(t, "-filters"), []byte(" zscale ")) {
-		t.Skip("make-video-variants needs an ffmpeg built with libzimg")
-	}
+	skipWithoutZscale(t)
 	inputPath := filepath.Join(t.TempDir(), "input.mp4")
 	mediatest.RunFFmpeg(t, "-f", "lavfi", "-i",
 		"testsrc2=s=256x144:r=30:d=3,scroll=h=0.03,eq=contrast=0.7:saturation=0.5,gblur=sigma=3", inputPath)
