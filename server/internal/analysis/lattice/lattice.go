@@ -41,6 +41,19 @@ func (lattice *Lattice[Label]) AddEdge(from, to Node, score float64, label Label
 	lattice.edges = append(lattice.edges, edge[Label]{from, to, score, label})
 }
 
+// PruneEdges removes the edges that lie on no path to one of ends. Later edges and queries must not use a node that lies
+// on none either.
+func (lattice *Lattice[Label]) PruneEdges(ends []Node) {
+	reachesEnd := make([]bool, len(lattice.totalScores))
+	for _, end := range ends {
+		reachesEnd[end] = true
+	}
+	for _, edge := range slices.Backward(lattice.edges) {
+		reachesEnd[edge.from] = reachesEnd[edge.from] || reachesEnd[edge.to]
+	}
+	lattice.edges = slices.DeleteFunc(lattice.edges, func(edge edge[Label]) bool { return !reachesEnd[edge.to] })
+}
+
 // GetTotalScore returns the logarithm of the summed weights of all paths to node.
 func (lattice *Lattice[Label]) GetTotalScore(node Node) float64 { return lattice.totalScores[node] }
 

@@ -38,3 +38,12 @@ func TestPosteriorIsTheShareOfCompletePaths(t *testing.T) {
 	expected := map[string]float64{"first": 0.75, "second": 0.75, "direct": 0.25, "dead end": 0}
 	assert.InDeltaMapValues(t, expected, maps.Collect(graph.IteratePosteriors(end)), 1e-9)
 }
+
+func TestPruningRemovesOnlyDeadEnds(t *testing.T) {
+	graph, end := newTwoPathLattice()
+
+	graph.PruneEdges([]Node{end})
+
+	expected := map[string]float64{"first": 0.75, "second": 0.75, "direct": 0.25}
+	assert.InDeltaMapValues(t, expected, maps.Collect(graph.IteratePosteriors(end)), 1e-9)
+}

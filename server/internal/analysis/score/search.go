@@ -16,6 +16,9 @@ const defaultBeamWidth, finalScoreBeamWidth = 13, 20
 // that fit no score keep every state within the beam.
 const maxExtensionCount = 1_000_000
 
+// pruningInterval is the number of steps after which the edges of abandoned paths are removed.
+const pruningInterval = 128
+
 // emitFunc reports a transition to next.
 type emitFunc func(next state, event event, cost float64)
 
@@ -76,6 +79,13 @@ func searchSteps(initial state, steps []plannedStep, beamWidth float64) (*lattic
 				return cmp.Compare(graph.GetTotalScore(b.node), graph.GetTotalScore(a.node))
 			})
 			hypotheses = hypotheses[:maxCount]
+		}
+		if (stepIndex+1)%pruningInterval == 0 {
+			ends := make([]lattice.Node, len(hypotheses))
+			for index, kept := range hypotheses {
+				ends[index] = kept.node
+			}
+			graph.PruneEdges(ends)
 		}
 	}
 
