@@ -165,7 +165,7 @@ func TestDeletingAMatchInMidAnalysisStopsItAndLeavesNoFile(t *testing.T) {
 	apitest.RequireStatus(t, f.team.Coach.Delete(apitest.BuildPath("matches", f.matchID)), http.StatusNoContent)
 
 	f.waitUntil("the observer is cancelled", hasStopped.Load)
-	assert.Empty(t, f.listStoredFiles())
+	f.waitUntil("no file is left", func() bool { return len(f.listStoredFiles()) == 0 })
 }
 
 func TestEveryFileArrivesOnceAndInOrderDespiteFaults(t *testing.T) {
