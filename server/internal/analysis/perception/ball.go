@@ -2,9 +2,6 @@ package perception
 
 import (
 	"image"
-	"slices"
-
-	"gonum.org/v1/gonum/spatial/r2"
 
 	"rallyline/server/internal/analysis/network"
 	"rallyline/server/internal/analysis/observation"
@@ -12,14 +9,15 @@ import (
 )
 
 const (
-	// idleTimeoutFrames is how long after the last moving ball a block counts as idle. It outlasts a high ball
-	// that leaves the frame.
-	idleTimeoutFrames = 2 * observation.FrameRate
-
-	minMovingBallConfidence = 0.5
-	// minMovingBallStep is the distance, in image units, from every candidate of the previous frame.
-	minMovingBallStep       = 0.0013
-	minMovingBallFrameCount = 3
+	// idleWindowInterval is the number of windows from one search to the next while idle. The 0.6 s between them are
+	// shorter than any toss and serve.
+	idleWindowInterval = 3
+	// idleTimeoutFrames is how long after a certain flight a block counts as idle. It outlasts a high ball that leaves
+	// the frame.
+	idleTimeoutFrames = 7 * network.BallWindowLength
+	// shortIdleTimeoutFrames applies after fewer than minCertainFlightPeakCount peaks, and at the start of a block.
+	shortIdleTimeoutFrames    = 3 * network.BallWindowLength
+	minCertainFlightPeakCount = 3
 )
 
 // ballWindow holds consecutive gray frames. Only a video's last window has fewer than all of them.
@@ -27,80 +25,115 @@ type ballWindow struct {
 	frames               [network.BallWindowLength]media.Plane
 	startIndex, endIndex int
 	activeRegion         image.Rectangle
+	candidates           []observation.BallCandidate
 }
 
-// ballScanner runs the ball network on consecutive windows. While idle, it defers every other window and runs it only
-// if the next one shows a moving ball, so the start of a flight is never lost.
+// ballScanner runs the ball network on consecutive windows. While idle, it defers most windows and runs them only if the
+// next search finds a flight, so the start of that flight is not lost.
 type ballScanner struct {
 	geometry frameGeometry
 	detector *network.BallDetector
-	// current is being decoded, and previous is the window before it.
-	current, previous  ballWindow
-	isPreviousDeferred bool
-	// lastActiveIndex is the end of the latest window with a moving ball.
-	lastActiveIndex int
-	// recentCandidates are those of the latest window in this block.
+	// windows[:deferredCount] are deferred, and the next one is being decoded.
+	windows       [idleWindowInterval]ballWindow
+	deferredCount int
+	// idleStartIndex is the frame after which the block is idle.
+	idleStartIndex int
+	// activeRegion is that of the latest window.
+	activeRegion image.Rectangle
+	// recentCandidates are those of the latest searched window in this block.
 	recentCandidates, candidates []observation.BallCandidate
 }
 
 func newBallScanner(networks *network.Set, geometry frameGeometry) *ballScanner {
 	scanner := &ballScanner{geometry: geometry, detector: networks.NewBallDetector()}
-	for index := range network.BallWindowLength {
-		scanner.current.frames[index], scanner.previous.frames[index] = media.NewPlane(geometry.graySize), media.NewPlane(geometry.graySize)
+	for windowIndex := range scanner.windows {
+		for frameOffset := range network.BallWindowLength {
+			scanner.windows[windowIndex].frames[frameOffset] = media.NewPlane(geometry.graySize)
+		}
 	}
 	return scanner
 }
 
 // startBlock assumes that the block starts in play, with motion anywhere.
 func (scanner *ballScanner) startBlock(frameIndex int) {
-	scanner.lastActiveIndex, scanner.isPreviousDeferred = frameIndex, false
-	scanner.recentCandidates = scanner.recentCandidates[:0]
-	scanner.previous.endIndex, scanner.previous.activeRegion = frameIndex, image.Rectangle{Max: scanner.geometry.graySize}
+	scanner.activeRegion = image.Rectangle{Max: scanner.geometry.graySize}
+	scanner.idleStartIndex, scanner.recentCandidates = frameIndex+shortIdleTimeoutFrames, nil
 }
 
 func (scanner *ballScanner) isIdle(frameIndex int) bool {
-	return frameIndex-scanner.lastActiveIndex > idleTimeoutFrames
+	return frameIndex > scanner.idleStartIndex
 }
 
 // getFrame returns the plane into which the gray frame with frameIndex is decoded.
 func (scanner *ballScanner) getFrame(frameIndex int) media.Plane {
-	return scanner.current.frames[frameIndex%network.BallWindowLength]
+	return scanner.windows[scanner.deferredCount].frames[frameIndex%network.BallWindowLength]
 }
 
-// scanWindow processes the frames decoded since the previous call, up to endIndex.
-func (scanner *ballScanner) scanWindow(endIndex int, isBlockEnd bool) (err error) {
-	window := &scanner.current
-	window.startIndex, window.endIndex = scanner.previous.endIndex, endIndex
-	window.activeRegion = findActiveRegion(window.frames[:endIndex-window.startIndex])
-	isDeferred := scanner.isIdle(endIndex) && !scanner.isPreviousDeferred && !isBlockEnd
-	if !isDeferred {
-		err = scanner.runCurrentWindow()
+// scanWindow processes the frameCount frames before endIndex, or defers them.
+func (scanner *ballScanner) scanWindow(endIndex, frameCount int) error {
+	window := &scanner.windows[scanner.deferredCount]
+	scanner.activeRegion = findActiveRegion(window.frames[:frameCount])
+	window.startIndex, window.endIndex, window.activeRegion = endIndex-frameCount, endIndex, scanner.activeRegion
+	if scanner.isIdle(endIndex) && scanner.deferredCount < idleWindowInterval-1 {
+		scanner.deferredCount++
+		return nil
 	}
-	scanner.current, scanner.previous, scanner.isPreviousDeferred = scanner.previous, scanner.current, isDeferred
-	return err
-}
-
-func (scanner *ballScanner) runCurrentWindow() (err error) {
-	if scanner.recentCandidates, err = scanner.appendCandidates(scanner.recentCandidates[:0], &scanner.current); err != nil {
+	if err := scanner.searchWindow(window); err != nil {
 		return err
 	}
-	if hasMovingBall(scanner.recentCandidates, scanner.current.startIndex) {
-		scanner.lastActiveIndex = scanner.current.endIndex
-		if scanner.isPreviousDeferred {
-			if scanner.candidates, err = scanner.appendCandidates(scanner.candidates, &scanner.previous); err != nil {
-				return err
-			}
-		}
+	if scanner.isIdle(endIndex) {
+		scanner.deferredCount = 0
+	} else if err := scanner.flush(); err != nil {
+		return err
 	}
-	scanner.candidates = append(scanner.candidates, scanner.recentCandidates...)
+	scanner.candidates = append(scanner.candidates, window.candidates...)
+	scanner.recentCandidates = window.candidates
 	return nil
 }
 
-// appendCandidates runs the network on the active region of window. It fills an incomplete window with its last frame.
-func (scanner *ballScanner) appendCandidates(candidates []observation.BallCandidate, window *ballWindow) ([]observation.BallCandidate, error) {
+// flush searches the deferred windows.
+func (scanner *ballScanner) flush() error {
+	for index := range scanner.deferredCount {
+		window := &scanner.windows[index]
+		if err := scanner.searchWindow(window); err != nil {
+			return err
+		}
+		scanner.candidates = append(scanner.candidates, window.candidates...)
+	}
+	scanner.deferredCount = 0
+	return nil
+}
+
+// searchWindow sets the candidates of window, and postpones idling if they show a flight.
+func (scanner *ballScanner) searchWindow(window *ballWindow) error {
+	peaks, err := scanner.detectPeaks(window)
+	if err != nil {
+		return err
+	}
+	window.candidates = window.candidates[:0]
+	for _, peak := range peaks {
+		if frameIndex := window.startIndex + peak.FrameOffset; frameIndex < window.endIndex {
+			window.candidates = append(window.candidates, observation.BallCandidate{
+				TimeMs:     observation.GetFrameTimeMs(frameIndex),
+				Position:   scanner.geometry.convertCropPoint(peak.Position, window.activeRegion),
+				Radius:     quantizeLength(peak.Radius / float64(scanner.geometry.graySize.X)),
+				Confidence: quantizeProbability(peak.Confidence),
+			})
+		}
+	}
+	if count := countFlightPeaks(peaks); count >= minCertainFlightPeakCount {
+		scanner.idleStartIndex = max(scanner.idleStartIndex, window.endIndex+idleTimeoutFrames)
+	} else if count > 0 {
+		scanner.idleStartIndex = max(scanner.idleStartIndex, window.endIndex+shortIdleTimeoutFrames)
+	}
+	return nil
+}
+
+// detectPeaks runs the network on the active region of window. It fills an incomplete window with its last frame.
+func (scanner *ballScanner) detectPeaks(window *ballWindow) ([]network.BallPeak, error) {
 	region, frameCount := window.activeRegion, window.endIndex-window.startIndex
 	if region.Empty() {
-		return candidates, nil
+		return nil, nil
 	}
 	scanner.detector.ResizeInput(region.Dx(), region.Dy())
 	for frameOffset := range network.BallWindowLength {
@@ -109,39 +142,5 @@ func (scanner *ballScanner) appendCandidates(candidates []observation.BallCandid
 			expandLuma(input[row*region.Dx():], frame.GetRow(region.Min.Y + row)[region.Min.X:region.Max.X])
 		}
 	}
-	peaks, err := scanner.detector.Detect()
-	if err != nil {
-		return nil, err
-	}
-	for _, peak := range peaks {
-		if peak.FrameOffset < frameCount {
-			candidates = append(candidates, observation.BallCandidate{
-				TimeMs:     observation.GetFrameTimeMs(window.startIndex + peak.FrameOffset),
-				Position:   scanner.geometry.convertCropPoint(peak.Position, region),
-				Radius:     quantizeLength(peak.Radius / float64(scanner.geometry.graySize.X)),
-				Confidence: quantizeProbability(peak.Confidence),
-			})
-		}
-	}
-	return candidates, nil
-}
-
-// hasMovingBall reports whether several frames of the window that begins at startIndex have a confident candidate where
-// the previous frame had none.
-func hasMovingBall(candidates []observation.BallCandidate, startIndex int) bool {
-	const maxFrameIntervalMs = 1000/observation.FrameRate + 1
-	movingCount := 0
-	for _, candidate := range candidates {
-		if candidate.TimeMs == observation.GetFrameTimeMs(startIndex) || candidate.Confidence < minMovingBallConfidence {
-			continue
-		}
-		isStationary := slices.ContainsFunc(candidates, func(other observation.BallCandidate) bool {
-			intervalMs := candidate.TimeMs - other.TimeMs
-			return intervalMs > 0 && intervalMs <= maxFrameIntervalMs && r2.Norm(r2.Sub(candidate.Position, other.Position)) < minMovingBallStep
-		})
-		if !isStationary {
-			movingCount++
-		}
-	}
-	return movingCount >= minMovingBallFrameCount
+	return scanner.detector.Detect()
 }

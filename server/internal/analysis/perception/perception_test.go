@@ -33,8 +33,8 @@ func writePatternVideo(t *testing.T, graph string) string {
 
 func TestObserveFindsWholeFlightAfterIdleTime(t *testing.T) {
 	observer := perceptiontest.MustLoadObserver(t)
-	// The starts are one window apart, so one of them falls in a deferred window.
-	for _, flightStartMs := range []int{3000, 3300} {
+	// The starts are one window apart, so they fall in a searched window and in both deferred ones.
+	for _, flightStartMs := range []int{2700, 3000, 3300} {
 		observations := mustObserve(t, observer, perceptiontest.WriteBallVideo(t, 5000, flightStartMs), 0, 5000)
 
 		hitCount := 0
@@ -44,6 +44,13 @@ func TestObserveFindsWholeFlightAfterIdleTime(t *testing.T) {
 			}
 		}
 		require.InDelta(t, perceptiontest.FlightDurationMs*observation.FrameRate/1000, hitCount, 2)
+	}
+}
+
+func TestObserveFindsFlightThatStartsJustBeforeVideoEnds(t *testing.T) {
+	observer := perceptiontest.MustLoadObserver(t)
+	for _, durationMs := range []int{2100, 2400, 2700} {
+		require.NotEmpty(t, mustObserve(t, observer, perceptiontest.WriteBallVideo(t, durationMs, durationMs-300), 0, durationMs).Balls)
 	}
 }
 
@@ -63,15 +70,15 @@ func TestObservationsDoNotDependOnSplit(t *testing.T) {
 }
 
 func TestObserveMeasuresPan(t *testing.T) {
-	// The window moves right by 30 of its 384 pixels a second, so the background moves left.
-	path := writePatternVideo(t, "cellauto=s=60x10:seed=1:rule=30:start_full=1,scale=480:72,loop=-1:1,fps=30,trim=end=1.1,crop=384:72:t*30:0")
+	// The window moves right by 30 of its 384 pixels a second, so the background moves left. The last sample is at 1.2 s.
+	path := writePatternVideo(t, "cellauto=s=60x10:seed=1:rule=30:start_full=1,scale=480:72,loop=-1:1,fps=30,trim=end=1.3,crop=384:72:t*30:0")
 
 	var actual r2.Vec
-	for _, frame := range mustObserve(t, perceptiontest.MustLoadObserver(t), path, 0, 1100).PlayerFrames {
+	for _, frame := range mustObserve(t, perceptiontest.MustLoadObserver(t), path, 0, 1300).PlayerFrames {
 		actual = r2.Add(actual, frame.BackgroundShift)
 	}
 
-	require.InDelta(t, -30.0/384, actual.X, 0.005)
+	require.InDelta(t, -36.0/384, actual.X, 0.005)
 	require.InDelta(t, 0, actual.Y, 0.005)
 }
 

@@ -1,6 +1,8 @@
 package perception
 
 import (
+	"errors"
+
 	"gonum.org/v1/gonum/spatial/r2"
 
 	"rallyline/server/internal/analysis/network"
@@ -59,17 +61,18 @@ func (pipeline *pipeline) scanBlock(reader *media.FrameReader, endIndex int) err
 		}
 		pipeline.frameIndex++
 		if pipeline.frameIndex%network.BallWindowLength == 0 {
-			if err := pipeline.ball.scanWindow(pipeline.frameIndex, pipeline.frameIndex == endIndex); err != nil {
+			if err := pipeline.ball.scanWindow(pipeline.frameIndex, network.BallWindowLength); err != nil {
 				return err
 			}
 		}
 	}
-	if pipeline.frameIndex%network.BallWindowLength != 0 {
-		if err := pipeline.ball.scanWindow(pipeline.frameIndex, true); err != nil {
+	if frameCount := pipeline.frameIndex % network.BallWindowLength; frameCount > 0 {
+		if err := pipeline.ball.scanWindow(pipeline.frameIndex, frameCount); err != nil {
 			return err
 		}
 	}
-	return pipeline.court.flush()
+	// A flight at the start of the next block cannot bring back the windows that are deferred now.
+	return errors.Join(pipeline.ball.flush(), pipeline.court.flush())
 }
 
 func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
@@ -91,7 +94,7 @@ func (pipeline *pipeline) scanColorFrame(frameIndex int) error {
 	if pipeline.ball.isIdle(frameIndex) && frameIndex%idlePlayerInterval != 0 {
 		return nil
 	}
-	region := pipeline.player.chooseRegion(frameIndex, pipeline.ball.previous.activeRegion)
+	region := pipeline.player.chooseRegion(frameIndex, pipeline.ball.activeRegion)
 	detections, err := pipeline.player.detectPlayers(&reducedPicture, region, pipeline.court.isInStands)
 	if err != nil {
 		return err
