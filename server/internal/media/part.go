@@ -5,12 +5,16 @@ import (
 	"fmt"
 	"math"
 	"slices"
+	"strconv"
 	"syscall"
 )
 
 const (
-	// partNiceness leaves a transcode a quarter of a core that it shares with an analysis.
-	partNiceness = 5
+	// PartCoreCount is the number of cores that TranscodePart occupies. One process on two cores needs far less memory
+	// than two on one each.
+	PartCoreCount = 2
+	// partNiceness leaves each thread of a transcode a fifth of the CPU time of an analysis on the same core.
+	partNiceness = 7
 	// Decoding starts this many seconds before a part. A seek by index can land on an open GOP, whose first frames are
 	// undecodable, and a seek without an index lands anywhere in a GOP.
 	indexedPreroll   = 0.5
@@ -26,7 +30,7 @@ type Part struct {
 	FrameRate      string
 }
 
-// TranscodePart writes the picture of part as MPEG-TS, on one core and at a low priority. The concatenation of a file's
+// TranscodePart writes the picture of part as MPEG-TS, at a low priority. The concatenation of a file's
 // parts has the frames that transcoding the whole file gives. A part with missing frames fails with ErrUnreadable.
 func TranscodePart(ctx context.Context, sourcePath string, part Part, outputPath string) error {
 	info, err := Probe(ctx, sourcePath)
@@ -63,8 +67,8 @@ func buildPartArguments(info Info, part Part, outputPath string) []string {
 		info.buildTranscodeFilter(Geometry{Width: part.Width, Height: part.Height}, part.FrameRate),
 		getFrameIndex(part.EndMs)-getFrameIndex(part.StartMs))
 	return slices.Concat(
-		[]string{"-threads", "1", "-fflags", "+discardcorrupt"}, seekArguments, buildInputArguments(info.path),
-		buildMapArguments(&info.video), []string{"-vf", filter}, buildH264Arguments(1),
+		[]string{"-threads", strconv.Itoa(PartCoreCount), "-fflags", "+discardcorrupt"}, seekArguments, buildInputArguments(info.path),
+		buildMapArguments(&info.video), []string{"-vf", filter}, buildH264Arguments(PartCoreCount),
 		buildTransportStreamArguments(startSeconds, outputPath),
 	)
 }

@@ -36,9 +36,10 @@ const alignAudioFilter = "aresample=48000:async=1:first_pts=0"
 
 func buildH264Arguments(threadCount int) []string {
 	return []string{
-		"-c:v", "libx264", "-preset", "superfast", "-crf", "21", "-maxrate", "8M", "-bufsize", "16M", "-g", "60",
-		// mbtree, which the preset omits, gives a fixed camera about the file size of veryfast.
-		"-mbtree", "1", "-rc-lookahead", "6",
+		"-c:v", "libx264", "-preset", "superfast", "-crf", "20", "-maxrate", "8M", "-bufsize", "16M", "-g", "60",
+		// mbtree, which the preset omits, gives a fixed camera about the file size of veryfast. Each frame that the
+		// encoder holds back takes about 7 MB.
+		"-mbtree", "1", "-rc-lookahead", "4", "-bf", "1", "-weightp", "0",
 		"-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", "bt709", "-color_range", "tv",
 		"-threads", strconv.Itoa(threadCount), "-filter_threads", strconv.Itoa(threadCount),
 	}

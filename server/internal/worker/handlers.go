@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"rallyline/server/internal/job"
+	"rallyline/server/internal/media"
 	"rallyline/server/internal/processing"
 )
 
@@ -40,7 +41,7 @@ func listPools() []pool {
 		{queues: []queue{uploadQueue}, concurrency: max(2, coreCount/2)},
 		{queues: []queue{liveAnalysisQueue, analysisQueue}, concurrency: coreCount},
 		// These run at a lower priority than the analysis, with which they share the cores.
-		{queues: []queue{transcodeQueue}, concurrency: coreCount},
+		{queues: []queue{transcodeQueue}, concurrency: 1 + (coreCount-1)/media.PartCoreCount},
 		{queues: []queue{resultQueue, provisionalQueue}, concurrency: max(2, coreCount/2)},
 		// One reel uses up to four cores. Exporting a whole match takes minutes, which must not hold up a short reel.
 		{queues: []queue{reelQueue}, concurrency: max(2, coreCount/4)},
