@@ -4038,7 +4038,19 @@ components:
         durationMs: {type: integer, format: int64, minimum: 0, description: Total duration of the picked files.}
     Session:
       type: object
-      required: [id, matchId, kind, state, chunkCount, byteCount, durationMs, scorerToken, serverTime]
+      required:
+        [
+          id,
+          matchId,
+          kind,
+          state,
+          chunkCount,
+          byteCount,
+          durationMs,
+          scheduledAt,
+          scorerToken,
+          serverTime
+        ]
       properties:
         id: {type: string, format: uuid}
         matchId: {type: string, format: uuid}
@@ -4049,6 +4061,11 @@ components:
           description: The number of consecutive chunks stored from index 0, and so the next `n` to send.
         byteCount: {type: integer, format: int64}
         durationMs: {type: integer, description: Measured duration of the camera files packaged so far.}
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The start time that was announced for the match's stream.
         scorerToken:
           type: string
           nullable: true

@@ -163,7 +163,18 @@ components:
     Session:
       type: object
       required:
-        [id, matchId, kind, state, chunkCount, byteCount, durationMs, scorerToken, serverTime]
+        [
+          id,
+          matchId,
+          kind,
+          state,
+          chunkCount,
+          byteCount,
+          durationMs,
+          scheduledAt,
+          scorerToken,
+          serverTime,
+        ]
       properties:
         id: {type: string, format: uuid}
         matchId: {type: string, format: uuid}
@@ -175,6 +186,11 @@ components:
         byteCount: {type: integer, format: int64}
         durationMs:
           {type: integer, description: Measured duration of the camera files packaged so far.}
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The start time that was announced for the match's stream.
         scorerToken:
           type: string
           nullable: true

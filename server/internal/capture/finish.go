@@ -64,7 +64,7 @@ func (s *Service) Finish(ctx context.Context, id uuid.UUID, chunkCount int) (Det
 	case session.Kind == Upload && errors.Is(s.checkDuration(ctx, session, chunks), media.ErrTooLong):
 		return Details{}, errVideoTooLong
 	default:
-		return Details{Session: session, ChunkCount: len(chunks)}, nil
+		return s.Get(ctx, id)
 	}
 }
 

@@ -3,6 +3,7 @@ package capture
 import (
 	"cmp"
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
@@ -47,6 +48,8 @@ type Details struct {
 	Session
 	// ChunkCount is the number of consecutive chunks stored from index 0.
 	ChunkCount int
+	// ScheduledAt is the start time that was announced for the match's stream, or nil.
+	ScheduledAt *time.Time
 }
 
 // Create starts a session, unless its id exists. It requires permission to film, and fails with match_has_video or
@@ -83,7 +86,10 @@ func (s *Service) Create(ctx context.Context, input NewSession) (Details, error)
 			}
 		}
 		session, err := s.insertSession(tx, target.TeamID, input)
-		return Details{Session: session}, err
+		if err != nil {
+			return Details{}, err
+		}
+		return loadDetails(tx, session)
 	})
 }
 
@@ -174,5 +180,10 @@ func (s *Service) Discard(ctx context.Context, id uuid.UUID) error {
 
 func loadDetails(tx *gorm.DB, session Session) (Details, error) {
 	chunks, err := ListChunks(tx, session.ID)
-	return Details{Session: session, ChunkCount: countConsecutiveChunks(chunks)}, err
+	if err != nil {
+		return Details{}, err
+	}
+	details := Details{Session: session, ChunkCount: countConsecutiveChunks(chunks)}
+	err = tx.Raw("SELECT max(scheduled_at) FROM stream_schedules WHERE match_id = ?", session.MatchID).Row().Scan(&details.ScheduledAt)
+	return details, err
 }

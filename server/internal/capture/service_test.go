@@ -137,6 +137,15 @@ func TestFilmingMemberCannotChangeAnothersSession(t *testing.T) {
 	apitest.RequireStatus(t, parent.Delete(f.path), http.StatusForbidden)
 }
 
+func TestSessionHasTheAnnouncedStartTime(t *testing.T) {
+	f := mustStartSession(t, "live")
+	matchID, expected := f.CreateMatch(f.team).ID, f.Clock.Now().Add(time.Hour)
+	schedule := f.team.Coach.Put(apitest.BuildPath("matches", matchID, "schedule"), apitest.JSON{"scheduledAt": expected})
+	apitest.RequireStatus(t, schedule, http.StatusOK)
+
+	assert.WithinDuration(t, expected, *f.team.Coach.CreateSession(matchID, "live").ScheduledAt, 0)
+}
+
 func TestScorerTokenIsHiddenFromAMemberWhoMayNotFilm(t *testing.T) {
 	f := mustStartSession(t, "record")
 

@@ -99,6 +99,7 @@ func (s *Server) toAPISession(details capture.Details) api.Session {
 		ChunkCount:  details.ChunkCount,
 		ByteCount:   details.ByteCount,
 		DurationMs:  details.DurationMs,
+		ScheduledAt: details.ScheduledAt,
 		ScorerToken: details.ScorerToken,
 		ServerTime:  s.Clock.Now().UTC(),
 	}
