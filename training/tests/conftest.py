@@ -1,4 +1,5 @@
 import io
+import shutil
 from pathlib import Path
 
 import cv2
@@ -17,7 +18,7 @@ def fix_seed() -> None:
 
 @pytest.fixture(scope="session")
 def data_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
-    """Holds Pillow's built-in font and one labelled photograph of noise."""
+    """Holds Pillow's built-in font and one labelled photograph of noise, which is also every texture."""
     directory = tmp_path_factory.mktemp("data")
     font = ImageFont.load_default(size=10)
     assert isinstance(font, ImageFont.FreeTypeFont)
@@ -29,6 +30,8 @@ def data_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
     photograph.path.parent.mkdir(parents=True)
     cv2.imwrite(str(photograph.path), np.random.default_rng(0).integers(256, size=(360, 640, 3), dtype=np.uint8))
     np.save(photograph.people_path, np.array([[300, 100, 340, 200, 0.9]]))
+    for kind in ("indoor", "outdoor", "sand"):
+        shutil.copytree(photograph.path.parent, directory / "textures" / kind)
     return directory
 
 

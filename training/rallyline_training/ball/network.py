@@ -64,7 +64,9 @@ class BallNetwork(Network):
 
     def compute_maps(self, windows: Tensor) -> list[Tensor]:
         """Returns four channels for each frame: confidence logit, x and y offset in cells, and log radius in pixels."""
-        fine = [self.fine(features) for features in self.stem([frame.float() for frame in windows.split(1, 1)])]
+        # The stem's output takes the memory format of its input, and any other format halves the training speed.
+        frames = [frame.to(dtype=torch.float32, memory_format=torch.channels_last) for frame in windows.split(1, 1)]
+        fine = [self.fine(features) for features in self.stem(frames)]
         coarse = [self.coarse(features) for features in fine]
         fused = self.fusion(torch.cat(coarse, 1))
         fused = self.neck(fused + upsample_to(self.context(fused), fused))

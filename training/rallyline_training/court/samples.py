@@ -1,141 +1,117 @@
-"""Rendered gyms and beaches: a floor with other sports' lines, a net and players, before a photograph."""
+"""Views of rendered gyms and beaches, and of real frames from a turned camera."""
 
 import random
-from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
 
-from rallyline_training.arrays import Array, Color, Image
-from rallyline_training.court.camera import Camera, sample_camera
-from rallyline_training.court.network import FRAME_HEIGHT, FRAME_WIDTH
-from rallyline_training.synthesis.assets import Assets
-from rallyline_training.synthesis.imaging import draw_mask, draw_sprite, simulate_camera
-from rallyline_training.synthesis.players import PLAYER_HEIGHT_METERS, PlayerRenderer
-from rallyline_training.synthesis.sampling import (
-    flip_coin,
-    sample_brown,
-    sample_color,
-    sample_contrasting_color,
-    sample_gray,
-    sample_noise,
+from rallyline_training.arrays import Array, Image
+from rallyline_training.court.camera import Camera
+from rallyline_training.court.fixtures import (
+    draw_clutter,
+    draw_nets,
+    draw_posts,
+    draw_referee_stand,
+    sample_surrounding_point,
 )
+from rallyline_training.court.floor import render_floor
+from rallyline_training.court.geometry import Court, is_in_frame, sample_court
+from rallyline_training.court.labels import View, read_view
+from rallyline_training.court.layer import UP, Layer
+from rallyline_training.court.network import FRAME_HEIGHT, FRAME_WIDTH
+from rallyline_training.court.room import add_walls, apply_grain, render_sand_grain, render_wall, render_wood_grain
+from rallyline_training.synthesis.assets import Assets
+from rallyline_training.synthesis.imaging import draw_sprite, sample_color_matrix, simulate_camera
+from rallyline_training.synthesis.players import PLAYER_HEIGHT_METERS, PlayerRenderer
+from rallyline_training.synthesis.sampling import Pool, flip_coin, sample_log_uniform, sample_noise
 
-# The pairs of keypoints that the lines of each line map join. A beach court has only sidelines and end lines.
-SIDELINES, END_LINES, ATTACK_LINES = [(0, 8), (1, 9)], [(0, 1), (8, 9)], [(2, 3), (6, 7)]
-CENTER_LINE, NET_TOP = [(4, 5)], [(10, 11)]
-LINE_WIDTH_METERS = 0.05
-# A straight line is drawn through this many points, so that lens distortion can bend it.
-POINTS_PER_LINE = 40
-# The number of fraction bits in the pixel coordinates that OpenCV's drawing functions get.
-FRACTION_BITS = 3
-
-
-@dataclass(frozen=True)
-class Court:
-    camera: Camera
-    is_beach: bool
-    # [12, 3]: both ends of each of the five lines across the court, from negative y, then those of the net's top.
-    keypoints: Array
-
-    def list_lines(self) -> list[list[Array]]:
-        """Returns the points of each line, grouped by line map."""
-        inner_lines = [[], []] if self.is_beach else [ATTACK_LINES, CENTER_LINE]
-        return [
-            [trace_path(self.keypoints[list(pair)]) for pair in pairs]
-            for pairs in (SIDELINES, END_LINES, *inner_lines, NET_TOP)
-        ]
-
-    def trace_outline(self) -> Array:
-        return trace_path(self.keypoints[[0, 1, 9, 8, 0]])
-
-    def project_path(self, points: Array) -> Array:
-        return np.asarray(np.round((self.camera.project_points(points) - 0.5) * 2**FRACTION_BITS), np.int32)
-
-    def fill_polygon(self, canvas: Image, points: Array, color: Color) -> None:
-        cv2.fillPoly(canvas, [self.project_path(points)], color, cv2.LINE_AA, FRACTION_BITS)
-
-    def draw_stripe(self, canvas: Image, points: Array, half_widths: Array, color: Color) -> None:
-        self.fill_polygon(canvas, np.concatenate([points + half_widths, (points - half_widths)[::-1]]), color)
-
-    def draw_floor_line(self, canvas: Image, points: Array, color: Color) -> None:
-        normals = np.cross(np.gradient(points, axis=0), [0, 0, 1])
-        half_widths = LINE_WIDTH_METERS / 2 * normals / np.linalg.norm(normals, axis=1, keepdims=True)
-        self.draw_stripe(canvas, points, half_widths, color)
+REAL_VIEW_SHARE = 0.15
 
 
-def trace_path(corners: Array) -> Array:
-    return np.linspace(corners[:-1], corners[1:], POINTS_PER_LINE, axis=1).reshape(-1, 3)
+def sample_court_offsets(court: Court) -> list[Array]:
+    """Returns the centers of the filmed court and of its neighbors, none of which is nearer to the camera."""
+    spacing = 2 * court.keypoints[1, 0] + random.uniform(3, 7)
+    neighbor_xs = [x for x in (-spacing, spacing) if court.camera.x / x < 0.25] if flip_coin(0.25) else []
+    return [np.array([x, 0, 0]) for x in (*neighbor_xs, 0)]
 
 
-def sample_court() -> Court:
-    is_beach = flip_coin(0.25)
-    half_width, net_height = 4 if is_beach else 4.5, random.uniform(2.15, 2.45)
-    line_offsets = (-2 * half_width, -2 * half_width / 3, 0, 2 * half_width / 3, 2 * half_width)
-    floor = [(x, y, 0.0) for y in line_offsets for x in (-half_width, half_width)]
-    keypoints = np.array([*floor, (-half_width, 0, net_height), (half_width, 0, net_height)])
-    return Court(sample_camera(half_width), is_beach, keypoints)
-
-
-def sample_other_marking(court: Court) -> Array:
-    """Returns a circle or rectangle of another sport, often centered on the long axis of the court."""
-    center = np.array([0 if flip_coin(0.5) else random.uniform(-5, 5), random.uniform(-8, 8), 0])
-    if flip_coin(0.4):
-        angles = np.linspace(0, 2 * np.pi, POINTS_PER_LINE)
-        return np.asarray(
-            center + random.uniform(1.5, 7) * np.column_stack([np.cos(angles), np.sin(angles), 0 * angles])
+def cover_edges(frame: Image, picture: Image) -> None:
+    """Sometimes adds a burnt-in score, or the black padding of a narrow video."""
+    if flip_coin(0.1):
+        left, top = (
+            random.randrange(FRAME_WIDTH - picture.shape[1]),
+            random.choice([8, FRAME_HEIGHT - 8 - len(picture)]),
         )
-    return np.asarray(center + court.trace_outline() * [random.uniform(0.4, 1.7), random.uniform(0.3, 1.1), 0])
+        frame[top : top + len(picture), left : left + picture.shape[1]] = picture
+    if flip_coin(0.1):
+        margin = random.randint(10, FRAME_WIDTH // 6)
+        frame[:, :margin] = frame[:, -margin:] = 0
 
 
-def draw_floor(canvas: Image, court: Court) -> None:
-    color = sample_brown(150, 245) if court.is_beach or flip_coin(0.5) else sample_color()
-    court.fill_polygon(canvas, court.trace_outline() * [random.uniform(2.5, 4.5), random.uniform(1.8, 2.8), 0], color)
-    if not court.is_beach:
-        if flip_coin(0.4):
-            color = sample_color()
-            court.fill_polygon(canvas, court.trace_outline(), color)
-        for _ in range(random.randint(0, 10)):
-            court.draw_floor_line(canvas, sample_other_marking(court), sample_color())
-    line_color = sample_contrasting_color(color)
-    *floor_lines, _ = court.list_lines()
-    for points in (points for lines in floor_lines for points in lines):
-        court.draw_floor_line(canvas, points, line_color)
-    glare = sample_noise(FRAME_WIDTH, FRAME_HEIGHT, random.randint(3, 120), random.randint(3, 120))
-    draw_mask(canvas, (random.uniform(5, 45) * glare).clip(0, 255).astype(np.uint8), sample_gray(0, 255))
-
-
-def draw_net(canvas: Image, court: Court) -> None:
-    top, up = trace_path(court.keypoints[10:]), np.array([0, 0, 1])
-    mesh = np.zeros(canvas.shape[:2], np.uint8)
-    court.draw_stripe(mesh, top - up / 2, up / 2, sample_gray(15, 90))
-    draw_mask(canvas, mesh, sample_gray(0, 90))
-    tape_color, post_color = sample_gray(180, 255) if flip_coin(0.75) else sample_color(), sample_color()
-    court.draw_stripe(canvas, top - 0.035 * up, 0.035 * up, tape_color)
-    court.draw_stripe(canvas, top - up, random.uniform(0, 0.025) * up, tape_color)
-    post_offset, post_radius = random.uniform(1.08, 1.25), random.uniform(0.04, 0.14)
-    for post in (court.keypoints[[4, 10]], court.keypoints[[5, 11]]):
-        court.draw_stripe(canvas, post * [post_offset, 1, 1.05], post_radius * court.camera.rotation[0], post_color)
-
-
-class VenueRenderer:
+class ViewSampler:
     def __init__(self, assets: Assets) -> None:
         self.assets = assets
         self.players = PlayerRenderer(assets)
+        self.rendered_views = Pool(self.render_view, reuse_count=5)
 
-    def render_frame(self, court: Court, has_court: bool) -> Image:
-        # The photograph is upside down, so that a real court in it cannot contradict the targets.
-        canvas = cv2.flip(self.assets.sample_background(FRAME_WIDTH, FRAME_HEIGHT, max_zoom=3), 0)
+    @cached_property
+    def real_views(self) -> list[View]:
+        return [read_view(path) for path in self.assets.court_paths]
+
+    def sample_view(self) -> View:
+        if self.real_views and flip_coin(REAL_VIEW_SHARE):
+            view = random.choice(self.real_views).turn_camera()
+            # There are few real venues, and their colors would identify them.
+            channels = np.random.permutation(3) if flip_coin(0.4) else np.arange(3)
+        else:
+            view, channels = self.rendered_views.sample_item(), np.arange(3)
+        # The gain offsets the darkening that two random color matrices cause on average.
+        frame = cv2.transform(view.frame, 1.15 * sample_color_matrix()[channels])
+        if flip_coin(0.5):
+            return View(cv2.flip(frame, 1), view.court.mirror_view(), view.has_court)
+        return View(frame, view.court, view.has_court)
+
+    def render_view(self) -> View:
+        court, has_court = sample_court(), flip_coin(0.96)
+        camera, offsets = court.camera, sample_court_offsets(court)
+        margins = np.array([sample_log_uniform(2, 40 if court.is_beach else 18) for _ in range(2)])
+        half_size = (court.keypoints[9] + np.abs(offsets).max(axis=0))[:2] + margins
+        half_size = np.maximum(half_size, np.abs([camera.x, camera.y]) + 0.5)
+        gloss = 0 if court.is_beach else random.uniform(0, 0.65)
+        frame = self.render_room(court, offsets if has_court else [], half_size, gloss)
+
+        layer, post_ratio = Layer(camera), 1 + sample_log_uniform(0.09, 0.3 if flip_coin(0.85) else 0.55)
+        for _ in range(random.randint(0, 14)):
+            draw_clutter(layer, sample_surrounding_point(court, half_size))
+        people = [sample_surrounding_point(court, half_size) for _ in range(random.randint(0, 10))]
+        people += [np.random.uniform([-4.5, -9, 0], [4.5, 9, 0]) for _ in range(random.randint(-3, 10))]
         if has_court:
-            draw_floor(canvas, court)
-            draw_net(canvas, court)
-        self.draw_players(canvas, court.camera)
-        return simulate_camera(canvas)
+            posts = court.keypoints[4:6] * post_ratio
+            if flip_coin(0.5):
+                stand = 1.1 * random.choice(posts)
+                draw_referee_stand(layer, stand)
+                people.append(stand + 1.3 * UP)
+            draw_nets(layer, court, offsets, post_ratio)
+            draw_posts(layer, np.concatenate([posts + offset for offset in offsets]), gloss)
+        layer.draw_on(frame)
+        self.draw_people(frame, camera, np.reshape(people, (-1, 3)))
+        cover_edges(frame, self.assets.sample_background(random.randint(80, 500), random.randint(15, 45), max_zoom=1))
+        return View(simulate_camera(frame), court, has_court)
 
-    def draw_players(self, canvas: Image, camera: Camera) -> None:
-        """The server passes a temporal median, in which few players remain."""
-        positions = np.random.uniform([-6, -9, 0], [6, 9, 0], (random.randint(0, 8), 3))
-        depths, feet = camera.measure_depths(positions), camera.project_points(positions).astype(int)
-        for index in (-depths).argsort():
-            sprite, _ = self.players.render_player(PLAYER_HEIGHT_METERS * camera.focal_length / max(depths[index], 3))
-            draw_sprite(canvas, sprite, feet[index, 0] - sprite.shape[1] // 2, feet[index, 1] - sprite.shape[0])
+    def render_room(self, court: Court, offsets: list[Array], half_size: Array, gloss: float) -> Image:
+        grain = render_sand_grain(self.assets.sample_texture("sand")) if court.is_beach else render_wood_grain()
+        floor = apply_grain(render_floor(court, offsets), court.camera, grain)
+        scenery = self.assets.sample_texture("outdoor" if flip_coin(0.85 if court.is_beach else 0.15) else "indoor")
+        return add_walls(floor, court.camera, half_size, render_wall(scenery), gloss)
+
+    def draw_people(self, frame: Image, camera: Camera, positions: Array) -> None:
+        """The server usually passes a temporal median, in which only parts of moving people remain."""
+        depths, feet, is_median = camera.measure_depths(positions), camera.project_points(positions), flip_coin(0.6)
+        for index in sorted(np.flatnonzero(is_in_frame(feet) & (depths > 3)), key=lambda index: -depths[index]):
+            sprite, _ = self.players.render_player(
+                PLAYER_HEIGHT_METERS * FRAME_WIDTH * camera.focal_length / depths[index]
+            )
+            if is_median and flip_coin(0.7):
+                sprite = sprite * (sample_noise(sprite.shape[1], sprite.shape[0], 4, 7) > 0.3)[..., None]
+            draw_sprite(frame, sprite, int(feet[index, 0]) - sprite.shape[1] // 2, int(feet[index, 1]) - len(sprite))

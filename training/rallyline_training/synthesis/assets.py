@@ -1,9 +1,11 @@
-"""The fonts and photographs of the data directory."""
+"""The files of the data directory."""
 
+import json
 import random
 from dataclasses import dataclass
 from functools import cached_property
 from pathlib import Path
+from typing import Any, Literal
 
 import numpy as np
 
@@ -13,6 +15,11 @@ from rallyline_training.synthesis.sampling import sample_log_uniform
 from rallyline_training.synthesis.text import Font
 
 FONT_SUFFIXES = {".otf", ".ttf", ".woff"}
+
+
+def read_label(media_path: Path) -> dict[str, Any]:
+    """Returns the JSON file beside a video or an image."""
+    return dict(json.loads(media_path.with_suffix(".json").read_text()))
 
 
 @dataclass
@@ -38,6 +45,13 @@ class Photograph:
 class Assets:
     def __init__(self, data_directory: Path) -> None:
         self.validation_directory = data_directory / "validation"
+        self.video_paths = sorted(data_directory.glob("videos/*.mp4"))
+        self.court_paths = sorted(data_directory.glob("courts/*.jpg"))
+        self.texture_directory = data_directory / "textures"
+        self.textures = {
+            directory.name: [Photograph(path) for path in sorted(directory.glob("*.jpg"))]
+            for directory in self.texture_directory.glob("*")
+        }
         self.fonts = [Font(path) for path in sorted(data_directory.glob("fonts/*")) if path.suffix in FONT_SUFFIXES]
         venue_paths = (sorted(directory.glob("*.jpg")) for directory in sorted(data_directory.glob("photographs/*")))
         self.venues = [[Photograph(path) for path in paths] for paths in venue_paths if paths]
@@ -48,6 +62,11 @@ class Assets:
 
     def sample_font(self) -> Font:
         return random.choice(self.fonts)
+
+    def sample_texture(self, kind: Literal["indoor", "outdoor", "sand"]) -> Image:
+        if not self.textures.get(kind):
+            raise FileNotFoundError(f"{self.texture_directory / kind} holds no JPEG file")
+        return random.choice(self.textures[kind]).image
 
     def sample_photograph(self) -> Photograph:
         """Weights a venue by the square root of its size, because its photographs resemble each other."""
