@@ -88,6 +88,7 @@ func TestAnalyzeFindsScoutedKillInUnseenVenue(t *testing.T) {
 	require.NoError(t, json.Unmarshal([]byte(mustAnalyze(t, filepath.Join(footageDirectory, "clips", "indoor_endline_01.mp4"))), &result))
 
 	require.Len(t, result.Rallies, 1)
+	require.InDelta(t, 2200, result.Rallies[0].StartMs, 200, "the toss at 800 ms is not the serve")
 	actions := result.Rallies[0].Actions
 	require.Equal(t, volleyball.ActionAttack, actions[len(actions)-1].Type)
 	require.True(t, actions[len(actions)-1].HasOutcome(volleyball.OutcomePoint))

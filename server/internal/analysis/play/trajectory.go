@@ -69,7 +69,11 @@ func smoothRanges(segments []*TrajectorySegment) {
 	}
 	for index, segment := range segments {
 		if segment.next != nil {
-			segment.next.observeRange(segment.estimateRange(segment.next.arc.StartTime))
+			// A carried ball, as before a toss, is in no free flight, so its fit has a wrong range.
+			const minFreeFlightWeight = 0.9
+			if segment.arc.Weight > minFreeFlightWeight {
+				segment.next.observeRange(segment.estimateRange(segment.next.arc.StartTime))
+			}
 			segment.observeRange(fromNext[index])
 		}
 	}
