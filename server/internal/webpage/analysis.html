@@ -3,11 +3,11 @@
   {{with .Summary}}
   <div class="card score-card">
     <div class="teams">
-      <div class="team home"><span class="crest" aria-hidden="true">{{getInitial .Home.Name}}</span>{{.Home.Name}}</div>
+      <div class="team home"><span class="crest" aria-hidden="true">{{getTeamInitials .Home.Name}}</span>{{.Home.Name}}</div>
       <b {{if lt .SetsHome .SetsAway}}class="trailing"{{end}}>{{.SetsHome}}</b>
       <span class="label">{{if .IsFinal}}Final{{else}}Sets{{end}}</span>
       <b {{if lt .SetsAway .SetsHome}}class="trailing"{{end}}>{{.SetsAway}}</b>
-      <div class="team away"><span class="crest" aria-hidden="true">{{getInitial .Away.Name}}</span>{{.Away.Name}}</div>
+      <div class="team away"><span class="crest" aria-hidden="true">{{getTeamInitials .Away.Name}}</span>{{.Away.Name}}</div>
     </div>
     <dl class="set-scores">
       {{range .Sets}}

@@ -32,7 +32,7 @@
     <tr>
       <th scope="row">
         <div class="team home">
-          <span class="crest" aria-hidden="true">{{getInitial .TeamName}}</span>
+          <span class="crest" aria-hidden="true">{{getTeamInitials .TeamName}}</span>
           <span>{{.TeamName}} {{if isServing .Scoreboard "home"}}<small>Serving</small>{{end}}</span>
         </div>
       </th>
@@ -42,7 +42,7 @@
     <tr>
       <th scope="row">
         <div class="team away">
-          <span class="crest" aria-hidden="true">{{getInitial .Opponent}}</span>
+          <span class="crest" aria-hidden="true">{{getTeamInitials .Opponent}}</span>
           <span>{{.Opponent}} {{if isServing .Scoreboard "away"}}<small>Serving</small>{{end}}</span>
         </div>
       </th>
@@ -56,7 +56,8 @@
 <ol class="recent-points">
   {{range .}}
   <li class="{{.Winner}}">
-    <small>{{if eq .Winner "home"}}{{$.TeamName}}{{else}}{{$.Opponent}}{{end}}</small> {{.PointsHome}}–{{.PointsAway}}
+    {{$name := $.Opponent}}{{if eq .Winner "home"}}{{$name = $.TeamName}}{{end}}
+    <small><abbr title="{{$name}}">{{getTeamInitials $name}}</abbr></small> {{.PointsHome}}–{{.PointsAway}}
   </li>
   {{end}}
 </ol>

@@ -1,10 +1,8 @@
 package webpage
 
 import (
-	"fmt"
 	"html/template"
 	"math"
-	"strings"
 
 	"rallyline/server/internal/stats"
 	"rallyline/server/internal/volleyball"
@@ -14,8 +12,8 @@ import (
 var matchFunctions = template.FuncMap{
 	"compareTeams":     compareTeams,
 	"formatVideoTime":  stats.FormatVideoTime,
-	"getInitial":       func(name string) string { return strings.ToUpper(fmt.Sprintf("%.1s", name)) },
 	"getRallySeconds":  func(rally stats.RallyView) int { return max(1, (rally.EndMs-rally.StartMs+500)/1000) },
+	"getTeamInitials":  getTeamInitials,
 	"groupBySet":       groupBySet,
 	"isServing":        isServing,
 	"listRecentPoints": listRecentPoints,

@@ -1,14 +1,7 @@
 import {getPersonInitials, getTeamInitials} from '../../../components/Common/initials';
+import teamCases from '../../../server/internal/webpage/testdata/initials_cases.json';
 
-test.each([
-  ['Harbor 17U', 'H17'],
-  ['U14 Storm', 'S14'],
-  ['Harbor Beach 2027', 'HB'],
-  ['Eastlake', 'EAS'],
-  ['Costa / Webb', 'CW'],
-  ['🏐 Aces', '🏐A'],
-  [' ', ''],
-])('the crest of %j reads %j', (name, expected) => {
+test.each(teamCases)('the crest of $name reads $expected', ({name, expected}) => {
   expect(getTeamInitials(name)).toBe(expected);
 });
 

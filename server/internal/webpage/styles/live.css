@@ -110,7 +110,7 @@ th .team {
   text-align: left;
 }
 th .crest {
-  font-size: 1.125rem;
+  font-size: 0.9375rem;
 }
 .recent-points {
   display: grid;
@@ -129,9 +129,10 @@ th .crest {
 .recent-points small {
   color: var(--side);
   font-weight: 700;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-  overflow: hidden;
+  letter-spacing: 1px;
+}
+.recent-points abbr {
+  text-decoration: none;
 }
 .recent-points li:last-child,
 .recent-points li:last-child small {

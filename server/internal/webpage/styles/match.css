@@ -58,8 +58,8 @@ aside {
 }
 .crest {
   display: grid;
-  width: 2em;
-  height: 2em;
+  width: 2.6em;
+  height: 2.6em;
   flex: none;
   place-items: center;
   border-radius: 50%;
@@ -67,7 +67,7 @@ aside {
   outline-offset: -3px;
   background: var(--side-fill);
   color: var(--side-text);
-  font: italic 800 1.625rem/1 var(--condensed);
+  font: italic 800 1.25rem/1 var(--condensed);
 }
 
 /* The video stays in view while the rallies scroll under it. */
