@@ -3144,6 +3144,7 @@ components:
         - byteCount
         - expectedByteCount
         - stage
+        - stageProgress
         - progress
         - remainingSec
         - failureReason
@@ -3178,6 +3179,7 @@ components:
             The step that is running, or that failed: making the playable video, following the ball
             and the players, or working out rallies and the score.
           enum: [preparing, analyzing, scoring]
+        stageProgress: {type: number, minimum: 0, maximum: 1, description: Progress within `stage`.}
         progress: {type: number, minimum: 0, maximum: 1, description: Progress of processing over all stages.}
         remainingSec: {type: integer, nullable: true, description: Null until it can be estimated.}
         failureReason: {type: string, nullable: true, description: A sentence to show to the coach.}

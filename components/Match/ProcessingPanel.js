@@ -1,7 +1,9 @@
 import {colors} from '../../constants/theme';
+import {hasProvisionalStats} from '../../services/api/provisionalStats';
 import {formatCount} from '../Common/formatting';
 import {ProgressSteps} from '../Common/ProgressSteps';
 import {Text} from '../Common/Text';
+import {ProvisionalRallyLine} from '../Provisional/ProvisionalRallyLine';
 import {getProcessingSteps} from './getProcessingSteps';
 import {StatusHeading} from './StatusHeading';
 
@@ -22,6 +24,7 @@ export function ProcessingPanel({match}) {
         title="Breaking down the match"
         progress={match.progress}
       />
+      {hasProvisionalStats(match) && <ProvisionalRallyLine match={match} />}
       <ProgressSteps steps={getProcessingSteps(match)} />
       <Text variant="caption" color={colors.textMuted} align="center">
         {describeRemainingTime(match.remainingSec)}You can leave this screen.

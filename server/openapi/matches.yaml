@@ -205,6 +205,7 @@ components:
         - byteCount
         - expectedByteCount
         - stage
+        - stageProgress
         - progress
         - remainingSec
         - failureReason
@@ -245,6 +246,7 @@ components:
             The step that is running, or that failed: making the playable video, following the ball and the
             players, or working out rallies and the score.
           enum: [preparing, analyzing, scoring]
+        stageProgress: {type: number, minimum: 0, maximum: 1, description: Progress within `stage`.}
         progress:
           {
             type: number,

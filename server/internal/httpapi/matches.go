@@ -100,6 +100,7 @@ func (s *Server) toAPIMatch(ctx context.Context, details match.Details) api.Matc
 		Format:        toAPIMatchFormat(details.Format),
 		Status:        api.MatchStatus(details.Status),
 		Stage:         (*api.MatchStage)(details.Stage),
+		StageProgress: details.StageProgress,
 		Progress:      details.GetProgress(),
 		RemainingSec:  details.EstimateRemainingSeconds(s.Clock.Now()),
 		FailureReason: details.FailureReason,
