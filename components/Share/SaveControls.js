@@ -17,7 +17,7 @@ export function SaveButton({label, fileUrl, saving, disabled}) {
       />
     );
   }
-  const isSaved = saving.status === 'saved';
+  const isSaved = saving.savedUrl === fileUrl;
   return (
     <Button
       label={isSaved ? 'Saved to photos' : label}

@@ -1,35 +1,57 @@
 import {useState} from 'react';
 
-import {useRevokeShareLink, useStatCard} from '../../services/api/shareLinks';
+import {useRevokeShareLink} from '../../services/api/shareLinks';
 import {BottomSheet} from '../Common/BottomSheet';
 import {Confirmation} from '../Common/Confirmation';
-import {formatCount, formatDay} from '../Common/formatting';
 import {REVOKE_CONFIRMATION, REVOKE_TITLE} from './linkText';
-import {ShareActions} from './ShareActions';
+import {MatchTargets} from './MatchTargets';
 import {TARGET_TYPES} from './shareTargets';
-import {StatCardPicture} from './StatCardPicture';
+import {TargetContent} from './TargetContent';
 import {useSaveFile} from './useSaveFile';
-import {VideoPreview} from './VideoPreview';
 
-const CONTENT_BY_TYPE = {match: MatchContent, reel: ReelContent, stat: StatCardContent};
+const DEFAULT_SELECTION = {type: 'match'};
 
-/** Offers a link to `target`, and its video or picture. No link exists until the user copies or shares it. */
-export function ShareSheet({target, ...sheetProps}) {
+/**
+ * Offers a link to `target`, and its video or picture. An analyzed match also offers its reels and
+ * stat cards. No link exists until the user copies or shares it.
+ */
+export function ShareSheet({target, isVisible, onClose}) {
+  const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const [linkToRevoke, setLinkToRevoke] = useState(null);
   // A download continues after the sheet has closed.
-  const saving = useSaveFile();
-  const Content = CONTENT_BY_TYPE[target.type];
-  const closeConfirmation = () => setLinkToRevoke(null);
+  const actionProps = {saving: useSaveFile(), onRevoke: setLinkToRevoke};
+  const isAnalyzedMatch = target.match?.status === 'ready';
+  const title = isAnalyzedMatch ? 'Share' : TARGET_TYPES[target.type].shareLabel;
+
+  function resetSheet() {
+    setSelection(DEFAULT_SELECTION);
+    setLinkToRevoke(null);
+  }
+
+  function renderContent() {
+    if (linkToRevoke) {
+      return <RevokeConfirmation link={linkToRevoke} onDone={() => setLinkToRevoke(null)} />;
+    }
+    return isAnalyzedMatch ? (
+      <MatchTargets
+        match={target.match}
+        selection={selection}
+        onSelect={setSelection}
+        onClose={onClose}
+        {...actionProps}
+      />
+    ) : (
+      <TargetContent target={target} {...actionProps} />
+    );
+  }
+
   return (
     <BottomSheet
-      {...sheetProps}
-      title={linkToRevoke ? REVOKE_TITLE : TARGET_TYPES[target.type].shareLabel}
-      onHidden={closeConfirmation}>
-      {linkToRevoke ? (
-        <RevokeConfirmation link={linkToRevoke} onDone={closeConfirmation} />
-      ) : (
-        <Content target={target} saving={saving} onRevoke={setLinkToRevoke} />
-      )}
+      isVisible={isVisible}
+      title={linkToRevoke ? REVOKE_TITLE : title}
+      onClose={onClose}
+      onHidden={resetSheet}>
+      {renderContent()}
     </BottomSheet>
   );
 }
@@ -44,43 +66,5 @@ function RevokeConfirmation({link, onDone}) {
       onConfirm={() => revocation.mutate(link.id, {onSuccess: onDone})}
       onCancel={onDone}
     />
-  );
-}
-
-function MatchContent({target, ...actionProps}) {
-  const {teamName, opponent, status, date, thumbnailUrl, videoUrl} = target.match;
-  return (
-    <>
-      <VideoPreview
-        imageUrl={thumbnailUrl}
-        title={`${teamName} vs ${opponent}`}
-        subtitle={status === 'live' ? 'Live now' : formatDay(date)}
-      />
-      <ShareActions target={target} fileUrl={videoUrl} {...actionProps} />
-    </>
-  );
-}
-
-function ReelContent({target, ...actionProps}) {
-  const {title, clipCount, thumbnailUrl, videoUrl} = target.reel;
-  return (
-    <>
-      <VideoPreview
-        imageUrl={thumbnailUrl}
-        title={title}
-        subtitle={formatCount(clipCount, 'clip')}
-      />
-      <ShareActions target={target} fileUrl={videoUrl} {...actionProps} />
-    </>
-  );
-}
-
-function StatCardContent({target, ...actionProps}) {
-  const {data: card, isFetching, refetch} = useStatCard(target.player.id, target.matchId);
-  return (
-    <>
-      <StatCardPicture card={card} isLoading={isFetching} onRetry={refetch} />
-      <ShareActions target={target} fileUrl={card?.imageUrl} {...actionProps} />
-    </>
   );
 }

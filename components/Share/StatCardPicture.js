@@ -6,7 +6,7 @@ import {colors, radii} from '../../constants/theme';
 import {Text} from '../Common/Text';
 import {TextLink} from '../Common/TextLink';
 
-const ASPECT_RATIO = 1200 / 720;
+export const CARD_ASPECT_RATIO = 1200 / 720;
 
 /** The picture that the server draws. `card` is `{imageUrl, description}`, or undefined until loaded. */
 export function StatCardPicture({card, isLoading = false, onRetry}) {
@@ -43,7 +43,7 @@ export function StatCardPicture({card, isLoading = false, onRetry}) {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: ASPECT_RATIO,
+    aspectRatio: CARD_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

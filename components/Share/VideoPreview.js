@@ -4,10 +4,11 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing, withOpacity} from '../../constants/theme';
 import {Text} from '../Common/Text';
 import {Thumbnail} from '../Common/Thumbnail';
+import {CARD_ASPECT_RATIO} from './StatCardPicture';
 
 const SCRIM_COLORS = [withOpacity(colors.background, 0), colors.scrim, colors.background];
 
-/** A match's or a reel's picture, with its name. */
+/** A match's or a reel's picture with its name, as large as a stat card. */
 export function VideoPreview({imageUrl, title, subtitle}) {
   return (
     <Thumbnail url={imageUrl} style={styles.frame}>
@@ -24,7 +25,12 @@ export function VideoPreview({imageUrl, title, subtitle}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {borderRadius: radii.card, borderWidth: 1, borderColor: colors.border},
+  frame: {
+    aspectRatio: CARD_ASPECT_RATIO,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   caption: {
     position: 'absolute',
     left: 0,

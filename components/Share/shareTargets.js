@@ -14,14 +14,14 @@ export const TARGET_TYPES = {
     shareLabel: 'Share reel',
     viewLabel: 'Watch the reel',
     icon: 'movie-open-outline',
-    audience: 'Anyone with the link can watch this reel, and only this.',
+    audience: 'Anyone with the link can watch this reel. It shows nothing else about your team.',
   },
   stat: {
     label: 'Stat card',
     shareLabel: 'Share stat card',
     viewLabel: 'Open the card',
     icon: 'card-account-details-outline',
-    audience: 'Anyone with the link can see this card, and only this.',
+    audience: 'Anyone with the link can see this card. It shows nothing else about your team.',
   },
 };
 

@@ -6,13 +6,14 @@ import {showErrorToast, showToast} from '../Common/Toast';
 export const SAVE_FAILURE_MESSAGE = 'Couldn’t save it. Check your connection and free space.';
 
 /**
- * Saves a file to the photo library. `status` is idle, denied, saving, saved or failed. Toasts report
- * a download that ends after its sheet has closed.
+ * Saves a file to the photo library. `status` is idle, denied, saving or failed, and `savedUrl` is the
+ * last file saved. Toasts report a download that ends after its sheet has closed.
  */
 export function useSaveFile() {
   const {photoLibrary} = useServices();
   const [status, setStatus] = useState('idle');
   const [progress, setProgress] = useState(0);
+  const [savedUrl, setSavedUrl] = useState(null);
   const abortControllerRef = useRef(null);
 
   async function saveFile(url) {
@@ -26,7 +27,8 @@ export function useSaveFile() {
         return;
       }
       await photoLibrary.saveFile(url, {signal, onProgress: setProgress});
-      setStatus('saved');
+      setStatus('idle');
+      setSavedUrl(url);
       showToast('Saved to your photos');
     } catch {
       if (signal.aborted) {
@@ -38,5 +40,11 @@ export function useSaveFile() {
     }
   }
 
-  return {status, progress, saveFile, cancelSaving: () => abortControllerRef.current.abort()};
+  return {
+    status,
+    progress,
+    savedUrl,
+    saveFile,
+    cancelSaving: () => abortControllerRef.current.abort(),
+  };
 }

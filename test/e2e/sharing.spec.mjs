@@ -1,8 +1,8 @@
-import {getButton, getHeading, getSheet, openTab} from './support/controls.mjs';
+import {getButton, getHeading, getOption, getSheet, openTab} from './support/controls.mjs';
 import {expect, openApp, test as base} from './support/fixtures.mjs';
 import {addMember, addPlayer} from './support/membership.mjs';
 import {createScriptedMatch} from './support/scriptedMatch.mjs';
-import {copyShareLink, createShareLink} from './support/sharing.mjs';
+import {copyLink, copyShareLink, createShareLink} from './support/sharing.mjs';
 import {scorePoints, sendLiveFiles, startStream} from './support/streams.mjs';
 import {getPositionMs, recordSeeks} from './support/video.mjs';
 
@@ -40,6 +40,27 @@ test('a shared match plays in a signed-out browser until its link is turned off'
   await getButton(getSheet(page, 'Turn off this link?'), 'Turn off link').click();
 
   await expect(getHeading(visitor, UNAVAILABLE_HEADING)).toBeVisible();
+});
+
+test('a coach shares a player’s stat card from the match’s share sheet', async ({
+  page,
+  visitor,
+  coach,
+  team,
+  athlete,
+}) => {
+  await addPlayer(coach, team, {name: 'Dani Park', jersey: 1});
+  const rally = `away serve; home#1 pass; home#${athlete.jersey} attack point`;
+  await openApp(page, coach, `/match/${(await createScriptedMatch(coach, team, [rally])).id}`);
+
+  await getButton(page, 'Share match').click();
+  await getOption(page, 'Stat card').click();
+  await getButton(page, `Player: ${athlete.name}`).click();
+  await getOption(page, /Dani Park/).click();
+  await getButton(page, 'Player: Dani Park').waitFor();
+  await visitor.goto(await copyLink(page));
+
+  await expect(visitor.getByRole('img', {name: /Dani Park.*Northgate/})).toBeVisible();
 });
 
 test('a coach turns off the stat card that a parent shared', async ({

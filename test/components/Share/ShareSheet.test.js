@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns';
@@ -25,25 +26,31 @@ function createLink(token, overrides) {
 
 const newLink = createLink('new');
 
-async function openSheet(existingLinks = []) {
+async function renderSheet(target) {
   const services = {
     clipboard: {setText: jest.fn()},
     linkSharing: {shareText: jest.fn()},
     photoLibrary: {requestPermission: jest.fn(async () => true), saveFile: jest.fn()},
     systemSettings: {open: jest.fn()},
   };
-  apiClient.get.mockResolvedValue({items: existingLinks});
   const defaultOptions = {queries: {gcTime: Infinity}, mutations: {gcTime: Infinity}};
   const queryClient = new QueryClient({defaultOptions});
   await render(
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <ShareSheet isVisible target={{type: 'reel', reel}} />
+        <NavigationContext value={{}}>
+          <ShareSheet isVisible target={target} />
+        </NavigationContext>
       </QueryClientProvider>
     </ServicesContext>,
   );
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return services;
+}
+
+function openSheet(existingLinks = []) {
+  apiClient.get.mockResolvedValue({items: existingLinks});
+  return renderSheet({type: 'reel', reel});
 }
 
 async function copyLink() {
@@ -137,4 +144,52 @@ test('says so when saving fails', async () => {
   await fireEvent.press(screen.getByLabelText('Save video'));
 
   expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+});
+
+describe('for an analyzed match', () => {
+  const match = {
+    id: 'match',
+    status: 'ready',
+    date: new Date(),
+    videoUrl: 'https://example.com/match.mp4',
+  };
+
+  function openMatchSheet(reelStatus) {
+    const matchReels = [{reel: {...reel, status: reelStatus}}];
+    apiClient.get.mockImplementation(async path => ({
+      items: path === '/matches/match/reels' ? matchReels : [],
+    }));
+    return renderSheet({type: 'match', match});
+  }
+
+  const selectReels = () => fireEvent.press(screen.getByRole('radio', {name: 'Reel'}));
+
+  test('the switch changes the target of the link', async () => {
+    await openMatchSheet('ready');
+
+    await selectReels();
+    await screen.findByText(reel.title);
+    await copyLink();
+
+    const expectedBody = {targetType: 'reel', targetId: reel.id};
+    expect(apiClient.post.mock.calls).toEqual([['/share-links', expectedBody]]);
+  });
+
+  test('a reel without a video is not offered', async () => {
+    await openMatchSheet('failed');
+
+    await selectReels();
+
+    expect(await screen.findByText('No reel from this match yet')).toBeOnTheScreen();
+  });
+
+  test('saving the match does not mark its reel as saved', async () => {
+    await openMatchSheet('ready');
+    await fireEvent.press(screen.getByLabelText('Save video'));
+    await screen.findByLabelText('Saved to photos');
+
+    await selectReels();
+
+    expect(await screen.findByLabelText('Save video')).toBeOnTheScreen();
+  });
 });

@@ -7,6 +7,11 @@ export function createShareLink(account, targetType, target, matchId) {
 /** Opens the share sheet with the button `buttonName`, and returns the URL that it copies. */
 export async function copyShareLink(page, buttonName) {
   await getButton(page, buttonName).click();
+  return copyLink(page);
+}
+
+/** Returns the URL that the open share sheet copies. */
+export async function copyLink(page) {
   await getButton(page, 'Copy link').click();
   await getButton(page, 'Link copied').waitFor();
   return page.evaluate(() => navigator.clipboard.readText());
