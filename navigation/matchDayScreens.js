@@ -4,6 +4,7 @@ import {UploadsScreen} from '../components/Capture/UploadsScreen';
 import {LiveViewerScreen} from '../components/Live/LiveViewerScreen';
 import {TeamLinkScreen} from '../components/Live/TeamLinkScreen';
 import {ProvisionalStatsScreen} from '../components/Provisional/ProvisionalStatsScreen';
+import {RemindersScreen} from '../components/Schedule/RemindersScreen';
 import {ScheduleStreamScreen} from '../components/Schedule/ScheduleStreamScreen';
 import {ScanScorerCodeScreen} from '../components/Scorer/ScanScorerCodeScreen';
 import {ScorerScreen} from '../components/Scorer/ScorerScreen';
@@ -27,6 +28,7 @@ export const matchDayScreens = [
   {name: 'LiveViewer', component: LiveViewerScreen, options: SLIDE_UP},
   {name: 'ProvisionalStats', component: ProvisionalStatsScreen},
   {name: 'ScheduleStream', component: ScheduleStreamScreen, options: SLIDE_UP},
+  {name: 'Reminders', component: RemindersScreen},
   {name: 'TeamLink', component: TeamLinkScreen, options: {animation: 'none'}},
 ];
 

@@ -23,6 +23,7 @@ import {TeamCrest} from '../Common/TeamCrest';
 import {useSheet} from '../Common/useSheet';
 import {LinkedAthletes} from '../Home/LinkedAthletes';
 import {OwnReels} from '../Reel/OwnReels';
+import {useNotificationPermission} from '../Schedule/useNotificationPermission';
 import {describeTeam} from '../Team/describeTeam';
 import {useActiveTeam} from '../Team/useActiveTeam';
 import {PasswordSheet} from './PasswordSheet';
@@ -75,6 +76,7 @@ function OwnAthletes() {
 function ProfileMenu() {
   const navigation = useNavigation();
   const uploadCount = useUploads().length;
+  const {permission} = useNotificationPermission();
   return (
     <ListCard>
       <ListRow
@@ -87,6 +89,12 @@ function ProfileMenu() {
         title="Uploads"
         value={uploadCount > 0 && `${uploadCount} to send`}
         onPress={() => navigation.navigate('Uploads')}
+      />
+      <ListRow
+        icon="bell-outline"
+        title="Stream reminders"
+        value={permission && (permission === 'granted' ? 'On' : 'Off')}
+        onPress={() => navigation.navigate('Reminders')}
       />
       <ListRow
         icon="qrcode-scan"

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
-import {useStreams} from '../../services/api/streams';
+import {useScheduledStreams} from '../../services/api/streams';
 import {ListCard} from '../Common/ListCard';
 import {Section} from '../Common/Section';
 import {StreamRow} from './StreamRow';
@@ -9,7 +9,7 @@ import {StreamRow} from './StreamRow';
 /** The scheduled streams of all the user's teams. "Schedule" adds one for `team`. */
 export function UpcomingStreams({team}) {
   const navigation = useNavigation();
-  const streams = useStreams().data?.filter(stream => !stream.isLive) ?? [];
+  const {data: streams = []} = useScheduledStreams();
   const openSchedule = () => navigation.navigate('ScheduleStream', {teamId: team.id});
   if (streams.length === 0) {
     return null;

@@ -19,8 +19,14 @@ export function useStreams(queryOptions) {
   return useQuery({queryKey: STREAMS_KEY, queryFn: fetchStreams, ...queryOptions});
 }
 
+const selectScheduled = streams => streams.filter(stream => !stream.isLive);
+
+export function useScheduledStreams() {
+  return useStreams({select: selectScheduled});
+}
+
 export function useScheduledStream(matchId) {
-  return useStreams().data?.find(stream => stream.matchId === matchId && !stream.isLive);
+  return useScheduledStreams().data?.find(stream => stream.matchId === matchId);
 }
 
 /** Schedules or moves the stream of `match`, which is created first when `isNewMatch`. */

@@ -46,6 +46,16 @@ test.describe('with a planned match', () => {
     await pollReminderTimes(page).toEqual([]);
   });
 
+  test('a reminder can be turned off from Profile', async ({page, coach}) => {
+    await coach.put(`/matches/${match.id}/schedule`, {scheduledAt: START_TIME});
+    await openApp(page, coach);
+    await pollReminderTimes(page).toEqual([START_TIME]);
+    await page.getByRole('tab', {name: 'Profile'}).click();
+    await page.getByRole('button', {name: 'Stream reminders On'}).click();
+    await page.getByRole('switch', {name: 'Reminder for Summit'}).click();
+    await pollReminderTimes(page).toEqual([]);
+  });
+
   test('the stream is saved although notifications are denied', async ({page, coach}) => {
     await page.addInitScript(() => (globalThis.deniedPermissions = ['notifications']));
     await openSchedule(page, coach);

@@ -91,5 +91,6 @@ export const RESPONSES_BY_PATH = {
   '/matches/match/rallies': {items: [rally]},
   '/matches/live': liveMatch,
   '/matches/live/score': score,
+  '/streams': {items: []},
   '/scorer/join': {matchId: liveMatch.id},
 };

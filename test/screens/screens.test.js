@@ -46,6 +46,7 @@ test.each([
   ['Match', {matchId: 'match'}, 'Ace · #0 Okafor'],
   ['NewMatch', {teamId: 'team'}, 'Go Live'],
   ['ScheduleStream', {teamId: 'team'}, 'Start time'],
+  ['Reminders', {}, 'Reminders are on'],
   ['LiveViewer', {matchId: 'live'}, 'Last 5 points'],
   ['Scorer', {token: 'token'}, '+1 Home'],
   ['Invite', {teamId: 'team'}, 'Invite code'],
