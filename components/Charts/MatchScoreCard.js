@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {Card} from '../Common/Card';
-import {TeamCrest} from '../Common/TeamCrest';
 import {Text} from '../Common/Text';
+import {VersusRow} from '../Common/VersusRow';
 
 const CREST_SIZE = 52;
 
@@ -27,11 +27,12 @@ export function MatchScoreCard({summary}) {
   const scoreVariant = Math.max(scoreHome, scoreAway) < 10 ? 'score' : 'display';
   return (
     <Card variant="feature" edgeColors={[colors.home, colors.away]} style={styles.card}>
-      <View
+      <VersusRow
         accessible
         aria-label={`${caption}: ${home.name} ${scoreHome}, ${away.name} ${scoreAway}`}
-        style={styles.row}>
-        <Team name={home.name} side="home" />
+        homeName={home.name}
+        awayName={away.name}
+        crestSize={CREST_SIZE}>
         <View style={styles.score}>
           <Text
             variant={scoreVariant}
@@ -47,27 +48,15 @@ export function MatchScoreCard({summary}) {
             {scoreAway}
           </Text>
         </View>
-        <Team name={away.name} side="away" />
-      </View>
+      </VersusRow>
       {sets.length > 0 && (
-        <View style={[styles.row, styles.sets]}>
+        <View style={styles.sets}>
           {sets.map(set => (
             <SetScore key={set.setNo} set={set} />
           ))}
         </View>
       )}
     </Card>
-  );
-}
-
-function Team({name, side}) {
-  return (
-    <View style={[styles.column, styles.team]}>
-      <TeamCrest name={name} side={side} size={CREST_SIZE} />
-      <Text variant="bodyStrong" align="center" numberOfLines={2}>
-        {name}
-      </Text>
-    </View>
   );
 }
 
@@ -95,15 +84,17 @@ function SetScore({set: {setNo, pointsHome, pointsAway, winner}}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
-  row: {flexDirection: 'row'},
-  sets: {paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border},
+  sets: {
+    flexDirection: 'row',
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   column: {flex: 1, alignItems: 'center'},
-  team: {gap: spacing.sm},
   score: {
     minHeight: CREST_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: spacing.md,
   },
 });

@@ -4,13 +4,13 @@ import {colors, spacing} from '../../constants/theme';
 import {Card} from '../Common/Card';
 import {formatDay, formatTime} from '../Common/formatting';
 import {Text} from '../Common/Text';
-import {VersusRow} from './VersusRow';
+import {VersusRow} from '../Common/VersusRow';
 
 /** The teams, start time and location of a match that has no video yet. */
 export function FixtureCard({match, startsAt}) {
   return (
     <Card variant="feature" edgeColors={[colors.home, colors.away]} style={styles.card}>
-      <VersusRow match={match}>
+      <VersusRow homeName={match.teamName} awayName={match.opponent}>
         <Text variant="label" color={colors.textSecondary}>
           {formatDay(startsAt)}
         </Text>

@@ -10,7 +10,7 @@ import {Icon} from '../Common/Icon';
 import {StatusBadge} from '../Common/StatusBadge';
 import {Text} from '../Common/Text';
 import {Thumbnail} from '../Common/Thumbnail';
-import {VersusRow} from './VersusRow';
+import {VersusRow} from '../Common/VersusRow';
 
 export function LiveBanner({match}) {
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function LiveBanner({match}) {
         </View>
       </Thumbnail>
       <Card edgeColors={[colors.home, colors.away]} style={styles.teams}>
-        <VersusRow match={match}>
+        <VersusRow homeName={match.teamName} awayName={match.opponent}>
           {scoreboard ? (
             <>
               <Text variant="score" numberOfLines={1} maxFontSizeMultiplier={1}>
