@@ -1,5 +1,10 @@
 import {NavigationContext} from '@react-navigation/native';
-import {onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {
+  notifyManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns';
 
@@ -10,6 +15,9 @@ import {useAuthenticationStore} from '../../../stores/authentication';
 
 jest.mock('../../../components/Common/Toast');
 jest.mock('../../../services/api/client', () => ({apiClient: {get: jest.fn(), post: jest.fn()}}));
+
+// The default scheduler is a timer, which can fire after the act() scope of a render or a press.
+notifyManager.setScheduler(queueMicrotask);
 
 const reel = {id: 'reel', title: 'Kills', clipCount: 3, videoUrl: 'https://example.com/reel.mp4'};
 
