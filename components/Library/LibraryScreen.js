@@ -44,14 +44,16 @@ export function LibraryScreen() {
   const criteria = {...filters, search};
   const query = useMatchPages(criteria, {subscribed: useIsFocused(), meta: {isPersisted: !search}});
   const totalCount = query.data?.totalCount;
+  const matches = addLocalMatches(query.data?.matches ?? [], uploads, criteria);
+  // Queued uploads are listed even when the server's list has never loaded.
+  const isLocalOnly = !query.data && !query.isFetching && matches.length > 0;
 
   function clearCriteria() {
     setFilters(NO_FILTERS);
     setSearchText(null);
   }
 
-  function renderMatches(page) {
-    const matches = addLocalMatches(page.matches, uploads, criteria);
+  function renderMatches() {
     if (matches.length > 0) {
       return (
         <LibraryList
@@ -112,7 +114,10 @@ export function LibraryScreen() {
       {teams?.length !== 0 && (
         <LibraryFilters teams={teams ?? []} filters={filters} onChange={setFilters} />
       )}
-      <QueryView query={query} subject="The Library" skeleton={SKELETON}>
+      <QueryView
+        query={isLocalOnly ? {...query, data: {matches}} : query}
+        subject="The Library"
+        skeleton={SKELETON}>
         {renderMatches}
       </QueryView>
     </Screen>

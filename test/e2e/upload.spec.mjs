@@ -56,3 +56,16 @@ test('an unreadable file fails with its cause', async ({page, coach}) => {
   const {items} = await coach.get('/matches');
   await expect(page.getByText(items[0].failureReason)).toBeVisible();
 });
+
+test('an upload queued offline is listed in a Library that has never loaded', async ({
+  page,
+  context,
+}) => {
+  await context.setOffline(true);
+  await uploadThroughApp(page, {name: 'match.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(9)});
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('tab', {name: 'Library'}).click();
+
+  await expect(page.getByRole('button', {name: /vs Northgate/})).toContainText('Queued');
+});
