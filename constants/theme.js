@@ -126,6 +126,7 @@ export const typography = {
   display: createTextStyle(fonts.condensedBold, 40, 42),
   stat: createTextStyle(fonts.condensedBold, 28, 30),
   title: createTextStyle(fonts.condensedBold, 22, 26),
+  longName: createTextStyle(fonts.condensedBold, 16, 18),
   number: createTextStyle(fonts.condensedSemiBold, 20, 22, TABULAR),
   tab: createTextStyle(fonts.condensedSemiBold, 16, 20, UPPERCASE),
   label: createTextStyle(fonts.condensedSemiBold, 13, 16, UPPERCASE),

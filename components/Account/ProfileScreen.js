@@ -11,7 +11,6 @@ import {useUploads} from '../../services/upload/useUploads';
 import {CreateClubRow} from '../Club/CreateClubRow';
 import {ListCard} from '../Common/ListCard';
 import {ListRow} from '../Common/ListRow';
-import {ListSkeleton} from '../Common/ListSkeleton';
 import {Notice} from '../Common/Notice';
 import {PersonHeader} from '../Common/PersonHeader';
 import {QueryView} from '../Common/QueryView';
@@ -24,6 +23,7 @@ import {useSheet} from '../Common/useSheet';
 import {LinkedAthletes} from '../Home/LinkedAthletes';
 import {OwnReels} from '../Reel/OwnReels';
 import {useNotificationPermission} from '../Schedule/useNotificationPermission';
+import {CardsSkeleton} from '../Stats/CardsSkeleton';
 import {describeTeam} from '../Team/describeTeam';
 import {useActiveTeam} from '../Team/useActiveTeam';
 import {PasswordSheet} from './PasswordSheet';
@@ -36,7 +36,8 @@ export function ProfileScreen() {
     <>
       <Skeleton width={88} height={88} radius={radii.pill} style={styles.centered} />
       <Skeleton width={160} height={24} style={styles.centered} />
-      <ListSkeleton rowCount={4} />
+      <Skeleton width={200} height={14} style={styles.centered} />
+      <CardsSkeleton heights={[72, 212, 132]} />
     </>
   );
   return (

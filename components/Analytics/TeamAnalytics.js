@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {hasPermission, PERMISSIONS} from '../../constants/permissions';
 import {colors} from '../../constants/theme';
 import {useTeamAnalytics} from '../../services/api/stats';
 import {StatTileRow} from '../Charts/StatTile';
@@ -8,6 +9,7 @@ import {QueryView} from '../Common/QueryView';
 import {ScrollContent} from '../Common/ScrollContent';
 import {StateView} from '../Common/StateView';
 import {Text} from '../Common/Text';
+import {FirstMatchButton} from '../Library/FirstMatchButton';
 import {CardsSkeleton} from '../Stats/CardsSkeleton';
 import {FlaggedNote} from '../Stats/FlaggedNote';
 import {usePlaySeasonClips} from '../Stats/useClipActions';
@@ -25,18 +27,20 @@ export function TeamAnalytics({team}) {
     <QueryView
       query={analyticsQuery}
       subject="Team analytics"
-      skeleton={<CardsSkeleton heights={[72, 240, 120, 200]} />}>
+      skeleton={<CardsSkeleton heights={[72, 240, 120, 200]} />}
+      hasOfflineBanner={false}>
       {analytics => (
         <ScrollContent onRefresh={analyticsQuery.refetch}>
           {analytics.matchCount > 0 ? (
             <SeasonFigures analytics={analytics} onPlay={playClips} />
           ) : (
             <StateView
-              isCompact
+              isNested
               icon="chart-line"
               title="No analytics yet"
-              message="Trends, strengths and weaknesses appear after your first analyzed match."
-            />
+              message="Trends, strengths and weaknesses appear after your first analyzed match.">
+              {hasPermission(team, PERMISSIONS.captureVideo) && <FirstMatchButton team={team} />}
+            </StateView>
           )}
         </ScrollContent>
       )}

@@ -43,7 +43,7 @@ export function UploadsScreen({navigation}) {
       ))}
       {uploads.length === 0 && (
         <StateView
-          isCompact
+          isNested
           icon="cloud-check-outline"
           title="Everything is uploaded"
           message="Videos you pick, record or stream wait here until they reach your Library."

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
+import {useIsOnline} from '../../services/api/useIsOnline';
 import {ClubFigures} from '../Analytics/ClubFigures';
 import {ClubTeamTable} from '../Analytics/ClubTeamTable';
 import {BackButton} from '../Common/BackButton';
@@ -56,9 +57,14 @@ export function ClubScreen({navigation, route}) {
 
 function TeamsSection({club, clubTeams}) {
   const openTeam = useOpenTeam();
+  const isOnline = useIsOnline();
   const addSheet = useSheet();
   return (
-    <Section title="Teams" actionLabel="Add team" onAction={addSheet.open}>
+    <Section
+      title="Teams"
+      actionLabel="Add team"
+      isActionDisabled={!isOnline}
+      onAction={addSheet.open}>
       {clubTeams.length > 0 ? (
         <ClubTeamTable clubId={club.id} onSelectTeam={openTeam} />
       ) : (

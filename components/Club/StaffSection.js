@@ -1,6 +1,7 @@
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
 import {ROLE_LABELS, ROLES} from '../../constants/roles';
 import {useRevokeClubInvitation} from '../../services/api/clubs';
+import {useIsOnline} from '../../services/api/useIsOnline';
 import {useAuthenticationStore} from '../../stores/authentication';
 import {Avatar} from '../Common/Avatar';
 import {ConfirmRequestSheet} from '../Common/ConfirmRequestSheet';
@@ -22,10 +23,15 @@ function describeTeams(member, clubTeams) {
 
 export function StaffSection({club, clubTeams}) {
   const userId = useAuthenticationStore(state => state.userId);
+  const isOnline = useIsOnline();
   const inviteSheet = useSheet();
   const canManage = hasPermission(club, PERMISSIONS.manageClub);
   return (
-    <Section title="Staff" actionLabel="Invite" onAction={canManage ? inviteSheet.open : undefined}>
+    <Section
+      title="Staff"
+      actionLabel="Invite"
+      isActionDisabled={!isOnline}
+      onAction={canManage ? inviteSheet.open : undefined}>
       <ListCard>
         {club.staff.map(member => {
           const isOwner = member.userId === club.ownerId;
@@ -56,6 +62,7 @@ export function StaffSection({club, clubTeams}) {
 
 function InvitationRow({invitation: {id, email, role}}) {
   const revocation = useRevokeClubInvitation(id);
+  const isOnline = useIsOnline();
   const revokeSheet = useSheet();
   return (
     <>
@@ -67,6 +74,7 @@ function InvitationRow({invitation: {id, email, role}}) {
           <TextLink
             label="Revoke"
             aria-label={`Revoke the invitation of ${email}`}
+            disabled={!isOnline}
             onPress={revokeSheet.open}
           />
         }

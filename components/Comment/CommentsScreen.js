@@ -48,7 +48,7 @@ export function CommentsScreen({route}) {
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
               <StateView
-                isCompact
+                isNested
                 icon="comment-text-outline"
                 title="No comments here"
                 message="Comments start from a rally on a match’s page."
@@ -66,5 +66,5 @@ export function CommentsScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.gutter},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
 });

@@ -30,7 +30,7 @@ export function CommentsTab({match, rallies, playback}) {
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
               <StateView
-                isCompact
+                isNested
                 icon="comment-text-outline"
                 title="No comments yet"
                 message="A comment points the team, or one player, to a moment worth a second look."
@@ -54,6 +54,6 @@ export function CommentsTab({match, rallies, playback}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs},
   button: {marginHorizontal: spacing.gutter, marginVertical: spacing.md},
 });

@@ -29,12 +29,12 @@ export function Confirmation({
           isLoading={isLoading}
           onPress={() => onConfirm()}
         />
-        <Button label={cancelLabel} variant="text" onPress={onCancel} />
+        <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {gap: spacing.xs, marginTop: spacing.sm},
+  actions: {gap: spacing.md, marginTop: spacing.sm},
 });

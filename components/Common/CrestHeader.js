@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, fonts, sizes, spacing} from '../../constants/theme';
 import {Icon} from './Icon';
+import {NameText} from './NameText';
 import {TeamCrest} from './TeamCrest';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -13,9 +14,12 @@ export function CrestHeader({name, subtitle, switchLabel, onPress, leading, trai
       <TeamCrest name={name} />
       <View style={styles.shrink}>
         <View style={styles.nameRow}>
-          <Text role="heading" variant="title" numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
+          <NameText
+            role="heading"
+            name={name}
+            maxTitleLength={onPress ? 15 : 17}
+            style={styles.name}
+          />
           {onPress && <Icon name="menu-down" size={22} color={colors.textSecondary} />}
         </View>
         <Text

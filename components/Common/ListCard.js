@@ -1,19 +1,13 @@
-import {Children, Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from './Card';
-import {Divider} from './Divider';
+import {DividedRows} from './DividedRows';
 
 /** A card of rows with a divider between each pair. */
 export function ListCard({style, children, ...cardProps}) {
   return (
     <Card style={[styles.card, style]} {...cardProps}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

@@ -2,7 +2,8 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, gradients, spacing} from '../../constants/theme';
+import {colors, gradients} from '../../constants/theme';
+import {Footer} from './Footer';
 import {ScrollContent} from './ScrollContent';
 
 const HEADER_GRADIENT_HEIGHT = 300;
@@ -43,7 +44,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -53,5 +54,4 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   gradient: {position: 'absolute', top: 0, left: 0, right: 0, height: HEADER_GRADIENT_HEIGHT},
   fill: {flex: 1},
-  footer: {gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
 });

@@ -5,14 +5,28 @@ import {Text} from './Text';
 import {TextLink} from './TextLink';
 
 /** A section's title with an optional text action, or `children`, at its trailing edge. */
-export function SectionHeader({title, actionLabel, actionIcon, onAction, style, children}) {
+export function SectionHeader({
+  title,
+  actionLabel,
+  actionIcon,
+  isActionDisabled,
+  onAction,
+  style,
+  children,
+}) {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
       {onAction && (
-        <TextLink label={actionLabel} icon={actionIcon} onPress={onAction} style={styles.action} />
+        <TextLink
+          label={actionLabel}
+          icon={actionIcon}
+          disabled={isActionDisabled}
+          onPress={onAction}
+          style={styles.action}
+        />
       )}
       {children}
     </View>

@@ -10,7 +10,7 @@ const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * An empty, failed or refused state; `children` are its buttons. It fills and scrolls its parent.
- * With `isCompact` it is a smaller block for use inside a tab or a scroll view.
+ * Inside a scroll view, `isNested` makes it fill the remaining height, and `isCompact` a smaller block.
  * `illustration` replaces the icon above the court.
  */
 export function StateView({
@@ -19,6 +19,7 @@ export function StateView({
   illustration,
   title,
   message,
+  isNested = false,
   isCompact = false,
   children,
 }) {
@@ -47,13 +48,16 @@ export function StateView({
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
-  return isCompact ? (
-    content
+  if (isCompact) {
+    return content;
+  }
+  return isNested ? (
+    <View style={[styles.centered, styles.nested]}>{content}</View>
   ) : (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}>
+      contentContainerStyle={styles.centered}>
       {content}
     </ScrollView>
   );
@@ -68,7 +72,8 @@ function IconDisc({icon = 'volleyball', color, size}) {
 }
 
 const styles = StyleSheet.create({
-  scrollContent: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl},
+  centered: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl},
+  nested: {marginHorizontal: -spacing.gutter},
   content: {
     width: '100%',
     maxWidth: 440,

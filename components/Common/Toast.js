@@ -2,7 +2,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -43,9 +43,13 @@ function ToastCard({icon, color, message}) {
 
 const styles = StyleSheet.create({
   card: {
+    // A smaller card would cover only a part of the header's crest and title.
+    minWidth: '68%',
+    minHeight: sizes.control,
     maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

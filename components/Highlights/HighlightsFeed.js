@@ -6,6 +6,8 @@ import {useHighlightPages} from '../../services/api/highlights';
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {describeClips} from '../ClipEditor/clipFormats';
 import {Button} from '../Common/Button';
+import {Divider} from '../Common/Divider';
+import {Footer} from '../Common/Footer';
 import {formatDay} from '../Common/formatting';
 import {QueryView} from '../Common/QueryView';
 import {SectionHeader} from '../Common/SectionHeader';
@@ -49,6 +51,8 @@ export function HighlightsFeed({team, playerId, emptyMessage, children}) {
                 onPress={() => openHighlights(highlights)}
               />
             )}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponentStyle={!latest && styles.fill}
             ListHeaderComponent={
               <View style={styles.header}>
                 {latest ? (
@@ -60,7 +64,7 @@ export function HighlightsFeed({team, playerId, emptyMessage, children}) {
                   />
                 ) : (
                   <StateView
-                    isCompact
+                    isNested
                     icon="star-four-points"
                     title="No highlights yet"
                     message={emptyMessage}
@@ -78,19 +82,20 @@ export function HighlightsFeed({team, playerId, emptyMessage, children}) {
         )}
       </QueryView>
       {query.data?.length > 0 && canBuildReel(team, playerId) && (
-        <Button
-          label="Build a reel"
-          icon="movie-open-plus-outline"
-          onPress={() => navigation.navigate('ReelBuilder', {teamId: team.id, playerId})}
-          style={styles.buildButton}
-        />
+        <Footer>
+          <Button
+            label="Build a reel"
+            icon="movie-open-plus-outline"
+            onPress={() => navigation.navigate('ReelBuilder', {teamId: team.id, playerId})}
+          />
+        </Footer>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.gutter},
-  header: {gap: spacing.lg},
-  buildButton: {marginHorizontal: spacing.gutter, marginVertical: spacing.md},
+  content: {flexGrow: 1, padding: spacing.gutter},
+  header: {flexGrow: 1, gap: spacing.lg},
+  fill: {flexGrow: 1},
 });

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {useReels} from '../../services/api/reels';
 import {Button} from '../Common/Button';
+import {DividedRows} from '../Common/DividedRows';
 import {SectionHeader} from '../Common/SectionHeader';
 import {ReelRow} from '../Reel/ReelRow';
 import {HighlightsFeed} from './HighlightsFeed';
@@ -26,9 +27,11 @@ function PlayerReels({playerId}) {
   return (
     <View>
       <SectionHeader title="Reels" />
-      {reels.map(reel => (
-        <ReelRow key={reel.id} reel={reel} />
-      ))}
+      <DividedRows>
+        {reels.map(reel => (
+          <ReelRow key={reel.id} reel={reel} />
+        ))}
+      </DividedRows>
       {hasNextPage && (
         <Button
           label="Show more reels"

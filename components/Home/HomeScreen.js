@@ -67,9 +67,9 @@ function HomeContent({team}) {
       <SetupSteps team={team} needsFirstMatch={needsFirstMatch} />
       <MembershipNotice team={team} />
       {team.athleteLinks.length > 0 && <LinkedAthletes team={team} />}
-      <RecentComments team={team} />
       <UpcomingStreams team={team} />
       {!needsFirstMatch && <RecentMatches team={team} query={recentQuery} />}
+      <RecentComments team={team} />
       {unstreamedGames.length > 0 && <UpcomingGames team={team} games={unstreamedGames} />}
       <TeamList activeTeam={team} />
     </ScrollContent>

@@ -1,11 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {hasPermission, PERMISSIONS} from '../../constants/permissions';
-import {Button} from '../Common/Button';
 import {StateView} from '../Common/StateView';
+import {FirstMatchButton} from './FirstMatchButton';
 
 export function NoMatchesState({team, isCompact}) {
-  const navigation = useNavigation();
   const canCapture = hasPermission(team, PERMISSIONS.captureVideo);
   return (
     <StateView
@@ -17,13 +14,7 @@ export function NoMatchesState({team, isCompact}) {
           : 'Matches appear here as soon as your team films one.'
       }
       isCompact={isCompact}>
-      {canCapture && (
-        <Button
-          label="Add your first match"
-          icon="plus"
-          onPress={() => navigation.navigate('NewMatch', {teamId: team.id})}
-        />
-      )}
+      {canCapture && <FirstMatchButton team={team} />}
     </StateView>
   );
 }

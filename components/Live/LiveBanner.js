@@ -34,15 +34,7 @@ export function LiveBanner({match}) {
       <Card edgeColors={[colors.home, colors.away]} style={styles.teams}>
         <VersusRow homeName={match.teamName} awayName={match.opponent}>
           {scoreboard ? (
-            <>
-              <Text variant="score" numberOfLines={1} maxFontSizeMultiplier={1}>
-                {formatScore(scoreboard.pointsHome, scoreboard.pointsAway)}
-              </Text>
-              <Text variant="label" color={colors.textSecondary}>
-                Set {scoreboard.setNo} · Sets{' '}
-                {formatScore(scoreboard.setsHome, scoreboard.setsAway)}
-              </Text>
-            </>
+            <BannerScore {...scoreboard} />
           ) : (
             <Text variant="stat" color={colors.textMuted}>
               vs
@@ -51,6 +43,32 @@ export function LiveBanner({match}) {
         </VersusRow>
       </Card>
     </Card>
+  );
+}
+
+function BannerScore({setNo, setsHome, setsAway, pointsHome, pointsAway}) {
+  const renderPoints = (points, opposingPoints) => (
+    <Text
+      variant="score"
+      color={points < opposingPoints ? colors.textSecondary : colors.textPrimary}
+      maxFontSizeMultiplier={1}>
+      {points}
+    </Text>
+  );
+  return (
+    <>
+      <Text variant="label" color={colors.textSecondary}>
+        Set {setNo} · Sets {formatScore(setsHome, setsAway)}
+      </Text>
+      <Text
+        variant="score"
+        color={colors.borderStrong}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.score}>
+        {renderPoints(pointsHome, pointsAway)}–{renderPoints(pointsAway, pointsHome)}
+      </Text>
+    </>
   );
 }
 
@@ -71,9 +89,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.textPrimary,
   },
+  // Digits have no descenders, so the score is lowered onto the crests' baseline.
+  score: {marginBottom: -spacing.sm},
   teams: {
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderWidth: 0,
     borderRadius: 0,
   },

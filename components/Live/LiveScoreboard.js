@@ -6,9 +6,14 @@ import {Card} from '../Common/Card';
 import {Divider} from '../Common/Divider';
 import {formatCount, formatScore} from '../Common/formatting';
 import {Icon} from '../Common/Icon';
+import {NameText} from '../Common/NameText';
 import {TeamCrest} from '../Common/TeamCrest';
 import {Text} from '../Common/Text';
 import {SIDE_DETAILS} from './sides';
+
+// Widths in characters of a title, on the smallest phone.
+const MAX_TITLE_LENGTH = 19;
+const SET_COLUMN_LENGTH = 3;
 
 /** Sets, the current score and the serving side. */
 export function LiveScoreboard({match, scoreboard}) {
@@ -51,9 +56,10 @@ function TeamRow({details, match, scoreboard, earlierSets}) {
     <View accessible aria-label={description} style={styles.row}>
       <TeamCrest name={match[nameKey]} side={side} size={40} />
       <View style={[styles.team, styles.name]}>
-        <Text variant="title" numberOfLines={1}>
-          {match[nameKey]}
-        </Text>
+        <NameText
+          name={match[nameKey]}
+          maxTitleLength={MAX_TITLE_LENGTH - SET_COLUMN_LENGTH * earlierSets.length}
+        />
         {isServing && (
           <View style={styles.serving}>
             <Icon name="volleyball" size={15} />

@@ -16,7 +16,7 @@ export function FailedPanel({match}) {
     <>
       <StatusHeading
         status="failed"
-        title={match.isRetryable ? 'We couldn’t finish the analysis' : 'We couldn’t use this file'}
+        title={match.isRetryable ? 'We couldn’t finish the analysis' : 'We can’t use this file'}
         message={match.failureReason}
       />
       {match.isRetryable ? (

@@ -19,11 +19,7 @@ function describeRemainingTime(remainingSec) {
 export function ProcessingPanel({match}) {
   return (
     <>
-      <StatusHeading
-        status="processing"
-        title="Breaking down the match"
-        progress={match.progress}
-      />
+      <StatusHeading status="processing" title="Analyzing the match" progress={match.progress} />
       {hasProvisionalStats(match) && <ProvisionalRallyLine match={match} />}
       <ProgressSteps steps={getProcessingSteps(match)} />
       <Text variant="caption" color={colors.textMuted} align="center">

@@ -6,7 +6,7 @@ import {StateView} from '../Common/StateView';
 export function EmptyTab(stateProps) {
   return (
     <ScrollContent onRefresh={refetchActiveQueries}>
-      <StateView isCompact {...stateProps} />
+      <StateView isNested {...stateProps} />
     </ScrollContent>
   );
 }

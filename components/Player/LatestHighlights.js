@@ -7,7 +7,7 @@ import {formatHighlightsTitle} from '../Highlights/formatHighlightsTitle';
 import {HighlightsCard} from '../Highlights/HighlightsCard';
 
 /** A preview of the Highlights tab, which reports a failure to load. */
-export function LatestHighlights({player}) {
+export function LatestHighlights({player, title = 'Latest highlights'}) {
   const navigation = useNavigation();
   const {id: playerId, teamId} = player;
   const latest = useHighlightPages(teamId, playerId).data?.[0];
@@ -16,7 +16,7 @@ export function LatestHighlights({player}) {
   }
   return (
     <Section
-      title="Latest highlights"
+      title={title}
       actionLabel="See all"
       onAction={() => navigation.setParams({tab: 'highlights'})}>
       <HighlightsCard

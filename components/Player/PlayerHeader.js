@@ -9,7 +9,8 @@ import {NavigationBar} from '../Common/NavigationBar';
 import {Text} from '../Common/Text';
 import {ShareButton} from '../Share/ShareButton';
 
-const JERSEY_SIZE = scaleSize(72);
+export const JERSEY_SIZE = scaleSize(72);
+const MAX_DISPLAY_NAME_LENGTH = 24;
 
 const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 
@@ -42,7 +43,7 @@ export function PlayerHeader({player, team, isLarge}) {
           <View style={styles.titles}>
             <Text
               role="heading"
-              variant="display"
+              variant={player.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
               numberOfLines={2}
               adjustsFontSizeToFit
               style={styles.name}>

@@ -7,9 +7,9 @@ import {Screen} from '../Common/Screen';
 import {StaleDataBanner} from '../Common/StaleDataBanner';
 import {TopTabs} from '../Common/TopTabs';
 import {PlayerHighlightsTab} from '../Highlights/PlayerHighlightsTab';
-import {CardsSkeleton} from '../Stats/CardsSkeleton';
 import {CompareTab} from './CompareTab';
 import {PlayerHeader} from './PlayerHeader';
+import {PlayerSkeleton} from './PlayerSkeleton';
 import {ReportTab} from './ReportTab';
 import {SeasonTab} from './SeasonTab';
 
@@ -38,11 +38,7 @@ export function PlayerScreen({navigation, route}) {
   }
 
   return (
-    <QueryScreen
-      query={query}
-      title="Player"
-      subject="This profile"
-      skeleton={<CardsSkeleton heights={[72, 36, 72, 36, 260]} />}>
+    <QueryScreen query={query} title="Player" subject="This profile" skeleton={<PlayerSkeleton />}>
       {({player, team}) => (
         <Screen
           header={<PlayerHeader player={player} team={team} isLarge={activeKey === TABS[0].key} />}>

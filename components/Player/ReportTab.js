@@ -80,7 +80,7 @@ function Report({report, player}) {
   const playClips = usePlaySeasonClips(player.teamId);
   const {headline, text, insights, trendNote, matchCount} = report;
   if (insights.length === 0) {
-    return <StateView isCompact icon="timer-sand" title={headline} message={text} />;
+    return <StateView isNested icon="timer-sand" title={headline} message={text} />;
   }
   return (
     <>

@@ -6,6 +6,7 @@ import {usePlaylists} from '../../services/api/playlists';
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {useTeam} from '../../services/api/teams';
 import {describeClips} from '../ClipEditor/clipFormats';
+import {DividedRows} from '../Common/DividedRows';
 import {QueryView} from '../Common/QueryView';
 import {ScrollContent} from '../Common/ScrollContent';
 import {SectionHeader} from '../Common/SectionHeader';
@@ -39,15 +40,17 @@ export function PlaylistsTab({match}) {
                 canEdit && (() => navigation.navigate('PlaylistEditor', {matchId: match.id}))
               }
             />
-            {playlists.map(({id, kind, name, clips}) => (
-              <VideoRow
-                key={id}
-                picture={<Thumbnail url={clips[0]?.thumbnailUrl} />}
-                title={name}
-                subtitle={`${kind === 'saved' ? 'Coach’s pick · ' : ''}${describeClips(clips)}`}
-                onPress={() => openPlaylist(id)}
-              />
-            ))}
+            <DividedRows>
+              {playlists.map(({id, kind, name, clips}) => (
+                <VideoRow
+                  key={id}
+                  picture={<Thumbnail url={clips[0]?.thumbnailUrl} />}
+                  title={name}
+                  subtitle={`${kind === 'saved' ? 'Coach’s pick · ' : ''}${describeClips(clips)}`}
+                  onPress={() => openPlaylist(id)}
+                />
+              ))}
+            </DividedRows>
           </View>
         </ScrollContent>
       )}

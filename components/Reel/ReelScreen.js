@@ -104,7 +104,7 @@ function ReelHeader({reel}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.gutter},
+  content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm},
   header: {gap: spacing.lg, paddingVertical: spacing.sm},
   picture: {borderRadius: radii.card},
 });

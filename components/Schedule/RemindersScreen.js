@@ -31,7 +31,7 @@ export function RemindersScreen() {
               </Section>
             ) : (
               <StateView
-                isCompact
+                isNested
                 icon="calendar-blank-outline"
                 title="No streams scheduled"
                 message="When a coach schedules one, it appears here with its reminder."

@@ -63,7 +63,7 @@ export function SkillRows({boxScore, onPlay}) {
         const {icon, color, label} = actionStyles[type];
         const flaggedCount = boxScore.flaggedCounts[stat];
         const description =
-          describe(boxScore).join(', ') + (flaggedCount ? ` · ${flaggedCount} not reviewed` : '');
+          describe(boxScore).join(', ') + (flaggedCount ? `\n${flaggedCount} not reviewed` : '');
         const clipCount = formatCount(boxScore[stat], 'clip');
         return (
           <Figure

@@ -1,3 +1,4 @@
+import {scaleSize} from '../../constants/theme';
 import {formatEfficiency, formatPassRating} from '../Stats/statFormats';
 
 /** `field` is a property of a box score, and `stats` are the counts whose clips are behind it. */
@@ -19,7 +20,7 @@ export const SCORE_COLUMNS = [
   }),
   createColumn('EFF', 'Attack efficiency', 'attackEfficiency', {
     stats: ['attackAttempts'],
-    width: 58,
+    width: scaleSize(61),
     format: formatEfficiency,
     definition: '(Kills − errors) ÷ attempts. Also called hitting percentage.',
   }),

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing, withOpacity} from '../../constants/theme';
+import {NameText} from '../Common/NameText';
 import {Text} from '../Common/Text';
 import {Touchable} from '../Common/Touchable';
 
@@ -13,9 +14,15 @@ export function ScoreButton({details, teamName, points, disabled, onPress}) {
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, {backgroundColor: fill}]}>
-      <Text variant="title" color={text} align="center" numberOfLines={1} style={styles.name}>
-        {teamName}
-      </Text>
+      <View style={styles.header}>
+        <NameText
+          name={teamName}
+          maxTitleLength={13}
+          color={text}
+          align="center"
+          style={styles.name}
+        />
+      </View>
       <View style={styles.points}>
         <Text
           variant="scorer"
@@ -39,7 +46,13 @@ export function ScoreButton({details, teamName, points, disabled, onPress}) {
 const styles = StyleSheet.create({
   // A won set disables the button, but its score stays at full strength.
   button: {flex: 1, borderRadius: radii.sheet, overflow: 'hidden', opacity: 1},
-  name: {paddingTop: spacing.lg, paddingHorizontal: spacing.sm, textTransform: 'uppercase'},
+  header: {
+    minHeight: 48,
+    justifyContent: 'center',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  name: {textTransform: 'uppercase'},
   points: {flexGrow: 1, justifyContent: 'center'},
   footer: {flexGrow: 0.15, justifyContent: 'center', paddingVertical: spacing.md},
   home: {backgroundColor: colors.accentDeep},

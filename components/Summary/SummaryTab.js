@@ -30,7 +30,6 @@ export function SummaryTab({match, onPlayClips}) {
         <ScrollContent onRefresh={summaryQuery.refetch}>
           <MatchScoreCard summary={summary} />
           <Recap spans={summary.recap} />
-          <MatchHighlightsCard match={match} />
           <Card style={styles.momentum}>
             <SectionHeader title="Momentum">
               <TeamLegend summary={summary} />
@@ -38,6 +37,7 @@ export function SummaryTab({match, onPlayClips}) {
             <MomentumChart sets={summary.sets} />
           </Card>
           <TopPerformers performers={summary.topPerformers} onPlay={playClips} />
+          <MatchHighlightsCard match={match} />
           <SectionHeader title="Head to head">
             <TeamLegend summary={summary} />
           </SectionHeader>

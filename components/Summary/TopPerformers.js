@@ -45,7 +45,7 @@ function PerformerCard({performer: {player, stat, count, flaggedCount}, onPlay})
         <View style={styles.player}>
           <ParticipantBadge participant={player} size={28} />
           <Text
-            variant="bodyStrong"
+            variant="longName"
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.75}

@@ -7,6 +7,7 @@ import {FamilyHighlightsTab} from '../Highlights/FamilyHighlightsTab';
 import {ActiveTeamScreen} from './ActiveTeamScreen';
 import {MatchesTab} from './Matches/MatchesTab';
 import {RosterTab} from './Roster/RosterTab';
+import {TeamSkeleton} from './TeamSkeleton';
 import {useActiveTeam} from './useActiveTeam';
 
 const TABS = [
@@ -31,6 +32,7 @@ export function TeamScreen({navigation, route}) {
   const team = useActiveTeam();
   return (
     <ActiveTeamScreen
+      skeleton={<TeamSkeleton />}
       leading={
         <PermissionGate team={team} permission={PERMISSIONS.inviteMembers}>
           <IconButton

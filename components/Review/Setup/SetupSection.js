@@ -22,7 +22,13 @@ function listJerseyOptions(players) {
       value: jerseyDetected,
       label: player.name,
       description: formatTouchCounts(touchCounts),
-      leading: <JerseyBadge jersey={jerseyDetected} isUnassigned={player.kind !== 'roster'} />,
+      leading: (
+        <JerseyBadge
+          jersey={jerseyDetected}
+          isLibero={player.position === 'L'}
+          isUnassigned={player.kind !== 'roster'}
+        />
+      ),
     }));
 }
 

@@ -1,16 +1,19 @@
 import {useIsFocused} from '@react-navigation/native';
 import {FlatList, StyleSheet, View} from 'react-native';
 
+import {PERMISSIONS} from '../../../constants/permissions';
 import {spacing} from '../../../constants/theme';
 import {combineQueries} from '../../../services/api/combineQueries';
 import {useMatchPages, useUpcomingMatches} from '../../../services/api/matches';
 import {Divider} from '../../Common/Divider';
 import {ListSkeleton} from '../../Common/ListSkeleton';
+import {PermissionGate} from '../../Common/PermissionGate';
 import {QueryView} from '../../Common/QueryView';
 import {SectionHeader} from '../../Common/SectionHeader';
 import {useRefreshControl} from '../../Common/useRefreshControl';
 import {getPagingProps} from '../../Library/getPagingProps';
 import {NoMatchesState} from '../../Library/NoMatchesState';
+import {FollowedAthleteHighlights} from './FollowedAthleteHighlights';
 import {ResultRow} from './ResultRow';
 import {SeasonRecord} from './SeasonRecord';
 import {UpcomingGames} from './UpcomingGames';
@@ -35,6 +38,9 @@ export function MatchesTab({team}) {
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={
             <View style={styles.header}>
+              <PermissionGate team={team} permission={PERMISSIONS.viewFamilyHighlights}>
+                <FollowedAthleteHighlights team={team} />
+              </PermissionGate>
               <SeasonRecord teamId={team.id} matches={matches} />
               <UpcomingGames team={team} games={games} />
               {matches.length > 0 && <SectionHeader title="Results" />}
