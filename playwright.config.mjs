@@ -42,7 +42,15 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'test/e2e', use: {viewport: {width: 390, height: 844}}},
-    createScreenshotProject('small', {width: 360, height: 640}, {top: 24, bottom: 0}),
-    createScreenshotProject('large', {width: 430, height: 932}, {top: 59, bottom: 34}),
+    createScreenshotProject(
+      'small',
+      {width: 360, height: 640},
+      {portrait: {top: 24}, landscape: {}},
+    ),
+    createScreenshotProject(
+      'large',
+      {width: 430, height: 932},
+      {portrait: {top: 59, bottom: 34}, landscape: {left: 59, right: 59, bottom: 21}},
+    ),
   ],
 });

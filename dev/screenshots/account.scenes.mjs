@@ -17,6 +17,11 @@ test('profile, account and club', async ({page, coach, saveScreenshot}) => {
   await getButton(page, /Club dashboard/).waitFor();
   await saveScreenshot('profile');
 
+  await getButton(page, /^Stream reminders/).click();
+  await getHeading(page, 'No streams scheduled').waitFor();
+  await saveScreenshot('reminders-empty');
+
+  await getButton(page, 'Back').click();
   await getButton(page, 'Account settings').click();
   await saveScreenshot('account');
 

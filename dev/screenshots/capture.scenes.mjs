@@ -6,7 +6,8 @@ import {
 } from '../../test/e2e/support/camera.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addTeammate, scorePoints} from '../../test/e2e/support/streams.mjs';
-import {test} from './fixtures.mjs';
+import {openAppWithEmptyCache, test} from './fixtures.mjs';
+import {LONG_OPPONENT_NAME, LONG_TEAM_NAME} from './longNames.mjs';
 
 const pressButton = (page, name) => page.getByRole('button', {name}).last().click();
 
@@ -43,6 +44,8 @@ test('upload', async ({page, context, saveScreenshot}) => {
   await pressButton(page, /^Upload .* MB/);
   await page.getByText('Waiting for a connection').waitFor();
   await pressButton(page, /^Back$/);
+  await page.getByRole('tab', {name: 'Library'}).click();
+  await saveScreenshot('library-queued');
   await page.getByRole('tab', {name: 'Profile'}).click();
   await pressButton(page, 'Uploads');
   await saveScreenshot('uploads');
@@ -136,4 +139,17 @@ test('go live', async ({page, context, coach, team, saveScreenshot}) => {
   await saveScreenshot('go-live-weak-signal');
   await context.setOffline(true);
   await saveScreenshot('go-live-offline');
+});
+
+test('go live with long names', async ({page, coach, team, saveScreenshot}) => {
+  await coach.patch(`/teams/${team.id}`, {name: LONG_TEAM_NAME});
+  await openAppWithEmptyCache(page, coach);
+  await startCamera(page, 'Go Live', LONG_OPPONENT_NAME);
+  await camera.recordFiles(1);
+  await page.getByText('Stream is good').waitFor();
+  const [match] = (await coach.get('/matches')).items;
+  await scorePoints(coach, match, 'hah');
+  await page.getByLabel('Score in the video: 2 to 1').waitFor();
+  await page.context().setOffline(true);
+  await saveScreenshot('go-live-long-names');
 });

@@ -22,3 +22,11 @@ export function findDemoVideo(account, discipline = 'indoor') {
     match => match.discipline === discipline && match.videoUrl && match.setsHome > 0,
   );
 }
+
+/** Returns `{coach, match, athlete}` for the newest indoor match with video. */
+export async function loadDemoMatch() {
+  const coach = await logInAs('coach');
+  const match = await findDemoVideo(coach);
+  const {items: players} = await coach.get(`/teams/${match.teamId}/players`);
+  return {coach, match, athlete: players.find(player => player.jersey === 7)};
+}

@@ -1,7 +1,7 @@
 // `npm run screenshots` runs each *.scenes.mjs file on a small and a large phone.
 import {join} from 'node:path';
 
-import {test as base} from '../../test/e2e/support/fixtures.mjs';
+import {openApp, openBlankPage, test as base} from '../../test/e2e/support/fixtures.mjs';
 import {DATA_DIRECTORY} from '../scripts/environment.mjs';
 
 const TRANSITION_MS = 500;
@@ -18,11 +18,18 @@ function areVisibleImagesLoaded() {
 export const test = base.extend({
   safeAreaInsets: [{}, {option: true}],
 
-  /** Saves the page as `.data/screenshots/<phone>/<name>.png`. */
+  /** Saves the page, with its orientation's safe area, as `.data/screenshots/<phone>/<name>.png`. */
   saveScreenshot: async ({page, safeAreaInsets}, provide, {project}) => {
     const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', {insets: safeAreaInsets});
+    function applyInsets() {
+      const {width, height} = page.viewportSize();
+      const insets = safeAreaInsets[width > height ? 'landscape' : 'portrait'];
+      return session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    }
+
+    await applyInsets();
     await provide(async name => {
+      await applyInsets();
       await page.waitForTimeout(TRANSITION_MS);
       await page.waitForFunction(areVisibleImagesLoaded);
       await page.screenshot({
@@ -36,4 +43,11 @@ export const test = base.extend({
 
 export function scrollToTop(locator) {
   return locator.evaluate(element => element.scrollIntoView({inline: 'nearest'}));
+}
+
+/** Like `openApp`, but without the responses that the page has cached so far. */
+export async function openAppWithEmptyCache(page, account, path) {
+  await openBlankPage(page);
+  await page.evaluate(() => localStorage.clear());
+  await openApp(page, account, path);
 }

@@ -1,4 +1,4 @@
-import {addDays, startOfHour} from 'date-fns';
+import {addDays, setHours, startOfHour} from 'date-fns';
 
 import {createMatch, createTeam} from '../../test/e2e/support/api.mjs';
 import {rotatePhone} from '../../test/e2e/support/camera.mjs';
@@ -10,6 +10,7 @@ import {
   startStream,
 } from '../../test/e2e/support/streams.mjs';
 import {test} from './fixtures.mjs';
+import {LONG_OPPONENT_NAME, LONG_TEAM_NAME} from './longNames.mjs';
 
 // 25–20, 23–25, then 18–16.
 const THREE_SETS = `${'ha'.repeat(20)}hhhhh${'ha'.repeat(23)}aa${'hhahaaah'.repeat(4)}hh`;
@@ -36,6 +37,7 @@ test('scorer', async ({page, context, coach, team, saveScreenshot}) => {
 
   await scorePoints(coach, match, THREE_SETS);
   await page.getByLabel('Point to Harbor 17U, 18–16').waitFor();
+  await saveScreenshot('scorer');
   await context.setOffline(true);
   await pressButton(page, '+1 Away');
   await saveScreenshot('scorer-offline');
@@ -84,9 +86,9 @@ test('live viewer', async ({page, context, coach, team, saveScreenshot}) => {
 });
 
 test('match day with long names', async ({page, coach, saveScreenshot}) => {
-  const team = await createTeam(coach, {name: 'Harbor Volleyball Academy 17U National'});
+  const team = await createTeam(coach, {name: LONG_TEAM_NAME});
   const {match, session} = await startStream(coach, team, {
-    opponent: 'Saint Mary’s of the Northern Lakes Elite',
+    opponent: LONG_OPPONENT_NAME,
     location: 'Northern Lakes Convention Center, hall C, court 47',
   });
   await scorePoints(coach, match, 'hah'.repeat(10));
@@ -125,4 +127,19 @@ test('schedule', async ({page, coach, team, saveScreenshot}) => {
     .first()
     .click();
   await saveScreenshot('live-not-started');
+
+  await page.goto('/');
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await pressButton(page, 'Stream reminders');
+  await saveScreenshot('reminders-denied');
+});
+
+test('schedule with long words', async ({page, coach, saveScreenshot}) => {
+  const team = await createTeam(coach, {name: 'Northwestern Thunderbirds'});
+  const date = setHours(startOfHour(addDays(new Date(), 4)), 10);
+  await createMatch(coach, team, {opponent: 'Mönchengladbach', date});
+  await openApp(page, coach);
+  await pressButton(page, 'Schedule a stream');
+  await page.getByText('Start time').waitFor();
+  await saveScreenshot('schedule-long-words');
 });

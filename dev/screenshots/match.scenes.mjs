@@ -1,5 +1,6 @@
-import {getButton} from '../../test/e2e/support/controls.mjs';
+import {getButton, getHeading, getOption, openTab} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
+import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
 import {findDemoMatch, findDemoVideo, logInAs} from './demoClub.mjs';
 import {test} from './fixtures.mjs';
 
@@ -68,11 +69,26 @@ test('processing match', async ({page, saveScreenshot}) => {
     status: 'processing',
     stage: 'analyzing',
     byteCount: 3e9,
+    durationSec: 4900,
     progress: 0.64,
+    stageProgress: 0.6,
     remainingSec: 360,
   });
   await getButton(page, 'Match options').waitFor();
   await saveScreenshot('match-processing');
+});
+
+test('processing match with provisional rallies', async ({page, saveScreenshot}) => {
+  const rallies = page.waitForResponse(/\/rallies$/);
+  await openChangedMatch(page, {
+    status: 'processing',
+    stage: 'preparing',
+    byteCount: 3e9,
+    progress: 0.12,
+    videoUrl: null,
+  });
+  await rallies;
+  await saveScreenshot('match-processing-provisional');
 });
 
 test('live match', async ({page, saveScreenshot}) => {
@@ -117,4 +133,31 @@ test('video error', async ({page, context, saveScreenshot}) => {
   await saveScreenshot('match-video-error');
   await context.setOffline(true);
   await saveScreenshot('match-offline-without-video');
+});
+
+test('a match with one lost rally', async ({page, coach, team, saveScreenshot}) => {
+  const match = await createScriptedMatch(coach, team, ['away serve point']);
+  await openApp(page, coach, `/match/${match.id}`);
+  await getButton(page, 'Share match').click();
+  await getOption(page, 'Reel').click();
+  await getHeading(page, 'No reel from this match yet').waitFor();
+  await saveScreenshot('share-match-no-reel');
+  await getOption(page, 'Stat card').click();
+  await getHeading(page, 'No stat cards yet').waitFor();
+  await saveScreenshot('share-match-no-card');
+  await page.keyboard.press('Escape');
+
+  await openTab(page, 'Comments');
+  await getHeading(page, 'No comments yet').waitFor();
+  await saveScreenshot('comments-empty');
+  await openTab(page, 'Playlists');
+  await getButton(page, /^Full match/).waitFor();
+  await saveScreenshot('playlists-none-saved');
+
+  await openTab(page, 'Rallies');
+  await getButton(page, /^Rally 1:/).click();
+  await getButton(page, 'Edit rally').click();
+  await getButton(page, 'Delete rally').click();
+  await getHeading(page, 'This rally is gone').waitFor();
+  await saveScreenshot('review-rally-deleted');
 });

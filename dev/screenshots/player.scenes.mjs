@@ -1,10 +1,17 @@
 import {createAthleteTeam} from '../../test/e2e/support/athlete.mjs';
-import {getButton, getField, getHeading, openTab} from '../../test/e2e/support/controls.mjs';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getOption,
+  openTab,
+} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addMember} from '../../test/e2e/support/membership.mjs';
 import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
-import {scrollToTop, test} from './fixtures.mjs';
+import {openAppWithEmptyCache, scrollToTop, test} from './fixtures.mjs';
+import {LONG_PLAYER_NAME} from './longNames.mjs';
 
 test('player profile', async ({page, saveScreenshot}) => {
   await openApp(page, await logInAs('player'));
@@ -15,6 +22,10 @@ test('player profile', async ({page, saveScreenshot}) => {
   await saveScreenshot('player-bests');
   await scrollToTop(getHeading(page, 'Every touch'));
   await saveScreenshot('player-touches');
+  await getButton(page, /^Attack: /).click();
+  await page.getByText('Playing', {exact: true}).waitFor();
+  await saveScreenshot('player-clips');
+  await getButton(page, 'Back').click();
 
   await openTab(page, 'Compare');
   await saveScreenshot('player-compare');
@@ -30,7 +41,9 @@ test('player profile', async ({page, saveScreenshot}) => {
   await getButton(page, 'Report: Whole season').click();
   await Promise.all([
     page.waitForResponse(/report\?matchId/),
-    page.getByRole('radio').nth(1).click(),
+    getOption(page, /^vs Northgate/)
+      .first()
+      .click(),
   ]);
   await saveScreenshot('player-report-match');
 
@@ -39,8 +52,10 @@ test('player profile', async ({page, saveScreenshot}) => {
 });
 
 test('player states', async ({page, saveScreenshot}) => {
-  const name = 'Alexandria Featherstonehaugh-Wellington';
-  const {coach, team, athlete} = await createAthleteTeam({name, position: 'L'});
+  const {coach, team, athlete, player} = await createAthleteTeam({
+    name: LONG_PLAYER_NAME,
+    position: 'L',
+  });
   await openApp(page, coach, `/player/${athlete.id}`);
   for (const tab of ['Season', 'Compare', 'Report']) {
     await openTab(page, tab);
@@ -48,12 +63,12 @@ test('player states', async ({page, saveScreenshot}) => {
   }
 
   await createScriptedMatch(coach, team, ['home#7 serve point']);
-  await openApp(page, coach, `/player/${athlete.id}?tab=report`);
+  await openAppWithEmptyCache(page, player, `/player/${athlete.id}?tab=report`);
   await getHeading(page, 'Too few plays to say yet').waitFor();
   await saveScreenshot('player-report-too-few');
 
   const parent = await addMember(team, 'parent', 'Sam Reyes', [athlete]);
-  await openApp(page, parent, `/player/${athlete.id}?tab=report`);
+  await openAppWithEmptyCache(page, parent, `/player/${athlete.id}?tab=report`);
   await getHeading(page, 'This report is private').waitFor();
   await saveScreenshot('player-report-private');
 });
@@ -78,9 +93,8 @@ test('comments', async ({page, saveScreenshot}) => {
   await openTab(page, 'Comments');
   await saveScreenshot('comments-tab');
 
-  await openApp(page, await logInAs('player'));
-  await scrollToTop(page.getByRole('button', {name: /^Jersey 7/}));
-  await getButton(page, 'All comments').waitFor();
+  await openAppWithEmptyCache(page, await logInAs('player'));
+  await scrollToTop(getButton(page, 'All comments'));
   await saveScreenshot('comments-home');
   await getButton(page, 'All comments').click();
   await saveScreenshot('comments-list');

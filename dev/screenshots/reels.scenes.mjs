@@ -1,7 +1,13 @@
-import {getButton, getField, getOption, openTab} from '../../test/e2e/support/controls.mjs';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getOption,
+  openTab,
+} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
-import {test} from './fixtures.mjs';
+import {scrollToTop, test} from './fixtures.mjs';
 
 const RENDER_TIMEOUT_MS = 120000;
 
@@ -97,6 +103,12 @@ test('failed reel', async ({page, saveScreenshot}) => {
     .click();
   await getButton(page, 'Retry').waitFor();
   await saveScreenshot('reel-failed');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Jersey 7/).click();
+  await openTab(page, 'Highlights');
+  await scrollToTop(getHeading(page, 'Reels'));
+  await saveScreenshot('player-reel-failed');
 });
 
 test('playlists', async ({page, saveScreenshot}) => {

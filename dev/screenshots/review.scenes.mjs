@@ -85,6 +85,17 @@ test('each kind of question', async ({page, saveScreenshot}) => {
   }
 });
 
+test('a flagged touch', async ({page, saveScreenshot}) => {
+  await overrideReview(page, ({questions: [question]}) => ({
+    questions: [
+      {...question, kind: 'touch', action: {...question.action, isFlagged: true, confidence: 0.42}},
+    ],
+  }));
+  await openReview(page);
+  await getButton(page, 'Pause clip').click();
+  await saveScreenshot('review-question-touch');
+});
+
 test('unnamed beach players, while reprocessing', async ({page, saveScreenshot}) => {
   await overrideReview(page, ({players}) => ({
     questions: [],
@@ -107,9 +118,10 @@ test('court editor', async ({page, saveScreenshot}) => {
   await saveScreenshot('review-court');
 });
 
+// Other scenes use the indoor match at the same time, so this one changes the beach match.
 test('rally editor', async ({page, saveScreenshot}) => {
-  await openDemoMatch(page);
-  await saveScreenshot('review-entry');
+  await openDemoMatch(page, 'beach');
+  await saveScreenshot('match-beach');
   await getButton(page, /^Rally 3:/).click();
   await saveScreenshot('review-rally-row');
   await getButton(page, 'Edit rally').click();

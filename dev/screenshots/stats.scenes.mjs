@@ -5,6 +5,7 @@ import {addPlayer} from '../../test/e2e/support/membership.mjs';
 import {createScriptedMatch} from '../../test/e2e/support/scriptedMatch.mjs';
 import {findDemoVideo, logInAs} from './demoClub.mjs';
 import {scrollToTop, test} from './fixtures.mjs';
+import {LONG_OPPONENT_NAME, LONG_PLAYER_NAME, LONG_TEAM_NAME} from './longNames.mjs';
 
 async function openDemoMatch(page, discipline) {
   const admin = await logInAs('admin');
@@ -25,6 +26,8 @@ test('summary and score sheet', async ({page, saveScreenshot}) => {
 
   await scrollToTop(getHeading(page, 'Top performers'));
   await saveScreenshot('summary-scrolled');
+  await scrollToTop(getHeading(page, 'Head to head'));
+  await saveScreenshot('summary-head-to-head');
 
   await openTab(page, 'Score sheet');
   await getButton(page, 'Export score sheet').waitFor();
@@ -95,12 +98,13 @@ test('analytics before the first match', async ({page, coach, team, saveScreensh
 });
 
 test('a short match with long names, in each state', async ({page, coach, saveScreenshot}) => {
-  const team = await createTeam(coach, {name: 'Harbor Volleyball Academy 17U National'});
-  await addPlayer(coach, team, {name: 'Alexandria Montgomery-Featherstonehaugh'});
+  const team = await createTeam(coach, {name: LONG_TEAM_NAME});
+  await addPlayer(coach, team, {name: LONG_PLAYER_NAME});
   const rallies = ['away serve point', 'away#4 serve; home#18 pass; home#7 attack point flagged'];
-  const opponent = 'Saint Mary’s of the Northern Lakes Elite';
-  const match = await createScriptedMatch(coach, team, rallies, {opponent});
+  const match = await createScriptedMatch(coach, team, rallies, {opponent: LONG_OPPONENT_NAME});
   await openApp(page, coach, `/match/${match.id}`);
+  await getButton(page, /^Rally 2:/).dispatchEvent('click');
+  await saveScreenshot('match-long-names');
 
   const {promise: pendingRoute, resolve: holdRoute} = Promise.withResolvers();
   await page.route('**/summary', holdRoute, {times: 1});

@@ -97,6 +97,15 @@ test('managing a team', async ({page, coach, saveScreenshot}) => {
   await getButton(page, 'Team settings').click();
   await saveScreenshot('team-settings');
 
+  await getButton(page, 'Edit team').click();
+  await saveScreenshot('team-edit');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Shared links').click();
+  await getHeading(page, 'No shared links').waitFor();
+  await saveScreenshot('share-list-empty');
+
+  await getButton(page, 'Back').click();
   await getButton(page, 'Invite people').click();
   await saveScreenshot('team-invite');
 

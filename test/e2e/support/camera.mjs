@@ -54,10 +54,10 @@ export async function installScriptedCamera(page) {
   return {writeOpenFile, recordFiles};
 }
 
-/** Opens New match from a tab, names Eastlake and presses the button `source`. */
-export async function chooseVideoSource(page, source) {
+/** Opens New match from a tab, names `opponent` and presses the button `source`. */
+export async function chooseVideoSource(page, source, opponent = 'Eastlake') {
   await page.getByRole('button', {name: 'New match'}).last().click();
-  await page.getByLabel('Opponent').fill('Eastlake');
+  await page.getByLabel('Opponent').fill(opponent);
   await page.getByRole('button', {name: source}).click();
 }
 
@@ -66,8 +66,8 @@ export function rotatePhone(page) {
   return page.setViewportSize({width: height, height: width});
 }
 
-export async function startCamera(page, source) {
-  await chooseVideoSource(page, source);
+export async function startCamera(page, source, opponent) {
+  await chooseVideoSource(page, source, opponent);
   await expect(page.getByText('Turn your phone sideways')).toBeVisible();
   await rotatePhone(page);
   await page.getByRole('button', {name: source}).click();

@@ -8,13 +8,17 @@ import {renderMatchVideo} from './video.mjs';
 
 export {expect};
 
+/** Opens a document that has access to the app's storage and loads no bundle. */
+export async function openBlankPage(page) {
+  await page.route('/blank', route => route.fulfill({contentType: 'text/html'}), {times: 1});
+  await page.goto('/blank');
+}
+
 /** Opens the app at `path`, signed in as `account` or, without one, signed out. */
 export async function openApp(page, account, path = '/') {
   if (account) {
     const session = JSON.stringify({token: account.token, userId: account.user.id});
-    // Any document of the origin gives access to its storage; this one loads no bundle.
-    await page.route('/blank', route => route.fulfill({contentType: 'text/html'}), {times: 1});
-    await page.goto('/blank');
+    await openBlankPage(page);
     await page.evaluate(
       value => localStorage.setItem('secureStore.authentication', value),
       session,
