@@ -27,7 +27,7 @@ export function showErrorToast(message) {
 /** Renders the toasts. An open sheet covers them, so a sheet shows its errors inline. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_VIEWS} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={TOAST_VIEWS} topOffset={insets.top} />;
 }
 
 function ToastCard({icon, color, message}) {

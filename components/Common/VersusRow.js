@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {scaleSize, spacing} from '../../constants/theme';
+import {scaleSize} from '../../constants/theme';
 import {TeamCrest} from './TeamCrest';
 import {Text} from './Text';
 

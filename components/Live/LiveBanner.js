@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textPrimary,
   },
   // Digits have no descenders, so the score is lowered onto the crests' baseline.
-  score: {marginBottom: -spacing.sm},
+  score: {marginBottom: -spacing.xs},
   teams: {
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.md,

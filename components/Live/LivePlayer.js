@@ -91,7 +91,7 @@ export function LivePlayer({stream, fullscreen, onPositionChange, children, ...c
 }
 
 const styles = StyleSheet.create({
-  frame: {backgroundColor: 'black'},
+  frame: {backgroundColor: colors.background},
   inline: {aspectRatio: ASPECT_RATIO},
   fullscreen: {flex: 1},
   video: {position: 'absolute', width: '100%', height: '100%'},

@@ -107,7 +107,7 @@ function useHeightStyle({isFullscreen, isDocked}) {
 
 const styles = StyleSheet.create({
   frame: {backgroundColor: colors.barBackground},
-  picture: {height: '100%', backgroundColor: 'black'},
+  picture: {height: '100%', backgroundColor: colors.background},
   fixedRatio: {alignSelf: 'flex-start', aspectRatio: ASPECT_RATIO},
   fullWidth: {width: '100%'},
   video: {width: '100%', height: '100%'},

@@ -29,12 +29,13 @@ test('share sheet', async ({page, context, saveScreenshot}) => {
   await getButton(page, 'Share stat card').click();
   await page.locator('img[alt^="#"]').waitFor();
   await saveScreenshot('share-card');
+  await context.setOffline(true);
+  await saveScreenshot('share-offline');
+  await context.setOffline(false);
   await page.route('**/share-links', () => {});
   await getButton(page, 'Copy link').click();
   await getButton(page, 'Save picture').click();
   await saveScreenshot('share-creating-and-denied');
-  await context.setOffline(true);
-  await saveScreenshot('share-offline');
 });
 
 test('shared links', async ({page, saveScreenshot}) => {
