@@ -37,9 +37,14 @@ test('acceptance check 10: a parent sees only their team, without editing contro
   await expect(getHeading(page, '1 player')).toBeVisible();
   await expect(getButton(page, EDITING_CONTROLS)).toHaveCount(0);
 
-  for (const tabName of ['Matches', 'Highlights', 'Library']) {
+  const expectedRowsByTab = {
+    Matches: [/^Best vs Northgate/, /^vs Northgate/],
+    Highlights: [/^Best vs Northgate/],
+    Library: [/vs Northgate/],
+  };
+  for (const [tabName, expectedRows] of Object.entries(expectedRowsByTab)) {
     await openTab(page, tabName);
-    await expect(getButton(page, /vs /)).toHaveText([/Northgate/]);
+    await expect(getButton(page, /vs /)).toHaveText(expectedRows);
     await expect(getButton(page, EDITING_CONTROLS)).toHaveCount(0);
   }
 
