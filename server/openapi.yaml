@@ -1722,6 +1722,11 @@ paths:
     get:
       operationId: getClubDashboard
       description: The club's staff only.
+      parameters:
+        - name: season
+          in: query
+          description: Only the teams with this season label.
+          schema: {type: string, maxLength: 100}
       responses:
         '200':
           description: The figures of each team and of the whole club.

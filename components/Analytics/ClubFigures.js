@@ -13,12 +13,12 @@ import {RateTile} from './RateTile';
 
 const TILE_RATE_KEYS = ['attackEfficiency', 'sideOutRate', 'acesPerSet'];
 
-/** The record and rates of all of a club's teams together. */
-export function ClubFigures({clubId}) {
+/** The record and rates of a club's teams together. */
+export function ClubFigures({clubId, season}) {
   return (
     <QueryView
       isCompact
-      query={useClubDashboard(clubId)}
+      query={useClubDashboard(clubId, season)}
       subject="The club’s figures"
       skeleton={<CardsSkeleton heights={[80, 72]} hasGutter={false} />}
       hasOfflineBanner={false}>

@@ -15,8 +15,8 @@ import {formatEfficiency} from '../Stats/statFormats';
 const FULL_BAR_EFFICIENCY = 0.4;
 
 /** A club's teams side by side. ClubFigures, which shares the query, shows its failures. */
-export function ClubTeamTable({clubId, onSelectTeam}) {
-  const {data: dashboard, isLoading} = useClubDashboard(clubId);
+export function ClubTeamTable({clubId, season, onSelectTeam}) {
+  const {data: dashboard, isLoading} = useClubDashboard(clubId, season);
   if (!dashboard) {
     return isLoading ? <CardsSkeleton heights={[200]} hasGutter={false} /> : null;
   }

@@ -1,14 +1,11 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {refetchActiveQueries} from '../../services/api/refetchActiveQueries';
 import {useIsOnline} from '../../services/api/useIsOnline';
 import {ClubFigures} from '../Analytics/ClubFigures';
 import {ClubTeamTable} from '../Analytics/ClubTeamTable';
-import {BackButton} from '../Common/BackButton';
 import {Card} from '../Common/Card';
-import {CrestHeader} from '../Common/CrestHeader';
-import {formatCount} from '../Common/formatting';
-import {IconButton} from '../Common/IconButton';
 import {NavigationBar} from '../Common/NavigationBar';
 import {hasUsableData, QueryView} from '../Common/QueryView';
 import {Screen} from '../Common/Screen';
@@ -18,25 +15,20 @@ import {StateView} from '../Common/StateView';
 import {useSheet} from '../Common/useSheet';
 import {useOpenTeam} from '../Team/useOpenTeam';
 import {AddTeamSheet} from './AddTeamSheet';
+import {ClubHeader} from './ClubHeader';
 import {StaffSection} from './StaffSection';
 import {useClubWithTeams} from './useClubWithTeams';
 
-export function ClubScreen({navigation, route}) {
+export function ClubScreen({route}) {
   const {clubId} = route.params;
   const query = useClubWithTeams(clubId);
+  const [selectedSeason, setSelectedSeason] = useState(null);
+  // The last team of the selected season may have left the club.
+  const season = query.data?.clubTeams.some(team => team.season === selectedSeason)
+    ? selectedSeason
+    : null;
   const header = hasUsableData(query) ? (
-    <CrestHeader
-      name={query.data.club.name}
-      subtitle={`Club · ${formatCount(query.data.clubTeams.length, 'team')}`}
-      leading={<BackButton />}
-      trailing={
-        <IconButton
-          icon="cog-outline"
-          label="Club settings"
-          onPress={() => navigation.navigate('ClubSettings', {clubId})}
-        />
-      }
-    />
+    <ClubHeader {...query.data} season={season} onChangeSeason={setSelectedSeason} />
   ) : (
     <NavigationBar title="Club" />
   );
@@ -45,8 +37,8 @@ export function ClubScreen({navigation, route}) {
       <QueryView query={query} subject="This club">
         {({club, clubTeams}) => (
           <ScrollContent onRefresh={refetchActiveQueries}>
-            {clubTeams.length > 0 && <ClubFigures clubId={clubId} />}
-            <TeamsSection club={club} clubTeams={clubTeams} />
+            {clubTeams.length > 0 && <ClubFigures clubId={clubId} season={season} />}
+            <TeamsSection club={club} season={season} clubTeams={clubTeams} />
             <StaffSection club={club} clubTeams={clubTeams} />
           </ScrollContent>
         )}
@@ -55,7 +47,7 @@ export function ClubScreen({navigation, route}) {
   );
 }
 
-function TeamsSection({club, clubTeams}) {
+function TeamsSection({club, season, clubTeams}) {
   const openTeam = useOpenTeam();
   const isOnline = useIsOnline();
   const addSheet = useSheet();
@@ -66,7 +58,7 @@ function TeamsSection({club, clubTeams}) {
       isActionDisabled={!isOnline}
       onAction={addSheet.open}>
       {clubTeams.length > 0 ? (
-        <ClubTeamTable clubId={club.id} onSelectTeam={openTeam} />
+        <ClubTeamTable clubId={club.id} season={season} onSelectTeam={openTeam} />
       ) : (
         <Card style={styles.emptyCard}>
           <StateView

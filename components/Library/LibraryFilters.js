@@ -2,6 +2,7 @@ import {ChipRow} from '../Common/ChipRow';
 import {FilterMenu} from '../Common/FilterMenu';
 import {STATUS_STYLES} from '../Common/StatusBadge';
 import {describeTeam} from '../Team/describeTeam';
+import {getSeasonOptions} from '../Team/seasonLabels';
 
 export const NO_FILTERS = {teamId: null, season: null, status: null};
 
@@ -19,10 +20,6 @@ export function LibraryFilters({teams, filters, onChange}) {
     label: team.name,
     description: describeTeam(team),
   }));
-  const seasonOptions = [...new Set(teams.map(team => team.season))].map(season => ({
-    value: season,
-    label: season,
-  }));
   return (
     <ChipRow>
       <FilterMenu
@@ -33,7 +30,7 @@ export function LibraryFilters({teams, filters, onChange}) {
       />
       <FilterMenu
         title="Season"
-        options={[{value: null, label: 'All seasons'}, ...seasonOptions]}
+        options={getSeasonOptions(teams)}
         value={filters.season}
         onChange={season => onChange({...filters, season})}
       />

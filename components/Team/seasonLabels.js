@@ -15,3 +15,9 @@ export function getNextSeasonLabel(label) {
   );
   return nextLabel === label ? '' : nextLabel;
 }
+
+/** Returns the options of a season filter over `teams`. The first, `null`, is every season. */
+export function getSeasonOptions(teams) {
+  const seasons = [...new Set(teams.map(team => team.season))];
+  return [{value: null, label: 'All seasons'}, ...seasons.map(value => ({value, label: value}))];
+}

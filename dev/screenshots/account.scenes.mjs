@@ -1,5 +1,5 @@
 import {createTeam} from '../../test/e2e/support/api.mjs';
-import {getButton, getHeading, openTab} from '../../test/e2e/support/controls.mjs';
+import {getButton, getHeading, getOption, openTab} from '../../test/e2e/support/controls.mjs';
 import {openApp} from '../../test/e2e/support/fixtures.mjs';
 import {addClubCoach} from '../../test/e2e/support/membership.mjs';
 import {test} from './fixtures.mjs';
@@ -10,6 +10,7 @@ test('profile, account and club', async ({page, coach, saveScreenshot}) => {
   await createTeam(await addClubCoach(coach, club, 'Taylor Brandt'), {
     clubId: club.id,
     name: 'Harbor 15U',
+    season: '2025–26',
   });
   await coach.post(`/clubs/${club.id}/invitations`, {email: 'priya@example.com', role: 'admin'});
   await openApp(page, coach);
@@ -34,6 +35,10 @@ test('profile, account and club', async ({page, coach, saveScreenshot}) => {
   await getHeading(page, 'Staff').waitFor();
   await saveScreenshot('club-new');
 
+  await getButton(page, /^Switch season/).click();
+  await saveScreenshot('club-season-switcher');
+
+  await getOption(page, '2026–27').click();
   await getButton(page, /^Role of Taylor/).click();
   await getButton(page, 'Change to Admin').click();
   await getButton(page, 'Change role').waitFor();

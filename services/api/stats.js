@@ -43,8 +43,9 @@ export function useSeasonScoreSheet(teamId) {
   return useStatsQuery(`/teams/${teamId}/score-sheet`);
 }
 
-export function useClubDashboard(clubId) {
-  return useStatsQuery(`/clubs/${clubId}/dashboard`);
+/** The figures of a club's teams in `season`, or of all its teams when that is null. */
+export function useClubDashboard(clubId, season) {
+  return useFilteredStatsQuery(`/clubs/${clubId}/dashboard`, {season});
 }
 
 /**

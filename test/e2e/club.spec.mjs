@@ -1,5 +1,12 @@
-import {signUp} from './support/api.mjs';
-import {getButton, getField, getHeading, getSheet, openTab} from './support/controls.mjs';
+import {createTeam, signUp} from './support/api.mjs';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getOption,
+  getSheet,
+  openTab,
+} from './support/controls.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {addClubCoach, waitForLinkPath} from './support/membership.mjs';
 
@@ -23,7 +30,19 @@ test('a coach creates a club and adds their team', async ({page, coach, team}) =
   await getButton(getSheet(page, 'Add a team'), new RegExp(team.name)).click();
   await getButton(page, 'Add to club').click();
 
-  await expect(page.getByText('Club · 1 team')).toBeVisible();
+  await expect(getButton(page, /^Harbor 17U, Indoor/)).toBeVisible();
+});
+
+test('the season switcher leaves out the teams of other seasons', async ({page, coach}) => {
+  const {id: clubId} = await createClub(coach);
+  await createTeam(coach, {clubId, name: 'Harbor 16U', season: '2025–26'});
+  await createTeam(coach, {clubId});
+  await openClub(page, coach);
+
+  await getButton(page, /^Switch season/).click();
+  await getOption(page, '2025–26').click();
+
+  await expect(getButton(page, /attack efficiency/)).toHaveText([/Harbor 16U/]);
 });
 
 test('an invited coach joins the staff from the mail', async ({page, coach, createPhone}) => {

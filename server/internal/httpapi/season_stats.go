@@ -17,6 +17,6 @@ func (s *Server) GetSeasonScoreSheet(ctx context.Context, request api.GetSeasonS
 }
 
 func (s *Server) GetClubDashboard(ctx context.Context, request api.GetClubDashboardRequestObject) (api.GetClubDashboardResponseObject, error) {
-	dashboard, err := s.Analytics.GetClubDashboard(ctx, request.ID)
+	dashboard, err := s.Analytics.GetClubDashboard(ctx, request.ID, getOrZero(request.Params.Season))
 	return api.GetClubDashboard200JSONResponse(dashboard), err
 }

@@ -104,6 +104,15 @@ func TestClubDashboard(t *testing.T) {
 		assert.Equal(t, new(0.5), dashboard.Rates.AttackEfficiency)
 	})
 
+	t.Run("sums only the teams of the requested season", func(t *testing.T) {
+		apitest.RequireStatus(t, second.Coach.Patch(apitest.BuildPath("teams", second.ID), apitest.JSON{"season": "2025"}), 200)
+
+		dashboard := apitest.Decode[stats.ClubDashboard](t, club.Coach.Get(path+"?season=2025"), 200)
+
+		assert.Len(t, dashboard.Teams, 1)
+		assert.Equal(t, new(-1.0), dashboard.Rates.AttackEfficiency)
+	})
+
 	t.Run("is hidden from players", func(t *testing.T) {
 		apitest.RequireError(t, first.Player.Get(path), 404, "not_found")
 	})
