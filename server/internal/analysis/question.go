@@ -63,7 +63,7 @@ const (
 	// conflictDoubt is the probability of an error where the score contradicts clear video.
 	conflictDoubt = 0.5
 	// minCourtConfidence is the confidence under which the court is asked for.
-	minCourtConfidence = 0.4
+	minCourtConfidence = 0.5
 )
 
 func (i *interpretation) listQuestions(result Result) []Question {
