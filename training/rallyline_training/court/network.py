@@ -52,9 +52,16 @@ def emphasize_lines(images: Tensor) -> Tensor:
     return contrast * (contrast.abs() + 4).rsqrt() + (block_means - 120) / 48
 
 
+def build_upsampling_matrix(length: int) -> Tensor:
+    """Returns the matrix that doubles length rows bicubically. ONNX Runtime's own bicubic resize is far slower."""
+    return functional.interpolate(torch.eye(length)[None, None], (2 * length, length), mode="bicubic")[0, 0]
+
+
 class CourtNetwork(Network):
     signature = Signature("image", (1, FRAME_HEIGHT, FRAME_WIDTH, 3), ("keypoints", "lines", "scene"))
     cell_centers: Tensor
+    row_upsampling: Tensor
+    column_upsampling: Tensor
 
     def __init__(self) -> None:
         super().__init__()
@@ -75,6 +82,9 @@ class CourtNetwork(Network):
         rows, columns = torch.arange(FRAME_HEIGHT // KEYPOINT_STRIDE), torch.arange(FRAME_WIDTH // KEYPOINT_STRIDE)
         cell_centers = KEYPOINT_STRIDE * (torch.cartesian_prod(rows, columns).flip(1).T + 0.5)
         self.register_buffer("cell_centers", cell_centers, persistent=False)
+        row_count, column_count = FRAME_HEIGHT // LINE_STRIDE, FRAME_WIDTH // LINE_STRIDE
+        self.register_buffer("row_upsampling", build_upsampling_matrix(row_count), persistent=False)
+        self.register_buffer("column_upsampling", build_upsampling_matrix(column_count).T, persistent=False)
 
     def compute_logits(self, frames: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
         """Returns the logits of the line maps, the keypoint heatmaps, the scene flags and the keypoints' visibility."""
@@ -94,7 +104,7 @@ class CourtNetwork(Network):
         heatmaps = (heatmaps[0] + heatmaps[1][MIRRORED_KEYPOINTS].flip(2)) / 2
         visibility = (visibility[0] + visibility[1][MIRRORED_KEYPOINTS]) / 2
         keypoints = torch.cat([self.locate_peaks(heatmaps), visibility.sigmoid()[:, None]], 1)
-        lines = functional.interpolate(lines, scale_factor=2.0, mode="bicubic")
+        lines = self.row_upsampling @ lines @ self.column_upsampling
         return keypoints.reshape(2, KEYPOINT_COUNT // 2, 4), lines[0].sigmoid(), scene.mean(0).sigmoid()
 
     def locate_peaks(self, heatmap_logits: Tensor) -> Tensor:
