@@ -1,4 +1,9 @@
-import {installScriptedCamera, startCamera} from './support/camera.mjs';
+import {
+  chooseVideoSource,
+  installScriptedCamera,
+  rotatePhone,
+  startCamera,
+} from './support/camera.mjs';
 import {expect, openApp, test} from './support/fixtures.mjs';
 import {addTeammate, scorePoints, sendLiveFiles, startStream} from './support/streams.mjs';
 
@@ -37,6 +42,19 @@ test('acceptance check 7: a point on the second phone reaches a viewer within 3 
   await expect(viewer.getByLabel('Harbor 17U, 1 point, 0 sets, serving')).toBeVisible({
     timeout: 3000,
   });
+});
+
+test('the scorer code can be shown before the camera starts', async ({page, coach, team}) => {
+  await installScriptedCamera(page);
+  await openApp(page, coach);
+  await expect(page.getByText(team.name).first()).toBeVisible();
+  await chooseVideoSource(page, 'Go Live');
+  await expect(page.getByText('Turn your phone sideways')).toBeVisible();
+  await rotatePhone(page);
+
+  await page.getByRole('button', {name: 'Show scorer QR'}).click();
+
+  await expect(page.getByRole('img', {name: 'Scorer QR code'})).toBeVisible();
 });
 
 test.describe('Scorer', () => {
