@@ -11,6 +11,8 @@ import (
 	"rallyline/server/internal/analysis/camera"
 	"rallyline/server/internal/analysis/correction"
 	"rallyline/server/internal/analysis/evidence"
+	"rallyline/server/internal/analysis/observation"
+	"rallyline/server/internal/analysis/tracking"
 	"rallyline/server/internal/simulator"
 	"rallyline/server/internal/volleyball"
 )
@@ -85,6 +87,29 @@ func TestUnreadTracksAreNamedFromTheReadOnes(t *testing.T) {
 		}
 	})
 	require.Greater(t, measurePlayerAccuracy(f.truth.Rallies, f.interpretMatch().Rallies), 0.9)
+}
+
+func TestModerateReadsNameThePlayers(t *testing.T) {
+	f := newFixture(volleyball.Indoor, 1)
+	f.editTracks(func(track *evidence.Track) {
+		for number := range track.JerseyVotes {
+			track.JerseyVotes = tracking.JerseyVotes{}
+			track.JerseyVotes.AddRead(observation.JerseyRead{Number: number, Confidence: 0.8})
+		}
+	})
+	require.Equal(t, listPlayerIDs(f.truth.Rallies), listPlayerIDs(f.interpretMatch().Rallies))
+}
+
+func TestDividedModerateReadsNameNobody(t *testing.T) {
+	f := newFixture(volleyball.Indoor, 1)
+	f.editTracks(func(track *evidence.Track) {
+		for number := range track.JerseyVotes {
+			track.JerseyVotes = tracking.JerseyVotes{number: 1.3, number + 30: 0.6, number + 60: 0.6}
+		}
+	})
+	for _, action := range listActions(f.interpretMatch().Rallies) {
+		require.Nil(t, action.JerseyDetected)
+	}
 }
 
 func TestLineupGivesTheRotationsWhenNoNumberIsReadable(t *testing.T) {

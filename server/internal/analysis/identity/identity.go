@@ -15,7 +15,7 @@ import (
 const (
 	maxJersey = 99
 	// minProbability is the posterior under which a player stays unknown.
-	minProbability = 0.6
+	minProbability = 0.7
 	// refinementCount is the number of rounds in which the models are refitted to the latest posteriors.
 	refinementCount = 5
 )

@@ -3,7 +3,6 @@ package identity
 import (
 	"cmp"
 	"iter"
-	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -45,9 +44,7 @@ func newTeam(input Input) *team {
 		for index := range rally.Tracks {
 			if track := &rally.Tracks[index]; track.Half == rally.Half {
 				t.addSighting(rallyIndex, track)
-				if number, ok := track.JerseyVotes.GetNumber(); ok {
-					t.addCandidate(volleyball.Identity{JerseyDetected: &number})
-				}
+				t.addReadCandidate(track.JerseyVotes)
 			}
 		}
 	}
@@ -148,44 +145,6 @@ func (t *team) addCandidate(identity volleyball.Identity) int {
 	identity.PlayerID = t.findPlayerID(identity)
 	t.candidates = append(t.candidates, identity)
 	return len(t.candidates) - 1
-}
-
-// readJerseys sets each sighting's likelihood, and a first posterior from that alone.
-func (t *team) readJerseys() {
-	// unreadOdds is the prior odds of a player who is no candidate against any one candidate.
-	const unreadOdds = 20
-	for sighting := range t.iterateSightings() {
-		sighting.likelihood = t.computeLikelihood(sighting)
-		sighting.posterior = slices.Clone(sighting.likelihood)
-		sighting.posterior[unknownPlayer] *= unreadOdds
-		normalizeWeights(sighting.posterior)
-	}
-}
-
-func (t *team) computeLikelihood(sighting *sighting) []float64 {
-	// A wrong read is one of about confusableNumberCount numbers. The reads of one track repeat each other's errors, so
-	// weight beyond independentWeight counts less and less. maxRatio allows for a track that changes player.
-	const confusableNumberCount, independentWeight, maxRatio = 60, 4, 600
-	likelihood := make([]float64, len(t.candidates))
-	if sighting.statedPlayer != unknownPlayer {
-		likelihood[sighting.statedPlayer] = 1
-		return likelihood
-	}
-	if sighting.track != nil {
-		for number, weight := range sighting.track.JerseyVotes {
-			likelihood[t.findCandidate(volleyball.Identity{JerseyDetected: &number})] += weight
-		}
-	}
-	totalWeight := floats.Sum(likelihood)
-	likelihood[unknownPlayer] = 0
-	for candidate, weight := range likelihood {
-		likelihood[candidate] = 1
-		if weight > 0 {
-			readRatio := confusableNumberCount * (math.Pow(1+weight/independentWeight, independentWeight) - 1)
-			likelihood[candidate] += min(readRatio, maxRatio) * math.Pow(weight/(totalWeight+1), 1.5)
-		}
-	}
-	return likelihood
 }
 
 func normalizeWeights(weights []float64) { floats.Scale(1/floats.Sum(weights), weights) }

@@ -12,8 +12,8 @@ const (
 	// reliableConfidence is the confidence from which a read is rarely wrong, and minJerseyWeight such a read's weight.
 	reliableConfidence = 0.9
 	minJerseyWeight    = 2.3
-	// minComparedWeight, that of one read of confidence 0.83, is enough to favor or forbid a join. Fragments have few reads.
-	minComparedWeight = 1.5
+	// minConflictWeight, that of one read of confidence 0.83, forbids a join or splits a run. Fragments have few reads.
+	minConflictWeight = 1.5
 	// minJerseyRatio is how many times the winning number must outweigh the runner-up.
 	minJerseyRatio = 2
 )
@@ -21,11 +21,14 @@ const (
 // JerseyVotes maps a number to its evidence. Weights add, so the votes of tracks of one player can be summed.
 type JerseyVotes map[int]float64
 
-// AddRead adds the evidence of one read. Weak reads count little, because the same misread recurs in successive frames.
-func (votes JerseyVotes) AddRead(read observation.JerseyRead) {
+// AddRead adds the evidence of one read.
+func (votes JerseyVotes) AddRead(read observation.JerseyRead) { votes[read.Number] += weighRead(read) }
+
+// weighRead gives weak reads little weight, because the same misread recurs in successive frames.
+func weighRead(read observation.JerseyRead) float64 {
 	confidence := min(read.Confidence, maxReadConfidence)
 	reliability := confidence / reliableConfidence
-	votes[read.Number] -= reliability * reliability * math.Log(1-confidence)
+	return -reliability * reliability * math.Log(1-confidence)
 }
 
 // AddVotes adds all evidence of other.
@@ -37,11 +40,6 @@ func (votes JerseyVotes) AddVotes(other JerseyVotes) {
 
 // GetNumber returns the winning number. ok is false when the evidence is weak or divided.
 func (votes JerseyVotes) GetNumber() (number int, ok bool) {
-	return votes.findLeadingNumber(minJerseyWeight)
-}
-
-// findLeadingNumber returns the number that has at least minWeight and clearly outweighs every other.
-func (votes JerseyVotes) findLeadingNumber(minWeight float64) (number int, ok bool) {
 	var bestWeight, secondWeight float64
 	for candidate, weight := range votes {
 		if weight > bestWeight {
@@ -50,22 +48,23 @@ func (votes JerseyVotes) findLeadingNumber(minWeight float64) (number int, ok bo
 			secondWeight = max(secondWeight, weight)
 		}
 	}
-	if bestWeight < minWeight || bestWeight < minJerseyRatio*secondWeight {
+	if bestWeight < minJerseyWeight || bestWeight < minJerseyRatio*secondWeight {
 		return 0, false
 	}
 	return number, true
 }
 
-// compareNumbers returns 1 when both votes decide on one number, -1 when they decide on two, and 0 otherwise.
-func compareNumbers(first, second JerseyVotes) int {
-	firstNumber, isFirstDecided := first.findLeadingNumber(minComparedWeight)
-	secondNumber, isSecondDecided := second.findLeadingNumber(minComparedWeight)
-	switch {
-	case !isFirstDecided || !isSecondDecided:
-		return 0
-	case firstNumber == secondNumber:
-		return 1
-	default:
-		return -1
+// compareNumbers returns the weight with which both votes support one number, less the weight that either must give up
+// for them to agree. It is negative for two players, and 0 when either has no read.
+func compareNumbers(first, second JerseyVotes) float64 {
+	var firstWeight, secondWeight, sharedWeight, jointWeight float64
+	for number, weight := range first {
+		firstWeight = max(firstWeight, weight)
+		sharedWeight = max(sharedWeight, min(weight, second[number]))
+		jointWeight = max(jointWeight, weight+second[number])
 	}
+	for _, weight := range second {
+		secondWeight = max(secondWeight, weight)
+	}
+	return sharedWeight - (firstWeight + secondWeight - max(jointWeight, secondWeight))
 }

@@ -23,8 +23,9 @@ const (
 	velocityChangeDeviation = 1.5
 	// gapCostWeight scales the logarithm of the gap, which accounts for the growing area that a player can reach.
 	gapCostWeight = 1.0
-	// sameNumberBonus favors a join of tracklets that show one number.
-	sameNumberBonus = 5.0
+	// numberCostWeight converts the weight of jersey reads to a cost. Reads that agree lower it by up to maxNumberBonus.
+	numberCostWeight = 3.0
+	maxNumberBonus   = 5.0
 	// netCrossingCost is the cost per metre by which two tracklets lie on opposite sides of the net.
 	netCrossingCost = 1.5
 	// shortTrackletCost, divided by a tracklet's length, makes stray boxes join last.
@@ -181,7 +182,7 @@ func measureJoinCost(earlier, later summary) float64 {
 		gapCostWeight*math.Log(max(float64(next.realTimeMs-last.realTimeMs)/frameIntervalMs, 1)) +
 		earlier.appearance.Distance(later.appearance)/colorScale +
 		shortTrackletCost/float64(len(earlier.detections)) + shortTrackletCost/float64(len(continuation)) -
-		sameNumberBonus*float64(compareNumbers(earlier.votes, later.votes))
+		min(numberCostWeight*compareNumbers(earlier.votes, later.votes), maxNumberBonus)
 	if earlier.netOffset*later.netOffset < 0 {
 		cost += netCrossingCost * min(math.Abs(earlier.netOffset), math.Abs(later.netOffset))
 	}

@@ -2,6 +2,7 @@ package tracking
 
 import (
 	"math"
+	"slices"
 
 	"gonum.org/v1/gonum/spatial/r2"
 
@@ -51,10 +52,11 @@ func linkFrames(frames [][]detection) []*tracklet {
 		}
 		openIndices, nextOpenIndices = nextOpenIndices, openIndices
 	}
-	tracklets := make([]*tracklet, len(runs))
-	for index, run := range runs {
-		tracklets[index] = newTracklet(run)
+	tracklets := make([]*tracklet, 0, len(runs))
+	for _, run := range runs {
+		tracklets = appendNumberRuns(tracklets, run)
 	}
+	slices.SortStableFunc(tracklets, func(first, second *tracklet) int { return first.getFirst().timeMs - second.getFirst().timeMs })
 	return tracklets
 }
 

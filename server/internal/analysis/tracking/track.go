@@ -10,8 +10,9 @@ import (
 )
 
 const (
-	// maxExtrapolationMs is how long GetSample holds a sample that has no neighbor within maxInterpolationMs.
-	maxExtrapolationMs = 300
+	// maxExtrapolationMs is how long GetSample holds a sample that has no neighbor within maxInterpolationMs. It
+	// covers the rise of a jump, during which a track often ends.
+	maxExtrapolationMs = 500
 	// maxInterpolationMs is the longest occlusion across which GetSample interpolates.
 	maxInterpolationMs = 2000
 )

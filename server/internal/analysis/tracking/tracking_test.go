@@ -127,6 +127,38 @@ func TestDifferentNumbersAreNotJoined(t *testing.T) {
 	require.Len(t, tracking.BuildTracks(observations, timeline), 2)
 }
 
+// observeNumbers returns one person, of whom numbersByTimeMs are read.
+func observeNumbers(durationMs int, numbersByTimeMs map[int]int) *observation.Range {
+	observations := observePeople(durationMs, newOscillatingPath(0, -5))
+	for timeMs, number := range numbersByTimeMs {
+		getFrame(observations, timeMs).Detections[0].Jersey = &observation.JerseyRead{Number: number, Confidence: 0.95}
+	}
+	return observations
+}
+
+func TestChangeOfNumberSplitsTrackAtItsLeastCertainLink(t *testing.T) {
+	observations := observeNumbers(4000, map[int]int{1000: 7, 3000: 12})
+	for _, frame := range observations.Crop(2400, 4000).PlayerFrames {
+		frame.Detections[0].Appearance.Head.L += 40
+	}
+
+	tracks := tracking.BuildTracks(observations, timeline)
+
+	require.Len(t, tracks, 2)
+	require.Equal(t, 2400, tracks[1].StartMs())
+}
+
+func TestNumberOfPassingTeammateDoesNotSplitTrack(t *testing.T) {
+	require.Len(t, tracking.BuildTracks(observeNumbers(4000, map[int]int{1000: 7, 2000: 12, 3000: 7}), timeline), 1)
+}
+
+func TestKnownMisreadDoesNotForbidJoin(t *testing.T) {
+	observations := observeNumbers(4000, map[int]int{200: 37, 400: 17, 600: 37, 800: 37, 3000: 17})
+	removeDetections(observations, 1800, 2400)
+
+	require.Len(t, tracking.BuildTracks(observations, timeline), 1)
+}
+
 func TestBystandersAreDropped(t *testing.T) {
 	for name, person := range map[string]path{
 		"coach at the sideline":              newOscillatingPath(6, -5),

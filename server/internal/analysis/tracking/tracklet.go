@@ -58,7 +58,7 @@ func (tracklet *tracklet) isCompatible(other *tracklet) bool {
 			return false
 		}
 	}
-	return compareNumbers(tracklet.votes, other.votes) >= 0
+	return compareNumbers(tracklet.votes, other.votes) > -minConflictWeight
 }
 
 // merge adds the detections of other. Of two in one frame it keeps the more confident.
