@@ -69,8 +69,17 @@ func buildPartArguments(info Info, part Part, outputPath string) []string {
 	return slices.Concat(
 		[]string{"-threads", strconv.Itoa(PartCoreCount), "-fflags", "+discardcorrupt"}, seekArguments, buildInputArguments(info.path),
 		buildMapArguments(&info.video), []string{"-vf", filter}, buildH264Arguments(PartCoreCount),
-		buildTransportStreamArguments(startSeconds, outputPath),
+		buildTransportStreamArguments(startSeconds, outputPath), buildDiscardedAudioOutput(info),
 	)
+}
+
+// buildDiscardedAudioOutput keeps the audio in use. Recent ffmpeg starts the time of an MPEG-TS input at the earliest
+// stream in use, which would otherwise subtract videoDelay twice.
+func buildDiscardedAudioOutput(info Info) []string {
+	if info.audio == nil || info.isIndexed {
+		return nil
+	}
+	return append(buildMapArguments(info.audio), "-c", "copy", "-frames", "1", "-f", "null", "-")
 }
 
 // verifyPart checks the written time range, because ffmpeg takes a read error for the end of its input.
